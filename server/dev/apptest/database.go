@@ -1,0 +1,47 @@
+package apptest
+
+import (
+	"cmp"
+	"context"
+	"database/sql"
+	"net/url"
+	"testing"
+
+	"github.com/peterldowns/pgtestdb"
+	"github.com/peterldowns/pgtestdb/migrators/common"
+	"github.com/stretchr/testify/require"
+
+	"cabas/dev/devdatabase"
+	"cabas/migrations"
+)
+
+type migrator struct{}
+
+func (migrator) Hash() (string, error) {
+	return common.HashDirs(migrations.Files, "*.sql", ".")
+}
+
+func (migrator) Migrate(ctx context.Context, db *sql.DB, _ pgtestdb.Config) error {
+	return migrations.Apply(ctx, db)
+}
+
+// CreateDatabase clones a migrated database on the server of DATABASE_URL and returns its URL.
+// The database is dropped when the test passes.
+func CreateDatabase(t testing.TB) string {
+	t.Helper()
+	serverURL, err := url.Parse(devdatabase.GetURL())
+	require.NoError(t, err)
+	password, _ := serverURL.User.Password()
+	config := pgtestdb.Config{
+		DriverName: "pgx",
+		Host:       serverURL.Hostname(),
+		Port:       cmp.Or(serverURL.Port(), "5432"),
+		User:       serverURL.User.Username(),
+		Password:   password,
+		Database:   "postgres",
+		Options:    serverURL.RawQuery,
+
+		ForceTerminateConnections: true,
+	}
+	return pgtestdb.Custom(t, config, migrator{}).URL()
+}

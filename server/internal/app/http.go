@@ -1,0 +1,62 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net/http"
+	"runtime/debug"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"cabas/internal/apperror"
+	"cabas/internal/htmlpages"
+	"cabas/internal/httpapi"
+	"cabas/internal/middleware"
+)
+
+const (
+	readHeaderTimeout = 10 * time.Second
+	shutdownTimeout   = 20 * time.Second
+)
+
+func init() { gin.SetMode(gin.ReleaseMode) }
+
+// Serve answers requests and works jobs until ctx ends, then finishes the work in progress.
+func (a *App) Serve(ctx context.Context) error {
+	if err := a.StartWorkers(ctx); err != nil {
+		return fmt.Errorf("start workers: %w", err)
+	}
+	server := &http.Server{Addr: a.Config.HTTPAddress, Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout}
+	listenErrors := make(chan error, 1)
+	go func() { listenErrors <- server.ListenAndServe() }()
+	slog.Info("listening", "address", a.Config.HTTPAddress)
+
+	var listenErr error
+	select {
+	case listenErr = <-listenErrors:
+	case <-ctx.Done():
+	}
+	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	return errors.Join(listenErr, server.Shutdown(shutdownCtx), a.Close(shutdownCtx))
+}
+
+func (a *App) newRouter(dependencies Dependencies) (*gin.Engine, error) {
+	router := gin.New()
+	if err := router.SetTrustedProxies(a.Config.TrustedProxies); err != nil {
+		return nil, fmt.Errorf("apply TRUSTED_PROXIES: %w", err)
+	}
+	// Gin's own panic log prints the request's path, which may hold a link token.
+	router.Use(middleware.LogRequest, gin.CustomRecoveryWithWriter(nil, func(c *gin.Context, recovered any) {
+		httpapi.RespondWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+	}))
+	router.Use(dependencies.Middleware...)
+	router.NoRoute(func(c *gin.Context) { httpapi.RespondWithError(c, apperror.ErrNotFound) })
+
+	htmlpages.Register(router, a.DB)
+	handler := &httpapi.Handler{DB: a.DB, Config: a.Config, SigningKey: a.SigningKey, Gateway: dependencies.Gateway}
+	return router, handler.Register(router)
+}

@@ -1,0 +1,27 @@
+package app
+
+import (
+	"gorm.io/gorm"
+
+	"cabas/internal/alert"
+	"cabas/internal/auth"
+	"cabas/internal/checkout"
+	"cabas/internal/config"
+	"cabas/internal/fulfilment"
+	"cabas/internal/jobs"
+	"cabas/internal/licence"
+	"cabas/internal/mail"
+	"cabas/internal/notification"
+)
+
+func newJobRegistry(db *gorm.DB, settings config.Config, dependencies Dependencies) *jobs.Registry {
+	registry := jobs.NewRegistry(db)
+	sender := mail.Sender{Mailer: dependencies.Mailer, PublicURL: settings.PublicURL}
+	alert.RegisterJobs(registry, sender)
+	auth.RegisterJobs(registry, sender)
+	checkout.RegisterJobs(registry, dependencies.Gateway)
+	fulfilment.RegisterJobs(registry, sender)
+	licence.RegisterJobs(registry)
+	notification.RegisterJobs(registry, sender)
+	return registry
+}

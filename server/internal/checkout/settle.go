@@ -1,0 +1,101 @@
+package checkout
+
+import (
+	"gorm.io/gorm"
+
+	"cabas/api"
+	"cabas/internal/alert"
+	"cabas/internal/fulfilment"
+	"cabas/internal/i18n"
+	"cabas/internal/licence"
+	"cabas/internal/notification"
+	"cabas/internal/order"
+	"cabas/internal/payment"
+)
+
+// ApplyChargeResult records what the gateway said about a payment and returns the payment's new state.
+// Checkout, the bank's notification and reconciliation all call it; a repeated result changes nothing.
+func ApplyChargeResult(db *gorm.DB, paymentRef string, result payment.ChargeResult) (payment.Payment, error) {
+	return updatePayment(db, paymentRef, func(tx *gorm.DB, current *payment.Payment) error {
+		isPending := current.Status == payment.StatusPending
+		switch {
+		case isPending && result.Outcome == payment.OutcomeApproved:
+			current.Status = payment.StatusApproved
+			return settleOrder(tx, paymentRef)
+		case isPending && result.Outcome == payment.OutcomeDeclined:
+			current.Status, current.DeclineCode = payment.StatusDeclined, result.DeclineCode
+			return order.DeletePending(tx, paymentRef)
+		case isPending && result.AuthorizationURL != "":
+			current.AuthorizationURL = result.AuthorizationURL
+		case result.Outcome == payment.OutcomeApproved && current.Status != payment.StatusApproved:
+			return recordLateApproval(tx, current)
+		}
+		return nil
+	})
+}
+
+// updatePayment runs change under the payment's lock and saves the fields that it set.
+func updatePayment(db *gorm.DB, paymentRef string, change func(tx *gorm.DB, current *payment.Payment) error) (current payment.Payment, err error) {
+	err = db.Transaction(func(tx *gorm.DB) error {
+		if current, err = payment.Lock(tx, paymentRef); err != nil {
+			return err
+		}
+		previous := current
+		if err := change(tx, &current); err != nil || current == previous {
+			return err
+		}
+		if previous.Status != current.Status {
+			if err := alert.Resolve(tx, alert.KindPaymentUnresolved, current.ID); err != nil {
+				return err
+			}
+		}
+		return payment.SaveState(tx, current)
+	})
+	return current, err
+}
+
+// settleOrder marks a payment's order paid, issues its licences and queues its notices.
+func settleOrder(tx *gorm.DB, paymentRef string) error {
+	orderID, err := order.GetIDByPaymentRef(tx, paymentRef)
+	if err != nil {
+		return err
+	}
+	if err := licence.LockOrderPools(tx, orderID); err != nil {
+		return err
+	}
+	locked, err := order.Lock(tx, orderID)
+	if err != nil {
+		return err
+	}
+	lines, err := order.ApplyTransition(tx, locked, order.Transition{Status: api.OrderStatusPaid})
+	if err != nil {
+		return err
+	}
+	if err := licence.IssueForOrder(tx, orderID); err != nil {
+		return err
+	}
+	if err := fulfilment.CreateNotices(tx, orderID, lines); err != nil {
+		return err
+	}
+	return notification.Send(tx, notification.Notification{
+		AccountID: locked.ParentID,
+		Category:  notification.CategoryOrders,
+		Kind:      "order_paid",
+		Params:    i18n.Params{"Number": locked.Number, "TotalCents": locked.TotalCents},
+		AppPath:   "/orders/" + orderID.String(),
+	})
+}
+
+// recordLateApproval handles money collected for a payment whose order is already gone.
+func recordLateApproval(tx *gorm.DB, current *payment.Payment) error {
+	if current.LateApprovedAt != nil {
+		return nil
+	}
+	current.LateApprovedAt, current.ReconcileUntil = new(tx.NowFunc()), nil
+	return raiseUnresolvedAlert(tx, *current)
+}
+
+func raiseUnresolvedAlert(tx *gorm.DB, unresolved payment.Payment) error {
+	params := i18n.Params{"PaymentRef": unresolved.PaymentRef, "AmountCents": unresolved.AmountCents}
+	return alert.Raise(tx, alert.KindPaymentUnresolved, unresolved.ID, params)
+}

@@ -1,0 +1,49 @@
+// Package database opens PostgreSQL through GORM and holds the query helpers that features share.
+package database
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/stdlib"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	"gorm.io/gorm/logger"
+)
+
+const connectTimeout = 5 * time.Second
+
+// Open connects to databaseURL. getNow becomes the handle's NowFunc, which is how every feature reads
+// the clock; it must return instants in the group's time zone.
+func Open(ctx context.Context, databaseURL string, poolSize int, getNow func() time.Time) (*gorm.DB, error) {
+	connectionConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, errors.New("DATABASE_URL is not a valid PostgreSQL connection string")
+	}
+	connectionConfig.ConnectTimeout = connectTimeout
+	// Compiling a plan costs more than running any of this server's queries.
+	connectionConfig.RuntimeParams["jit"] = "off"
+
+	pool := stdlib.OpenDB(*connectionConfig)
+	pool.SetMaxOpenConns(poolSize)
+	pool.SetMaxIdleConns(poolSize)
+	if err := pool.PingContext(ctx); err != nil {
+		return nil, errors.Join(NewUnreachableError(err), pool.Close())
+	}
+	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		NowFunc:                getNow,
+		SkipDefaultTransaction: true,
+		// GORM's logger prints parameter values, which include licence codes and addresses.
+		Logger: logger.Discard,
+	})
+}
+
+// NewUnreachableError describes a failed connection on one line.
+func NewUnreachableError(cause error) error {
+	reason := strings.Join(strings.Fields(cause.Error()), " ")
+	return fmt.Errorf("cannot reach PostgreSQL at DATABASE_URL: %s", reason)
+}

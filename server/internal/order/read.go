@@ -1,0 +1,61 @@
+package order
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"cabas/api"
+	"cabas/internal/database"
+)
+
+// summaryLineFields are the json_build_object arguments of an api.OrderSummaryLine.
+const summaryLineFields = `
+	'id', lines.id, 'productId', lines.product_id, 'pupilName', pupils.full_name, 'name', lines.name,
+	'area', products.area, 'imageId', products.image_id, 'variant', lines.variant, 'qty', lines.qty,
+	'unitCents', lines.unit_cents, 'lineStatus', lines.line_status`
+
+// List returns a page of a parent's orders, newest first.
+func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (database.Page[api.OrderSummary], error) {
+	query := db.Table("orders").
+		Select(`id, number, status, total_cents, created_at, (
+			SELECT json_agg(json_build_object(`+summaryLineFields+`) ORDER BY lines.position)
+			FROM order_lines lines
+			JOIN pupils ON pupils.id = lines.pupil_id
+			JOIN products ON products.id = lines.product_id
+			WHERE lines.order_id = orders.id
+		) AS lines`).
+		Where("parent_id = ?", parentID).
+		Order("created_at DESC, id DESC")
+	if params.Status != nil {
+		query = query.Where("status = ?", params.Status)
+	}
+	if params.Cursor != nil {
+		query = query.Where("(created_at, id) < (SELECT created_at, id FROM orders WHERE id = ?)", params.Cursor)
+	}
+	return database.ScanPage(query, params.Limit, func(summary api.OrderSummary) uuid.UUID { return summary.ID })
+}
+
+// Get returns one of a parent's orders with its lines and timeline.
+func Get(db *gorm.DB, parentID, orderID uuid.UUID) (api.Order, error) {
+	return database.ScanOne[api.Order](db.Raw(`
+		SELECT id, number, status, total_cents, payment_ref, address_snapshot, created_at, (
+			SELECT json_agg(json_build_object(`+summaryLineFields+`,
+				'pupilId', lines.pupil_id, 'supplierId', lines.supplier_id, 'supplierName', suppliers.name,
+				'tracking', lines.tracking
+			) ORDER BY lines.position)
+			FROM order_lines lines
+			JOIN pupils ON pupils.id = lines.pupil_id
+			JOIN products ON products.id = lines.product_id
+			JOIN suppliers ON suppliers.id = lines.supplier_id
+			WHERE lines.order_id = orders.id
+		) AS lines, to_json(ARRAY(
+			SELECT json_build_object('supplierId', supplier_id, 'status', status, 'createdAt', created_at)
+			FROM order_events WHERE order_id = orders.id ORDER BY id
+		)) AS events
+		FROM orders WHERE id = ? AND parent_id = ?`, orderID, parentID))
+}
+
+// GetIDByPaymentRef returns the id of a payment's order.
+func GetIDByPaymentRef(db *gorm.DB, paymentRef string) (uuid.UUID, error) {
+	return database.ScanOne[uuid.UUID](db.Raw(`SELECT id FROM orders WHERE payment_ref = ?`, paymentRef))
+}
