@@ -1,0 +1,68 @@
+import { setStringAsync } from "expo-clipboard";
+import { screen } from "expo-router/testing-library";
+import { openBrowserAsync } from "expo-web-browser";
+
+import { buildList } from "@/test/fakeApi";
+import { buildLicence, createParentApi } from "@/test/fixtures";
+import { describeQueryStates } from "@/test/queryStates";
+import { pressControl, renderApp, setOnline } from "@/test/renderApp";
+
+const VIEW_ROUTE = "POST /licences/licence-1/view";
+
+describeQueryStates("Licences", {
+  url: "/licences",
+  route: "GET /licences",
+  emptyText: "No licences yet",
+});
+
+function renderLicence(overrides = {}) {
+  const api = createParentApi();
+  api.respond("GET /licences", buildList([buildLicence(overrides)]));
+  api.respond(VIEW_ROUTE);
+  renderApp("/licences", { api });
+  return api;
+}
+
+test("a code that would end the return is hidden behind a warning", async () => {
+  renderLicence();
+
+  expect(
+    await screen.findByText("Once you see the code, this book can't be returned."),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("MT4K-92QX")).not.toBeOnTheScreen();
+});
+
+test("a code shown offline is reported on reconnection", async () => {
+  const api = renderLicence();
+  await screen.findByText("Mathematics 4");
+  await setOnline(false);
+
+  await pressControl(/Show code/);
+  expect(screen.getByText("MT4K-92QX")).toBeOnTheScreen();
+  expect(api.listRequests(VIEW_ROUTE)).toHaveLength(0);
+  await setOnline(true);
+
+  expect(api.listRequests(VIEW_ROUTE)).toHaveLength(1);
+});
+
+test("a visible code can be copied", async () => {
+  renderLicence({ viewEndsReturn: false });
+
+  await pressControl(/Copy code/);
+
+  expect(setStringAsync).toHaveBeenCalledWith("MT4K-92QX");
+});
+
+test("the classroom platform opens at the book's address", async () => {
+  renderLicence({ viewEndsReturn: false });
+
+  await pressControl("Open in classroom platform");
+
+  expect(openBrowserAsync).toHaveBeenCalledWith("https://classroom.example/maths");
+});
+
+test("a licence without a code is pending", async () => {
+  renderLicence({ code: undefined });
+
+  expect(await screen.findByText("Licence pending")).toBeOnTheScreen();
+});

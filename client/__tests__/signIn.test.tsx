@@ -1,0 +1,110 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import { buildList, createDeferred, TEST_TOKENS } from "@/test/fakeApi";
+import { buildCartLine, createParentApi, PARENT, PUPIL, SHOP_STAFF } from "@/test/fixtures";
+import { advanceTimers, enterText, pressControl, renderApp, setOnline } from "@/test/renderApp";
+
+const SECOND_PARENT = { ...PARENT, id: "parent-2", fullName: "Pau Vidal" };
+
+async function submitSignIn() {
+  await enterText("Email", "elena@example.com");
+  await enterText("Password", "correct horse");
+  await pressControl("Sign in");
+}
+
+async function signInAs(api, account) {
+  api.respond("POST /auth/login", { ...TEST_TOKENS, account });
+  await submitSignIn();
+}
+
+async function signOut() {
+  await pressControl("Sign out");
+  await act(async () =>
+    fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1)),
+  );
+}
+
+function renderExpiredSession() {
+  const api = createParentApi();
+  api.refuse("GET /pupils", 401, "unauthenticated");
+  api.refuse("POST /auth/refresh", 401, "unauthenticated");
+  renderApp("/", { api, cartLines: [buildCartLine()] });
+  return api;
+}
+
+test("signing in opens Home", async () => {
+  const api = createParentApi();
+  renderApp("/", { api, account: null });
+
+  await signInAs(api, PARENT);
+
+  expect(await screen.findByText("Hello, Elena")).toBeOnTheScreen();
+});
+
+test("an unknown account sees the server's message", async () => {
+  const api = createParentApi();
+  api.refuse("POST /auth/login", 404, "unknown_account", "Ask your school to register you");
+  renderApp("/", { api, account: null });
+
+  await submitSignIn();
+
+  expect(await screen.findByText("Ask your school to register you")).toBeOnTheScreen();
+});
+
+test("an invalid email is reported under its field", async () => {
+  renderApp("/", { api: createParentApi(), account: null });
+
+  await enterText("Email", "elena");
+  await pressControl("Sign in");
+
+  expect(await screen.findByText("Enter an email like name@example.com.")).toBeOnTheScreen();
+});
+
+test("shop staff cannot open a parent's route", async () => {
+  renderApp("/cart", { api: createParentApi(), account: SHOP_STAFF });
+
+  await advanceTimers(100);
+
+  expect(screen).toHavePathname("/staff");
+});
+
+test("an expired session keeps the cart for the same account", async () => {
+  const api = renderExpiredSession();
+  await screen.findByText(/Your session has ended/);
+  api.respond("GET /pupils", buildList([PUPIL]));
+
+  await signInAs(api, PARENT);
+
+  expect(await screen.findByRole("button", { name: "Cart, 1 item" })).toBeOnTheScreen();
+});
+
+test("an expired session's cart is not shown to another account", async () => {
+  const api = renderExpiredSession();
+  await screen.findByText(/Your session has ended/);
+  api.respond("GET /pupils", buildList([PUPIL]));
+
+  await signInAs(api, SECOND_PARENT);
+
+  expect(await screen.findByRole("button", { name: "Cart, 0 items" })).toBeOnTheScreen();
+});
+
+test("a response that arrives after sign-out never reaches the next account", async () => {
+  const api = createParentApi();
+  const lateResponse = createDeferred();
+  api.respond("GET /pupils", lateResponse.promise);
+  renderApp("/", { api });
+  await pressControl("Account");
+  await signOut();
+  api.fail("GET /pupils");
+  await signInAs(api, SECOND_PARENT);
+  await screen.findByText("Hello, Pau");
+
+  await act(async () => lateResponse.resolve(buildList([PUPIL])));
+  await setOnline(false);
+  await advanceTimers(2000);
+
+  expect(screen.queryByText(PUPIL.fullName)).not.toBeOnTheScreen();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(storedEntries)).not.toContain(PUPIL.fullName);
+});

@@ -1,0 +1,24 @@
+import type { QueryClient, QueryKey } from "@tanstack/react-query";
+
+/** The paths whose responses are stored on the device, for use without a connection. */
+const OFFLINE_PATHS = ["/pupils", "/orders", "/licences", "/me", "/schools", "/legal-links"];
+
+/** A query's key is its path template in the contract, followed by its parameters. */
+export function buildQueryKey(pathTemplate: string, options: object = {}): QueryKey {
+  return [pathTemplate, options];
+}
+
+function isUnderAnyPath([pathTemplate]: QueryKey, apiPaths: readonly string[]) {
+  return apiPaths.some((apiPath) => `${String(pathTemplate)}/`.startsWith(`${apiPath}/`));
+}
+
+export function isStoredOffline(queryKey: QueryKey) {
+  return isUnderAnyPath(queryKey, OFFLINE_PATHS);
+}
+
+/** Refetches the queries at or under each of apiPaths: "/orders" covers "/orders/{id}". */
+export function invalidatePaths(queryClient: QueryClient, apiPaths: readonly string[]) {
+  return queryClient.invalidateQueries({
+    predicate: (query) => isUnderAnyPath(query.queryKey, apiPaths),
+  });
+}

@@ -1,0 +1,3 @@
+export { SignedOutStack as default } from "@/components/navigation/SignedOutStack";
+
+export const unstable_settings = { anchor: "sign-in" };

@@ -1,0 +1,1 @@
+export { AddressFormScreen as default } from "@/components/screens/parent/addresses/AddressFormScreen";

@@ -1,0 +1,1 @@
+export { BookListScreen as default } from "@/components/screens/parent/bookList/BookListScreen";

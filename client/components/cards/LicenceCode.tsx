@@ -1,0 +1,71 @@
+import { openBrowserAsync } from "expo-web-browser";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schema } from "@/api/types";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Button } from "@/components/ui/Button";
+import { useLicenceView } from "@/hooks/licences";
+import { copyToClipboard } from "@/utils/feedback";
+
+import { CopyableValue } from "./CopyableValue";
+
+/** A licence's code: pending, behind "Show code", or in clear. Every screen shows codes through this. */
+export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
+  const { t } = useTranslation();
+  const { isCodeVisible, recordView } = useLicenceView(licence);
+  const { code, classroomUrl, productName: name } = licence;
+
+  if (!code) {
+    return (
+      <View className="items-start gap-1.5">
+        <Badge tone="warning" icon="time-outline" label={t("licences.pending")} />
+        <AppText variant="secondary">{t("licences.pendingMessage")}</AppText>
+      </View>
+    );
+  }
+  if (!isCodeVisible) {
+    return (
+      <View className="gap-1.5">
+        <Button
+          variant="tonal"
+          icon="eye-outline"
+          label={t("licences.show")}
+          accessibilityLabel={t("licences.showFor", { name })}
+          className="min-h-11"
+          onPress={recordView}
+        />
+        <AppText variant="caption" className="text-center">
+          {t("licences.viewWarning")}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View className="gap-2">
+      <CopyableValue
+        isCode
+        value={code}
+        copyLabel={t("licences.copyFor", { name })}
+        onCopy={() => {
+          recordView();
+          void copyToClipboard(code, t("licences.copied"));
+        }}
+      />
+      {classroomUrl && (
+        <Button
+          isSmall
+          variant="outline"
+          icon="open-outline"
+          label={t("licences.openClassroom")}
+          className="min-h-11"
+          onPress={() => {
+            recordView();
+            void openBrowserAsync(classroomUrl);
+          }}
+        />
+      )}
+    </View>
+  );
+}

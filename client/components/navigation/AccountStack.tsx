@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import { Stack } from "expo-router";
+import { Fragment, useState, type ComponentType, type PropsWithChildren } from "react";
+
+import { createPersistOptions, createQueryClient } from "@/api/queryClient";
+import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
+import { AccountContext } from "@/hooks/account";
+import { useAccountStore } from "@/stores/account";
+import { useColorResolver } from "@/theme/palette";
+
+export function useStackOptions() {
+  const resolveColor = useColorResolver();
+  return { headerShown: false, contentStyle: { backgroundColor: resolveColor("canvas") } };
+}
+
+/** The screens of one signed-in role. RoleProvider runs inside the account's cache, above its screens. */
+export function AccountStack({
+  RoleProvider = Fragment,
+}: {
+  RoleProvider?: ComponentType<PropsWithChildren>;
+}) {
+  const account = useAccountStore((state) => state.account);
+  const stackOptions = useStackOptions();
+  if (!account) return null;
+  return (
+    <AccountContext value={account}>
+      <AccountCache key={account.id} accountId={account.id}>
+        <RoleProvider>
+          <BottomSheetModalProvider>
+            <Stack screenOptions={stackOptions} />
+            <ConfirmationSheet />
+          </BottomSheetModalProvider>
+        </RoleProvider>
+      </AccountCache>
+    </AccountContext>
+  );
+}
+
+/** Each account has its own QueryClient, so a late response can never reach another account. */
+function AccountCache({ accountId, children }: PropsWithChildren<{ accountId: string }>) {
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(accountId));
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={() => void queryClient.invalidateQueries()}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ParseKeys } from "i18next";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { useColorResolver } from "@/theme/palette";
+
+const TAB_BAR_HEIGHT = 56;
+
+/** An icon that also has an outline form, which the tab shows while it is not selected. */
+type TabIcon = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
+
+export type TabDefinition = { routeName: string; titleKey: ParseKeys; icon: TabIcon };
+
+export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
+  const { t } = useTranslation();
+  const resolveColor = useColorResolver();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: resolveColor("brand"),
+        tabBarInactiveTintColor: resolveColor("foreground-muted"),
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: {
+          fontFamily: "Figtree_600SemiBold",
+          fontWeight: "normal",
+          fontSize: 11,
+          lineHeight: 14,
+          marginHorizontal: -5,
+        },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: resolveColor("surface"),
+          borderColor: resolveColor("border"),
+        },
+      }}
+    >
+      {tabs.map(({ routeName, titleKey, icon }) => (
+        <Tabs.Screen
+          key={routeName}
+          name={routeName}
+          options={{
+            title: t(titleKey),
+            tabBarAccessibilityLabel: t(titleKey),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : `${icon}-outline`}
+                size={24}
+                color={focused ? "brand" : "foreground-muted"}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,16 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { Stack } from "expo-router";
+import { useState } from "react";
+
+import { createQueryClient } from "@/api/queryClient";
+
+import { useStackOptions } from "./AccountStack";
+
+export function SignedOutStack() {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Stack screenOptions={useStackOptions()} />
+    </QueryClientProvider>
+  );
+}

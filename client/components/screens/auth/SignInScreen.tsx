@@ -1,0 +1,107 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { Image } from "expo-image";
+import { useLocalSearchParams } from "expo-router";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { z } from "zod";
+
+import { LegalLinks } from "@/components/cards/LegalLinks";
+import { AppText } from "@/components/ui/AppText";
+import { Banner, ErrorBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { useSignInMutation } from "@/hooks/account";
+import { useAccountStore } from "@/stores/account";
+import { ILLUSTRATIONS } from "@/theme/illustrations";
+import { emailSchema, showServerError, translateError } from "@/utils/forms";
+
+const signInSchema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, translateError("auth.passwordRequired")),
+});
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { email = "" } = useLocalSearchParams<{ email?: string }>();
+  const hasExpired = useAccountStore((state) => state.hasExpired);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const signIn = useSignInMutation();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email, password: "" },
+  });
+  const submit = form.handleSubmit((values) =>
+    signIn.mutate(values, { onError: (error) => showServerError(form, error) }),
+  );
+
+  return (
+    <Screen>
+      <ScrollBody>
+        {!isKeyboardVisible && <WelcomeArtwork />}
+        <View className="mt-2 flex-row items-center gap-3">
+          <Image
+            accessibilityLabel=""
+            source={require("../../../assets/logo.png")}
+            className="h-11 w-11"
+          />
+          <AppText role="heading" variant="title">
+            Cabás
+          </AppText>
+        </View>
+        <AppText className="text-foreground-muted">{t("auth.tagline")}</AppText>
+        {hasExpired && (
+          <Banner tone="info" icon="time-outline" message={t("auth.sessionExpired")} />
+        )}
+        <FormTextInput
+          control={form.control}
+          name="email"
+          label={t("common.email")}
+          {...EMAIL_INPUT_PROPS}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <FormTextInput
+          isPassword
+          control={form.control}
+          name="password"
+          label={t("auth.password")}
+          autoComplete="current-password"
+          enterKeyHint="go"
+          onSubmitEditing={() => submit()}
+        />
+        <ErrorBanner error={form.formState.errors.root} />
+        <Button
+          label={t("auth.signIn")}
+          className="mt-2"
+          isBusy={signIn.isPending}
+          onPress={submit}
+        />
+        <View className="grow" />
+        <LegalLinks />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function WelcomeArtwork() {
+  return (
+    <View className="h-56 flex-row items-end justify-center overflow-hidden rounded-3xl bg-brand-subtle pb-2">
+      <Image
+        accessibilityLabel=""
+        source={ILLUSTRATIONS.notebook}
+        className="-mr-14 h-32 w-32 -rotate-6"
+      />
+      <Image accessibilityLabel="" source={ILLUSTRATIONS.backpack} className="z-10 h-52 w-52" />
+      <Image
+        accessibilityLabel=""
+        source={ILLUSTRATIONS.pencils}
+        className="-ml-14 h-32 w-32 rotate-6"
+      />
+    </View>
+  );
+}

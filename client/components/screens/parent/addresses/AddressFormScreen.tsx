@@ -1,0 +1,110 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { FormScreen } from "@/components/ui/FormScreen";
+import { FormTextInput } from "@/components/ui/FormTextInput";
+import { useCreateAddressMutation } from "@/hooks/addresses";
+import { useCartActions } from "@/hooks/cart";
+import {
+  optionalPhoneSchema,
+  optionalTextSchema,
+  requiredTextSchema,
+  translateError,
+} from "@/utils/forms";
+
+const addressSchema = z.object({
+  line1: requiredTextSchema,
+  line2: optionalTextSchema,
+  postcode: z
+    .string()
+    .trim()
+    .regex(/^\d{5}$/, translateError("addresses.postcodeInvalid")),
+  city: requiredTextSchema,
+  province: requiredTextSchema,
+  recipientName: optionalTextSchema,
+  phone: optionalPhoneSchema,
+});
+
+export function AddressFormScreen() {
+  const { t } = useTranslation();
+  const createAddress = useCreateAddressMutation();
+  const { selectAddress } = useCartActions();
+  const form = useForm({
+    resolver: zodResolver(addressSchema),
+    defaultValues: {
+      line1: "",
+      line2: "",
+      postcode: "",
+      city: "",
+      province: "",
+      recipientName: "",
+      phone: "",
+    },
+  });
+  const { control } = form;
+  return (
+    <FormScreen
+      title={t("addresses.newTitle")}
+      form={form}
+      submitLabel={t("addresses.save")}
+      successMessage={t("addresses.saved")}
+      onSubmit={async (address) => selectAddress((await createAddress.mutateAsync(address)).id)}
+    >
+      <FormTextInput
+        control={control}
+        name="line1"
+        label={t("addresses.line1")}
+        autoComplete="address-line1"
+      />
+      <FormTextInput
+        control={control}
+        name="line2"
+        label={t("addresses.line2")}
+        autoComplete="address-line2"
+      />
+      <View className="flex-row gap-3">
+        <View className="w-32">
+          <FormTextInput
+            control={control}
+            name="postcode"
+            label={t("addresses.postcode")}
+            autoComplete="postal-code"
+            inputMode="numeric"
+            maxLength={5}
+          />
+        </View>
+        <View className="flex-1">
+          <FormTextInput
+            control={control}
+            name="city"
+            label={t("addresses.city")}
+            textContentType="addressCity"
+          />
+        </View>
+      </View>
+      <FormTextInput
+        control={control}
+        name="province"
+        label={t("addresses.province")}
+        textContentType="addressState"
+      />
+      <FormTextInput
+        control={control}
+        name="recipientName"
+        label={t("addresses.recipientName")}
+        hint={t("addresses.recipientHint")}
+        autoComplete="name"
+      />
+      <FormTextInput
+        control={control}
+        name="phone"
+        label={t("addresses.phone")}
+        autoComplete="tel"
+        inputMode="tel"
+      />
+    </FormScreen>
+  );
+}

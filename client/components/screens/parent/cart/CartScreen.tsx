@@ -1,0 +1,56 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { LegalLinks } from "@/components/cards/LegalLinks";
+import { PupilSection } from "@/components/cards/PupilSection";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { useCart } from "@/hooks/cart";
+import { useCheckout } from "@/hooks/checkout";
+import { getLineKey, sumLineCents } from "@/utils/cartLines";
+import { groupItems } from "@/utils/collections";
+
+import { CartLineRow } from "./CartLineRow";
+import { CheckoutFooter } from "./CheckoutFooter";
+import { DeliveryAddress } from "./DeliveryAddress";
+import { PendingPaymentFooter } from "./PendingPaymentFooter";
+
+export function CartScreen() {
+  const { t } = useTranslation();
+  const lines = useCart((cart) => cart.lines);
+  const isCheckingPayment = useCheckout().phase === "checking";
+  const footer = isCheckingPayment ? (
+    <PendingPaymentFooter />
+  ) : (
+    lines.length > 0 && <CheckoutFooter />
+  );
+  return (
+    <Screen title={t("cart.title")} footer={footer}>
+      {lines.length === 0 ? (
+        <IllustratedMessage
+          illustration="case"
+          title={t("cart.empty.title")}
+          message={t("cart.empty.message")}
+          action={{ label: t("common.seeBookLists"), onPress: () => router.dismissTo("/") }}
+        />
+      ) : (
+        <ScrollBody>
+          {groupItems(lines, (line) => line.pupilId).map((pupilLines) => (
+            <PupilSection
+              key={pupilLines[0].pupilId}
+              pupilId={pupilLines[0].pupilId}
+              subtotalCents={sumLineCents(pupilLines)}
+            >
+              {pupilLines.map((line) => (
+                <CartLineRow key={getLineKey(line)} line={line} />
+              ))}
+            </PupilSection>
+          ))}
+          <DeliveryAddress />
+          <LegalLinks />
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { RowContent } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { useCart } from "@/hooks/cart";
+import { useCheckout } from "@/hooks/checkout";
+import { useIsOnline } from "@/hooks/connectivity";
+import { useServices } from "@/services/ServicesContext";
+import { describeAddress } from "@/utils/address";
+import { sumLineCents } from "@/utils/cartLines";
+import { formatPrice } from "@/utils/format";
+
+import { CheckoutFailure } from "./CheckoutFailure";
+import { useDeliveryAddress } from "./DeliveryAddress";
+
+export function CheckoutFooter() {
+  const { t } = useTranslation();
+  const { paymentSheet } = useServices();
+  const checkout = useCheckout();
+  const isOnline = useIsOnline();
+  const totalCents = useCart((cart) => sumLineCents(cart.lines));
+  const address = useDeliveryAddress();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      {isOnline ? (
+        <CheckoutFailure />
+      ) : (
+        <Banner icon="cloud-offline-outline" message={t("checkout.offline")} />
+      )}
+      <View className="flex-row items-center gap-3">
+        <RowContent
+          title={t("common.total")}
+          subtitle={t("cart.included")}
+          trailing={<AppText variant="headline">{formatPrice(totalCents)}</AppText>}
+        />
+      </View>
+      <Button
+        icon="lock-closed"
+        label={t("checkout.start")}
+        isDisabled={!isOnline}
+        isBusy={checkout.phase === "submitting"}
+        onPress={() => (address ? setIsSheetOpen(true) : router.push("/addresses/new"))}
+      />
+      {address && (
+        <Sheet
+          title={t("checkout.sheetTitle")}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <AppText variant="secondary">
+            {t("checkout.deliveryTo", { address: describeAddress(address).title })}
+          </AppText>
+          <paymentSheet.Form
+            totalCents={totalCents}
+            onSubmit={(paymentToken) => {
+              setIsSheetOpen(false);
+              checkout.submit(address.id, paymentToken);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

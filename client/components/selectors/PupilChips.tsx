@@ -1,0 +1,28 @@
+import { useTranslation } from "react-i18next";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import type { Pupil } from "@/hooks/pupils";
+
+type PupilChipsProps = {
+  pupils: Pupil[];
+  selectedId: string | undefined;
+  onSelect(pupilId: string): void;
+};
+
+export function PupilChips({ pupils, selectedId, onSelect }: PupilChipsProps) {
+  const { t } = useTranslation();
+  return (
+    <ChipRow accessibilityLabel={t("common.child")}>
+      {pupils.map((pupil) => (
+        <Chip
+          key={pupil.id}
+          label={pupil.firstName}
+          leading={<Avatar isSmall name={pupil.fullName} tone={pupil.tone} />}
+          isSelected={pupil.id === selectedId}
+          onSelect={() => onSelect(pupil.id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,43 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { Pressable, ScrollView, View } from "react-native";
+
+import { AppText } from "./AppText";
+
+type ChipProps = { label: string; leading?: ReactNode; isSelected: boolean; onSelect(): void };
+
+export function Chip({ label, leading, isSelected, onSelect }: ChipProps) {
+  return (
+    <Pressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      hitSlop={2}
+      onPress={() => onSelect()}
+      className={`min-h-10 flex-row items-center gap-2 rounded-full border pr-3.5 active:opacity-70 ${leading ? "pl-1.5" : "pl-3.5"} ${isSelected ? "border-brand bg-brand-subtle" : "border-border bg-surface"}`}
+    >
+      {leading}
+      <AppText variant="label" className={isSelected ? "text-brand" : ""}>
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}
+
+/** One scrolling line of chips. It extends over the screen's gutter, so chips scroll to the edge. */
+export function ChipRow({
+  accessibilityLabel,
+  children,
+}: PropsWithChildren<{ accessibilityLabel: string }>) {
+  return (
+    <View role="radiogroup" aria-label={accessibilityLabel} className="-mx-4">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-2 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import { Image } from "expo-image";
+import { View } from "react-native";
+
+import { ILLUSTRATIONS, type Illustration } from "@/theme/illustrations";
+
+import { AppText } from "./AppText";
+import { Button, type ButtonProps } from "./Button";
+
+type IllustratedMessageProps = {
+  illustration: Illustration;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+};
+
+/** An empty, error or offline state: a picture, what happened and the next step. */
+export function IllustratedMessage({
+  illustration,
+  title,
+  message,
+  action,
+}: IllustratedMessageProps) {
+  return (
+    <View className="items-center gap-2 px-6 pb-3 pt-8">
+      <View className="mb-3 h-44 w-44 items-center justify-center rounded-full bg-brand-subtle">
+        <Image accessibilityLabel="" source={ILLUSTRATIONS[illustration]} className="h-36 w-36" />
+      </View>
+      <AppText role="heading" variant="headline" className="text-center">
+        {title}
+      </AppText>
+      <AppText className="text-center text-foreground-muted">{message}</AppText>
+      {action && <Button {...action} className="mt-3 min-w-48" />}
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useIsOnline } from "@/hooks/connectivity";
+import { formatDateTime } from "@/utils/format";
+
+import { Banner } from "./Banner";
+import { IllustratedMessage } from "./IllustratedMessage";
+import { CardsSkeleton } from "./Skeleton";
+
+export type QueryState<Data> = Pick<
+  UseQueryResult<Data>,
+  "data" | "dataUpdatedAt" | "error" | "isFetching"
+> & {
+  refetch(): Promise<unknown>;
+};
+
+type QueryViewProps<Data> = {
+  query: QueryState<Data>;
+  /** The loading state, in the shape of the content. */
+  skeleton?: ReactNode;
+  children(data: Data): ReactNode;
+};
+
+/** Renders a query's loading, error and offline states, and `children` once it has data. */
+export function QueryView<Data>({
+  query,
+  skeleton = <CardsSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
+  const { t } = useTranslation();
+  const isOffline = !useIsOnline() || query.error?.code === "offline";
+  const retry = { label: t("common.retry"), onPress: () => void query.refetch() };
+
+  // A record that is gone, or no longer the user's, must not stay on screen from the cache.
+  if (query.data !== undefined && query.error?.status !== 404) {
+    return (
+      <>
+        {(isOffline || query.error) && (
+          <View className="px-4 pb-3">
+            {isOffline ? (
+              <Banner
+                icon="cloud-offline-outline"
+                message={t("common.offlineSavedAt", { time: formatDateTime(query.dataUpdatedAt) })}
+              />
+            ) : (
+              <Banner tone="warning" message={t("common.refreshFailed")} action={retry} />
+            )}
+          </View>
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
+  if (isOffline || query.error) {
+    return (
+      <IllustratedMessage
+        illustration="cloud"
+        title={t(isOffline ? "common.offlineTitle" : "common.errorTitle")}
+        message={query.error && !isOffline ? query.error.message : t("common.offlineMessage")}
+        action={{ ...retry, isBusy: query.isFetching }}
+      />
+    );
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t("common.loading")}
+      className="flex-1 gap-3 overflow-hidden px-4"
+    >
+      {skeleton}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { TextInput } from "react-native";
+
+import { createApiClient } from "@/api/client";
+import type { TokenStorage } from "@/api/tokens";
+import type { Services } from "@/services/ServicesContext";
+
+const TOKEN_STORAGE_KEY = "cabas.dev.tokens";
+
+const localTokenStorage: TokenStorage = {
+  load: async () => JSON.parse(localStorage.getItem(TOKEN_STORAGE_KEY) ?? "null"),
+  save: async (tokens) => localStorage.setItem(TOKEN_STORAGE_KEY, JSON.stringify(tokens)),
+};
+
+/** The e2e tests run a server for each test and name it in `cabasApiUrl`. */
+export function getBrowserApiUrl(defaultPort: number) {
+  return (
+    (globalThis as { cabasApiUrl?: string }).cabasApiUrl ??
+    `http://${location.hostname}:${defaultPort}`
+  );
+}
+
+/** Stand-ins for what a phone has and a browser lacks. */
+export function createBrowserServices(baseUrl: string): Omit<Services, "paymentSheet"> {
+  // Inputs inside a bottom sheet call this, and react-native-web does not define it.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  return {
+    api: createApiClient({ baseUrl, tokenStorage: localTokenStorage }),
+  };
+}

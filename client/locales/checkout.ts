@@ -1,0 +1,43 @@
+const en = {
+  start: "Checkout",
+  sheetTitle: "Payment",
+  deliveryTo: "Delivery to {{address}}",
+  card: "Debit or credit card",
+  cardMessage: "You'll enter your card on the bank's secure page.",
+  pay: "Pay {{total}}",
+  paid: "Thank you! Your payment went through.",
+  viewOrder: "View order",
+  offline: "You're offline. Your cart is saved; check out when you're connected.",
+  checking: "Checking your payment",
+  checkingMessage: "This can take a moment. You won't be charged twice.",
+  checkingOffline: "You're offline. We'll check again when you're connected.",
+  finishAtBank: "Finish on your bank's page, then come back here.",
+  openBank: "Open the bank's page",
+  cancel: "Cancel payment",
+  cancelOther: "Cancel it",
+  updatePrices: "Update cart",
+  buyAnyway: "Confirm",
+};
+
+const es: typeof en = {
+  start: "Tramitar pedido",
+  sheetTitle: "Pago",
+  deliveryTo: "Entrega en {{address}}",
+  card: "Tarjeta de débito o crédito",
+  cardMessage: "Introducirás tu tarjeta en la página segura del banco.",
+  pay: "Pagar {{total}}",
+  paid: "¡Gracias! Tu pago se ha completado.",
+  viewOrder: "Ver pedido",
+  offline: "No tienes conexión. Tu cesta está guardada; tramítala cuando la recuperes.",
+  checking: "Comprobando tu pago",
+  checkingMessage: "Puede tardar un momento. No te cobraremos dos veces.",
+  checkingOffline: "No tienes conexión. Lo comprobaremos cuando la recuperes.",
+  finishAtBank: "Termina en la página de tu banco y vuelve aquí.",
+  openBank: "Abrir la página del banco",
+  cancel: "Cancelar el pago",
+  cancelOther: "Cancelarlo",
+  updatePrices: "Actualizar",
+  buyAnyway: "Confirmar",
+};
+
+export const checkout = { en, es };

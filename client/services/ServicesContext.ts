@@ -1,0 +1,19 @@
+import { createContext, use } from "react";
+
+import type { ApiClient } from "@/api/client";
+
+import type { PaymentSheet } from "./paymentSheet";
+
+/** What an entry point hands to the app. */
+export type Services = {
+  api: ApiClient;
+  paymentSheet: PaymentSheet;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices requires a ServicesContext provider");
+  return services;
+}

@@ -1,0 +1,12 @@
+import { createApiClient } from "@/api/client";
+
+import { keychainTokenStorage } from "./keychainTokenStorage";
+import { bankPaymentSheet } from "./paymentSheet";
+import type { Services } from "./ServicesContext";
+
+export function createPhoneServices(baseUrl: string): Services {
+  return {
+    api: createApiClient({ baseUrl, tokenStorage: keychainTokenStorage }),
+    paymentSheet: bankPaymentSheet,
+  };
+}

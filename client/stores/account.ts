@@ -1,0 +1,36 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { create } from "zustand";
+import { persist } from "zustand/middleware";
+
+import type { Schema } from "@/api/types";
+
+import { buildPersistOptions } from "./deviceStorage";
+
+type AccountState = {
+  account: Schema<"Account"> | null;
+  /** True after the server ended the session, until the next sign-in. */
+  hasExpired: boolean;
+};
+
+export const useAccountStore = create(
+  persist<AccountState>(
+    () => ({ account: null, hasExpired: false }),
+    buildPersistOptions("account", 1),
+  ),
+);
+
+export function buildCacheStorageKey(accountId: string) {
+  return `cabas.cache.${accountId}`;
+}
+
+export function setSignedInAccount(account: Schema<"Account">) {
+  useAccountStore.setState({ account, hasExpired: false });
+}
+
+/** Leaves the account and erases its cached responses. Its cart and queued licence views stay. */
+export async function endSession({ hasExpired }: { hasExpired: boolean }) {
+  const { account } = useAccountStore.getState();
+  if (!account) return;
+  useAccountStore.setState({ account: null, hasExpired });
+  await AsyncStorage.removeItem(buildCacheStorageKey(account.id));
+}

@@ -1,0 +1,43 @@
+import { onlineManager } from "@tanstack/react-query";
+import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+
+import { bankPaymentSheet } from "@/services/paymentSheet";
+import { ServicesContext } from "@/services/ServicesContext";
+import { useAccountStore } from "@/stores/account";
+import { updateCart } from "@/stores/cart";
+
+import { PARENT } from "./fixtures";
+
+/** Renders the whole app through its real router. `account: null` starts signed out. */
+export function renderApp(url, { api, account = PARENT, cartLines, services: serviceOverrides }) {
+  useAccountStore.setState({ account, hasExpired: false });
+  if (cartLines) updateCart(account.id, () => ({ lines: cartLines }));
+  const services = {
+    api: api.client,
+    paymentSheet: { ...bankPaymentSheet, openAuthorization: jest.fn(async () => undefined) },
+    ...serviceOverrides,
+  };
+  renderRouter("./app", {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  return services;
+}
+
+export async function pressControl(name, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+export function setOnline(isOnline) {
+  return act(async () => onlineManager.setOnline(isOnline));
+}
+
+export function advanceTimers(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}

@@ -1,0 +1,31 @@
+import "@/locales/setup";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { onlineManager } from "@tanstack/react-query";
+import { configure } from "@testing-library/react-native";
+import i18next from "i18next";
+
+import { useAccountStore } from "@/stores/account";
+import { useCartStore } from "@/stores/cart";
+import { useConfirmationStore } from "@/stores/confirmation";
+import { useLicenceViewStore } from "@/stores/licenceViews";
+import { useSnackbarStore } from "@/stores/snackbar";
+
+// Time is fake under renderRouter; this covers a query's one retry.
+configure({ asyncUtilTimeout: 4000 });
+
+beforeEach(async () => {
+  for (const store of [
+    useAccountStore,
+    useCartStore,
+    useConfirmationStore,
+    useLicenceViewStore,
+    useSnackbarStore,
+  ]) {
+    store.setState(store.getInitialState());
+  }
+  onlineManager.setOnline(true);
+  jest.clearAllMocks();
+  await i18next.changeLanguage("en");
+  await AsyncStorage.clear();
+});
