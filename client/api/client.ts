@@ -43,6 +43,8 @@ export function createApiClient({ baseUrl, tokenStorage, adapter }: ApiClientOpt
   async function sendOnce<Body>(config: AxiosRequestConfig, accessToken?: string): Promise<Body> {
     const headers = {
       "Accept-Language": i18next.language,
+      // Without it axios labels FormData as URL-encoded on React Native, which Android rejects.
+      ...(config.data instanceof FormData && { "Content-Type": "multipart/form-data" }),
       ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     };
     try {

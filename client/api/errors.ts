@@ -1,4 +1,4 @@
-import { isAxiosError } from "axios";
+import { isAxiosError, type AxiosResponse } from "axios";
 import { t } from "i18next";
 
 import type { Schema } from "./types";
@@ -29,14 +29,21 @@ export function createOfflineError() {
   return new RequestError({ code: "offline", message: t("common.errors.offline") });
 }
 
+/** A download asks for bytes, and so gets its JSON error as bytes too. */
+function readErrorBody({ config, data, headers }: AxiosResponse): Schema<"Error"> | undefined {
+  const isEncodedJson =
+    config.responseType === "arraybuffer" && String(headers["content-type"]).includes("json");
+  return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 export function toRequestError(error: unknown): RequestError {
   if (error instanceof RequestError) return error;
   const unexpected = { code: "unexpected", message: t("common.errors.unexpected") };
   if (!isAxiosError<Schema<"Error">>(error)) return new RequestError(unexpected);
   if (error.response) {
     // A proxy's error page has no code.
-    const { data, status } = error.response;
-    return new RequestError(data?.code ? data : unexpected, status);
+    const body = readErrorBody(error.response);
+    return new RequestError(body?.code ? body : unexpected, error.response.status);
   }
   if (error.code === "ECONNABORTED" || error.code === "ETIMEDOUT") {
     return new RequestError({ code: "timeout", message: t("common.errors.timeout") });

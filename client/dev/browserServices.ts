@@ -4,6 +4,9 @@ import { createApiClient } from "@/api/client";
 import type { TokenStorage } from "@/api/tokens";
 import type { Services } from "@/services/ServicesContext";
 
+import { BrowserDateTimeDialog } from "./BrowserDateTimeDialog";
+import { browserFileService } from "./browserFileService";
+
 const TOKEN_STORAGE_KEY = "cabas.dev.tokens";
 
 const localTokenStorage: TokenStorage = {
@@ -25,5 +28,7 @@ export function createBrowserServices(baseUrl: string): Omit<Services, "paymentS
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   return {
     api: createApiClient({ baseUrl, tokenStorage: localTokenStorage }),
+    files: browserFileService,
+    DateTimeDialog: BrowserDateTimeDialog,
   };
 }

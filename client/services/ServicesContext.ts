@@ -1,13 +1,17 @@
-import { createContext, use } from "react";
+import { createContext, use, type ComponentType } from "react";
 
 import type { ApiClient } from "@/api/client";
 
+import type { DateTimeDialogProps } from "./dateTimeDialog";
+import type { FileService } from "./files";
 import type { PaymentSheet } from "./paymentSheet";
 
 /** What an entry point hands to the app. */
 export type Services = {
   api: ApiClient;
   paymentSheet: PaymentSheet;
+  files: FileService;
+  DateTimeDialog: ComponentType<DateTimeDialogProps>;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,5 +1,7 @@
 import { createApiClient } from "@/api/client";
 
+import { NativeDateTimeDialog } from "./dateTimeDialog";
+import { phoneFileService } from "./files";
 import { keychainTokenStorage } from "./keychainTokenStorage";
 import { bankPaymentSheet } from "./paymentSheet";
 import type { Services } from "./ServicesContext";
@@ -8,5 +10,7 @@ export function createPhoneServices(baseUrl: string): Services {
   return {
     api: createApiClient({ baseUrl, tokenStorage: keychainTokenStorage }),
     paymentSheet: bankPaymentSheet,
+    files: phoneFileService,
+    DateTimeDialog: NativeDateTimeDialog,
   };
 }

@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 
+import { NativeDateTimeDialog } from "@/services/dateTimeDialog";
 import { bankPaymentSheet } from "@/services/paymentSheet";
 import { ServicesContext } from "@/services/ServicesContext";
 import { useAccountStore } from "@/stores/account";
@@ -15,6 +16,8 @@ export function renderApp(url, { api, account = PARENT, cartLines, services: ser
   const services = {
     api: api.client,
     paymentSheet: { ...bankPaymentSheet, openAuthorization: jest.fn(async () => undefined) },
+    files: { shareFile: jest.fn(async () => undefined), toFormPart: (file) => file.name },
+    DateTimeDialog: NativeDateTimeDialog,
     ...serviceOverrides,
   };
   renderRouter("./app", {

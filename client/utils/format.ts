@@ -56,3 +56,7 @@ export function joinDetails(...parts: (string | false | null | undefined)[]) {
 export function getFirstName(fullName: string) {
   return fullName.split(" ")[0] ?? fullName;
 }
+
+export function formatCount(count: number) {
+  return count.toLocaleString(getLocale());
+}

@@ -4,6 +4,8 @@ import { z } from "zod";
 
 import type { RequestError } from "@/api/errors";
 
+import { getLocale } from "./format";
+
 /** A zod error option that is translated when validation runs, not when the schema is built. */
 export function translateError(key: ParseKeys) {
   return { error: () => t(key) };
@@ -32,6 +34,21 @@ export const optionalPhoneSchema = z
   .trim()
   .regex(/^(\+?\d[\d ().-]{5,19})?$/, translateError("common.validation.phone"))
   .transform((value) => value || undefined);
+
+/** Euros typed with a decimal point or comma; the result is in cents. */
+export const priceSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{1,4}([.,]\d{1,2})?$/, translateError("common.validation.price"))
+  .transform((value) => Math.round(Number(value.replace(",", ".")) * 100));
+
+/** The text that priceSchema reads back as `cents`. */
+export function formatPriceInput(cents: number) {
+  return (cents / 100).toLocaleString(getLocale(), {
+    minimumFractionDigits: 2,
+    useGrouping: false,
+  });
+}
 
 /** Puts each refused field's message under that field, and any other error in `errors.root`. */
 export function showServerError<Values extends FieldValues, Output>(

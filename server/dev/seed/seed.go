@@ -48,6 +48,10 @@ func EnsureSeeded(db *gorm.DB, gateway payment.Gateway) error {
 			s.seedLogins,
 			s.seedFamilies,
 			s.seedOrders,
+			s.seedReturns,
+			s.seedActivities,
+			s.seedShop,
+			s.seedAlerts,
 			s.discardMail,
 		} {
 			if err := step(); err != nil {

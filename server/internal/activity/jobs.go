@@ -1,0 +1,6 @@
+package activity
+
+import "cabas/internal/jobs"
+
+// RegisterJobs adds the package's jobs.
+func RegisterJobs(registry *jobs.Registry) {}

@@ -1,0 +1,6 @@
+package payment
+
+import "cabas/internal/jobs"
+
+// RegisterJobs adds the package's jobs.
+func RegisterJobs(registry *jobs.Registry, gateway Gateway) {}
