@@ -96,6 +96,25 @@ func (g *Gateway) QueryCharge(ctx context.Context, paymentRef string) (payment.C
 	return result, err
 }
 
+// Refund implements payment.Gateway. It refuses only a payment that was never charged, so a refund that
+// is repeated or too large shows in the ledger.
+func (g *Gateway) Refund(ctx context.Context, paymentRef string, amountCents int) (payment.RefundResult, error) {
+	result := g.db.WithContext(ctx).Exec(`
+		UPDATE dev_charges SET refunded_cents = refunded_cents + ?
+		WHERE id = (SELECT min(id) FROM dev_charges WHERE payment_ref = ? AND outcome = ?)`,
+		amountCents, paymentRef, payment.OutcomeApproved)
+	if result.RowsAffected == 0 {
+		return payment.RefundResult{RefusalCode: "charge_not_found"}, result.Error
+	}
+	return payment.RefundResult{IsRefunded: true}, result.Error
+}
+
+// QueryRefundedCents implements payment.Gateway.
+func (g *Gateway) QueryRefundedCents(ctx context.Context, paymentRef string) (int, error) {
+	return database.ScanOne[int](g.db.WithContext(ctx).Raw(
+		`SELECT coalesce(sum(refunded_cents), 0) FROM dev_charges WHERE payment_ref = ?`, paymentRef))
+}
+
 // CompleteChallenge decides a charge that waits on the bank page.
 func (g *Gateway) CompleteChallenge(ctx context.Context, paymentRef string, outcome payment.Outcome) error {
 	return g.db.WithContext(ctx).Exec(`

@@ -11,10 +11,10 @@ import (
 	"gorm.io/gorm"
 
 	"cabas/api"
+	"cabas/internal/alert"
 	"cabas/internal/apperror"
 	"cabas/internal/i18n"
 	"cabas/internal/jobs"
-	"cabas/internal/order"
 	"cabas/internal/payment"
 )
 
@@ -68,9 +68,7 @@ func ClosePayment(db *gorm.DB, paymentRef string, status payment.Status) (paymen
 		if current.Status != payment.StatusPending {
 			return nil
 		}
-		current.Status, current.DeclineCode = status, string(status)
-		current.ReconcileUntil = new(tx.NowFunc().Add(lateApprovalWindow))
-		return order.DeletePending(tx, paymentRef)
+		return abandonPayment(tx, current, status, string(status))
 	})
 }
 
@@ -107,7 +105,8 @@ func flagUnresolvedPayment(db *gorm.DB, paymentRef string) error {
 		if current.Status != payment.StatusPending {
 			return nil
 		}
-		return raiseUnresolvedAlert(tx, *current)
+		params := i18n.Params{"PaymentRef": current.PaymentRef, "AmountCents": current.AmountCents}
+		return alert.Raise(tx, alert.KindPaymentUnresolved, current.ID, params)
 	})
 	return err
 }

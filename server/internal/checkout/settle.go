@@ -20,15 +20,13 @@ func ApplyChargeResult(db *gorm.DB, paymentRef string, result payment.ChargeResu
 		isPending := current.Status == payment.StatusPending
 		switch {
 		case isPending && result.Outcome == payment.OutcomeApproved:
-			current.Status = payment.StatusApproved
-			return settleOrder(tx, paymentRef)
+			return approvePayment(tx, current)
 		case isPending && result.Outcome == payment.OutcomeDeclined:
-			current.Status, current.DeclineCode = payment.StatusDeclined, result.DeclineCode
-			return order.DeletePending(tx, paymentRef)
+			return abandonPayment(tx, current, payment.StatusDeclined, result.DeclineCode)
 		case isPending && result.AuthorizationURL != "":
 			current.AuthorizationURL = result.AuthorizationURL
 		case result.Outcome == payment.OutcomeApproved && current.Status != payment.StatusApproved:
-			return recordLateApproval(tx, current)
+			return refundLateApproval(tx, current)
 		}
 		return nil
 	})
@@ -54,9 +52,20 @@ func updatePayment(db *gorm.DB, paymentRef string, change func(tx *gorm.DB, curr
 	return current, err
 }
 
-// settleOrder marks a payment's order paid, issues its licences and queues its notices.
-func settleOrder(tx *gorm.DB, paymentRef string) error {
-	orderID, err := order.GetIDByPaymentRef(tx, paymentRef)
+// abandonPayment gives a pending payment an unpaid status and deletes its order.
+func abandonPayment(tx *gorm.DB, current *payment.Payment, status payment.Status, declineCode string) error {
+	current.Status, current.DeclineCode = status, declineCode
+	// Only a direct decline is final: a bank page may let the parent try another card after one.
+	if status != payment.StatusDeclined || current.AuthorizationURL != "" {
+		current.ReconcileUntil = new(tx.NowFunc().Add(lateApprovalWindow))
+	}
+	return order.DeletePending(tx, current.PaymentRef)
+}
+
+// approvePayment marks a pending payment's order paid, issues its licences and queues its notices.
+func approvePayment(tx *gorm.DB, current *payment.Payment) error {
+	current.Status = payment.StatusApproved
+	orderID, err := order.GetIDByPaymentRef(tx, current.PaymentRef)
 	if err != nil {
 		return err
 	}
@@ -86,16 +95,12 @@ func settleOrder(tx *gorm.DB, paymentRef string) error {
 	})
 }
 
-// recordLateApproval handles money collected for a payment whose order is already gone.
-func recordLateApproval(tx *gorm.DB, current *payment.Payment) error {
+// refundLateApproval returns the money collected for a payment whose order is already gone.
+func refundLateApproval(tx *gorm.DB, current *payment.Payment) error {
 	if current.LateApprovedAt != nil {
 		return nil
 	}
 	current.LateApprovedAt, current.ReconcileUntil = new(tx.NowFunc()), nil
-	return raiseUnresolvedAlert(tx, *current)
-}
-
-func raiseUnresolvedAlert(tx *gorm.DB, unresolved payment.Payment) error {
-	params := i18n.Params{"PaymentRef": unresolved.PaymentRef, "AmountCents": unresolved.AmountCents}
-	return alert.Raise(tx, alert.KindPaymentUnresolved, unresolved.ID, params)
+	_, err := payment.RequestRefund(tx, payment.NewRefund{PaymentRef: current.PaymentRef, AmountCents: current.AmountCents})
+	return err
 }

@@ -12,6 +12,10 @@ type Gateway interface {
 	Charge(ctx context.Context, charge Charge) (ChargeResult, error)
 	// QueryCharge reports OutcomePending for a paymentRef that the processor has not decided or not seen.
 	QueryCharge(ctx context.Context, paymentRef string) (ChargeResult, error)
+	// Refund returns money to the card of a charge. It is not idempotent: each call may move money.
+	Refund(ctx context.Context, paymentRef string, amountCents int) (RefundResult, error)
+	// QueryRefundedCents returns the sum of the refunds that the processor has made for a paymentRef.
+	QueryRefundedCents(ctx context.Context, paymentRef string) (int, error)
 }
 
 // Charge is a request to collect money.
@@ -39,4 +43,11 @@ type ChargeResult struct {
 	DeclineCode string
 	// AuthorizationURL is the bank page on which the parent completes a pending charge.
 	AuthorizationURL string
+}
+
+// RefundResult is the gateway's definite answer about a refund.
+type RefundResult struct {
+	IsRefunded bool
+	// RefusalCode is the processor's own code.
+	RefusalCode string
 }

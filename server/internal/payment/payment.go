@@ -1,4 +1,4 @@
-// Package payment holds the record of each attempt to pay, and the interface of the card processor.
+// Package payment holds the record of each attempt to pay, its refunds, and the interface of the card processor.
 package payment
 
 import (
@@ -54,6 +54,11 @@ func InsertPending(tx *gorm.DB, payment *Payment) (bool, error) {
 func GetByIdempotencyKey(db *gorm.DB, parentID uuid.UUID, idempotencyKey string) (Payment, error) {
 	return database.ScanOne[Payment](db.Raw(
 		`SELECT * FROM payments WHERE parent_id = ? AND idempotency_key = ?`, parentID, idempotencyKey))
+}
+
+// Get returns a payment by its id.
+func Get(db *gorm.DB, paymentID uuid.UUID) (Payment, error) {
+	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE id = ?`, paymentID))
 }
 
 // GetPending returns a parent's pending payment.
