@@ -335,6 +335,121 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /staff/barcodes:
+    post:
+      tags:
+        - barcodes
+      operationId: linkShopBarcode
+      summary: Links a barcode to a size that the caller's shop lists
+      x-roles:
+        - shop
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - barcode
+                - productId
+              properties:
+                barcode:
+                  type: string
+                  maxLength: 200
+                productId:
+                  $ref: "#/components/schemas/Id"
+                variant:
+                  type: string
+                  maxLength: 50
+                  x-go-type-skip-optional-pointer: true
+      responses:
+        "201":
+          description: The link. A barcode of another product or size is `barcode_taken`
+            (409).
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Barcode"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/products/{id}/barcodes:
+    get:
+      tags:
+        - barcodes
+      operationId: listProductBarcodes
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The product's barcodes, in the order of its sizes.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Barcode"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - barcodes
+      operationId: linkProductBarcode
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - barcode
+              properties:
+                barcode:
+                  type: string
+                  maxLength: 200
+                variant:
+                  type: string
+                  maxLength: 50
+                  x-go-type-skip-optional-pointer: true
+      responses:
+        "201":
+          description: The link. A barcode of another product or size is `barcode_taken`
+            (409).
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Barcode"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/barcodes/{barcode}:
+    delete:
+      tags:
+        - barcodes
+      operationId: unlinkBarcode
+      x-roles:
+        - admin
+      parameters:
+        - name: barcode
+          in: path
+          required: true
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "204":
+          description: The barcode is no longer linked.
+        default:
+          $ref: "#/components/responses/Error"
   /checkout:
     post:
       tags:
@@ -729,6 +844,245 @@ paths:
                       $ref: "#/components/schemas/YearGroup"
                   nextCursor:
                     $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/sales:
+    get:
+      tags:
+        - staff-sales
+      operationId: listCounterSales
+      x-roles:
+        - shop
+      parameters:
+        - name: date
+          in: query
+          description: By default today, or any day when there is a `search`.
+          schema:
+            type: string
+            format: date
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The school's sales, newest first. `search` matches number, item and
+            size.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/CounterSale"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - staff-sales
+      operationId: createCounterSale
+      summary: Sells every line or none; repeating the request with its key replays
+        the result
+      x-roles:
+        - shop
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CounterSaleInput"
+      responses:
+        "201":
+          description: The sale. Refusals are `insufficient_stock` and
+            `sale_price_changed` (409).
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CounterSale"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/sales/totals:
+    get:
+      tags:
+        - staff-sales
+      operationId: getCounterTotals
+      x-roles:
+        - shop
+      parameters:
+        - name: date
+          in: query
+          description: By default today.
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: One day's sales and refunds for each payment method.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CounterTotals"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/sales/{id}:
+    get:
+      tags:
+        - staff-sales
+      operationId: getCounterSale
+      x-roles:
+        - shop
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: One of the school's sales.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CounterSale"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/sales/{id}/returns:
+    post:
+      tags:
+        - staff-sales
+      operationId: createCounterReturn
+      summary: Refunds units of one line, or swaps their size; repeating the request
+        changes nothing
+      x-roles:
+        - shop
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CounterReturnInput"
+      responses:
+        "201":
+          description: The updated sale. Refusals are `sale_qty_exceeded` and
+            `insufficient_stock` (409).
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CounterSale"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/shop:
+    get:
+      tags:
+        - staff-stock
+      operationId: getStaffShop
+      x-roles:
+        - shop
+      responses:
+        "200":
+          description: The caller's school. Without `shopEnabled`, sales and stock changes
+            answer 409.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffShop"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/stock:
+    get:
+      tags:
+        - staff-stock
+      operationId: listStockItems
+      x-roles:
+        - shop
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: barcode
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+      responses:
+        "200":
+          description: One item for each size. `search` matches name, SKU and size, or a
+            whole barcode.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StockItem"
+        default:
+          $ref: "#/components/responses/Error"
+  /staff/stock-moves:
+    get:
+      tags:
+        - staff-stock
+      operationId: listStockMoves
+      x-roles:
+        - shop
+      parameters:
+        - name: productId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: reason
+          in: query
+          schema:
+            $ref: "#/components/schemas/StockMoveReason"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The school's stock moves, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/StockMove"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - staff-stock
+      operationId: createStockMove
+      summary: Changes one size's stock; repeating the request with its key replays
+        the result
+      x-roles:
+        - shop
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StockMoveInput"
+      responses:
+        "201":
+          description: The move. One that would take `onHand` below 0 is
+            `insufficient_stock` (409).
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StockMove"
         default:
           $ref: "#/components/responses/Error"
   /healthz:
@@ -1174,6 +1528,20 @@ components:
           type: string
         account:
           $ref: "#/components/schemas/Account"
+    Barcode:
+      type: object
+      required:
+        - barcode
+        - productId
+        - variant
+      properties:
+        barcode:
+          type: string
+          description: The normalised code.
+        productId:
+          $ref: "#/components/schemas/Id"
+        variant:
+          type: string
     CartLine:
       type: object
       required:
@@ -1585,6 +1953,303 @@ components:
       properties:
         name:
           type: string
+    CounterPaymentMethod:
+      type: string
+      enum:
+        - cash
+        - card
+    CounterSaleInput:
+      type: object
+      required:
+        - idempotencyKey
+        - paymentMethod
+        - lines
+      properties:
+        idempotencyKey:
+          $ref: "#/components/schemas/IdempotencyKey"
+        paymentMethod:
+          $ref: "#/components/schemas/CounterPaymentMethod"
+        expectedTotalCents:
+          type: integer
+          format: int32
+          minimum: 0
+        lines:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/CounterSaleLineInput"
+    CounterSaleLineInput:
+      type: object
+      required:
+        - productId
+        - qty
+      properties:
+        productId:
+          $ref: "#/components/schemas/Id"
+        variant:
+          type: string
+          maxLength: 50
+          x-go-type-skip-optional-pointer: true
+        qty:
+          $ref: "#/components/schemas/Quantity"
+    CounterSale:
+      type: object
+      required:
+        - id
+        - number
+        - paymentMethod
+        - totalCents
+        - staffName
+        - createdAt
+        - lines
+        - returns
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: integer
+        paymentMethod:
+          $ref: "#/components/schemas/CounterPaymentMethod"
+        totalCents:
+          type: integer
+        staffName:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        lines:
+          type: array
+          items:
+            $ref: "#/components/schemas/CounterSaleLine"
+        returns:
+          type: array
+          items:
+            $ref: "#/components/schemas/CounterReturn"
+    CounterSaleLine:
+      type: object
+      required:
+        - id
+        - productId
+        - name
+        - variant
+        - qty
+        - unitCents
+        - returnedQty
+        - isReplacement
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        productId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        imageId:
+          $ref: "#/components/schemas/Id"
+        variant:
+          type: string
+        qty:
+          type: integer
+        unitCents:
+          type: integer
+        returnedQty:
+          type: integer
+          description: Units refunded or swapped.
+        isReplacement:
+          type: boolean
+          description: Handed out by a swap and not part of the total.
+    CounterReturnInput:
+      type: object
+      required:
+        - idempotencyKey
+        - lineId
+        - qty
+      properties:
+        idempotencyKey:
+          $ref: "#/components/schemas/IdempotencyKey"
+        lineId:
+          $ref: "#/components/schemas/Id"
+        qty:
+          $ref: "#/components/schemas/Quantity"
+        newVariant:
+          type: string
+          maxLength: 50
+          description: Present for a swap.
+        isDamaged:
+          description: Damaged units do not go back into stock.
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+    CounterReturn:
+      type: object
+      required:
+        - id
+        - name
+        - variant
+        - qty
+        - refundCents
+        - isDamaged
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        variant:
+          type: string
+        qty:
+          type: integer
+        refundCents:
+          type: integer
+        newVariant:
+          type: string
+        isDamaged:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    CounterTotals:
+      type: object
+      required:
+        - date
+        - methods
+      properties:
+        date:
+          type: string
+          format: date
+        methods:
+          type: array
+          items:
+            $ref: "#/components/schemas/CounterMethodTotal"
+    CounterMethodTotal:
+      type: object
+      required:
+        - paymentMethod
+        - saleCount
+        - salesCents
+        - refundsCents
+      properties:
+        paymentMethod:
+          $ref: "#/components/schemas/CounterPaymentMethod"
+        saleCount:
+          type: integer
+        salesCents:
+          type: integer
+        refundsCents:
+          type: integer
+          description: Refunds paid on that day.
+    StaffShop:
+      type: object
+      required:
+        - schoolName
+        - shopEnabled
+      properties:
+        schoolName:
+          type: string
+        shopEnabled:
+          type: boolean
+    StockItem:
+      type: object
+      required:
+        - productId
+        - name
+        - priceCents
+        - variant
+        - onHand
+        - level
+      properties:
+        productId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        imageId:
+          $ref: "#/components/schemas/Id"
+        priceCents:
+          type: integer
+        variant:
+          type: string
+        onHand:
+          type: integer
+        level:
+          $ref: "#/components/schemas/StockLevel"
+    StockLevel:
+      type: string
+      enum:
+        - normal
+        - low
+        - empty
+    StockMoveReason:
+      type: string
+      enum:
+        - sale
+        - return
+        - adjust
+        - delivery
+    StockMoveInput:
+      type: object
+      required:
+        - idempotencyKey
+        - productId
+        - delta
+        - reason
+      properties:
+        idempotencyKey:
+          $ref: "#/components/schemas/IdempotencyKey"
+        productId:
+          $ref: "#/components/schemas/Id"
+        variant:
+          type: string
+          maxLength: 50
+          x-go-type-skip-optional-pointer: true
+        delta:
+          description: Positive for a delivery or a return, negative for a sale, and never
+            0.
+          type: integer
+          format: int32
+          minimum: -9999
+          maximum: 9999
+        reason:
+          $ref: "#/components/schemas/StockMoveReason"
+        note:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+    StockMove:
+      type: object
+      required:
+        - id
+        - productId
+        - name
+        - variant
+        - delta
+        - onHandAfter
+        - reason
+        - note
+        - staffId
+        - staffName
+        - at
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        productId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        variant:
+          type: string
+        delta:
+          type: integer
+        onHandAfter:
+          type: integer
+        reason:
+          $ref: "#/components/schemas/StockMoveReason"
+        note:
+          type: string
+        saleId:
+          $ref: "#/components/schemas/Id"
+        staffId:
+          $ref: "#/components/schemas/Id"
+        staffName:
+          type: string
+        at:
+          $ref: "#/components/schemas/Instant"
     LegalLinks:
       type: object
       properties:
