@@ -64,11 +64,89 @@ paths:
                 $ref: "#/components/schemas/SavedAddress"
         default:
           $ref: "#/components/responses/Error"
-  /admin/suppliers:
+  /admin/book-lists:
+    get:
+      tags:
+        - admin-book-lists
+      operationId: listBookLists
+      x-roles:
+        - admin
+      parameters:
+        - name: schoolYear
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SchoolStartYear"
+        - name: schoolId
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: One school's list for each year group, youngest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/BookListOverview"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/book-list-entries:
+    get:
+      tags:
+        - admin-book-lists
+      operationId: listBookListEntries
+      x-roles:
+        - admin
+      parameters:
+        - name: schoolYear
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/SchoolStartYear"
+        - name: schoolId
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: yearGroup
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Name"
+      responses:
+        "200":
+          description: One list's books by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/BookListEntryDetail"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       tags:
-        - admin-catalogue
-      operationId: createSupplier
+        - admin-book-lists
+      operationId: createBookListEntry
       x-roles:
         - admin
       requestBody:
@@ -76,17 +154,117 @@ paths:
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/SupplierInput"
+              $ref: "#/components/schemas/BookListEntryInput"
       responses:
         "201":
-          description: The new supplier.
+          description: The new entry, by default in the current school year.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Supplier"
+                $ref: "#/components/schemas/BookListEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/book-list-entries/{id}:
+    patch:
+      tags:
+        - admin-book-lists
+      operationId: updateBookListEntry
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BookListEntryChange"
+      responses:
+        "204":
+          description: The entry is saved.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-book-lists
+      operationId: deleteBookListEntry
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The book is off the list.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/book-list-copies:
+    post:
+      tags:
+        - admin-book-lists
+      operationId: copyBookList
+      summary: Adds the source list's books to the target list, whose own entries stay
+        as they are
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BookListCopyInput"
+      responses:
+        "200":
+          description: What happened to the books of the source list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BookListCopyResult"
         default:
           $ref: "#/components/responses/Error"
   /admin/products:
+    get:
+      tags:
+        - admin-catalogue
+      operationId: listAdminProducts
+      x-roles:
+        - admin
+      parameters:
+        - name: area
+          in: query
+          schema:
+            $ref: "#/components/schemas/Area"
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: archived
+          in: query
+          description: Lists the archived products in place of those on sale.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The products by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminProduct"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       tags:
         - admin-catalogue
@@ -108,35 +286,198 @@ paths:
                 $ref: "#/components/schemas/AdminProduct"
         default:
           $ref: "#/components/responses/Error"
-  /admin/book-list-entries:
-    post:
+  /admin/products/{id}:
+    get:
       tags:
         - admin-catalogue
-      operationId: createBookListEntry
+      operationId: getAdminProduct
       x-roles:
         - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The product.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminProduct"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - admin-catalogue
+      operationId: updateProduct
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/BookListEntryInput"
+              $ref: "#/components/schemas/ProductInput"
       responses:
-        "201":
-          description: The new entry, in the current school year.
+        "200":
+          description: The product. Existing order lines keep their values.
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/BookListEntry"
+                $ref: "#/components/schemas/AdminProduct"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/products/{id}/archival:
+    put:
+      tags:
+        - admin-catalogue
+      operationId: archiveProduct
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The product is off sale.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-catalogue
+      operationId: restoreProduct
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The product is on sale.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/products/{id}/image:
+    post:
+      tags:
+        - admin-catalogue
+      operationId: uploadProductImage
+      summary: Takes a JPEG, PNG or WebP file of up to 5 MB and 25 megapixels
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required:
+                - file
+              properties:
+                file:
+                  type: string
+                  format: binary
+      responses:
+        "204":
+          description: The product has the image.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-catalogue
+      operationId: removeProductImage
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The product has no image.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/licence-pools:
+    get:
+      tags:
+        - admin-catalogue
+      operationId: listLicencePools
+      x-roles:
+        - admin
+      parameters:
+        - name: isEmpty
+          in: query
+          description: Keeps only the pools without a free code.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: By name, the books with a licence that are on sale or have pending
+            units.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/LicencePoolSummary"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
         default:
           $ref: "#/components/responses/Error"
   /admin/parents:
+    get:
+      tags:
+        - admin-people
+      operationId: listParents
+      x-roles:
+        - admin
+      parameters:
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/AccountStatus"
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The parents by name. Anonymised ones appear only under their own
+            status.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminAccount"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       tags:
         - admin-people
       operationId: createParent
       x-roles:
         - admin
+      parameters:
+        - name: pupilId
+          in: query
+          description: A pupil to link to the new parent.
+          schema:
+            $ref: "#/components/schemas/Id"
       requestBody:
         required: true
         content:
@@ -152,7 +493,75 @@ paths:
                 $ref: "#/components/schemas/Account"
         default:
           $ref: "#/components/responses/Error"
+  /admin/parents/{id}:
+    put:
+      tags:
+        - admin-people
+      operationId: updateParent
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ParentInput"
+      responses:
+        "200":
+          description: The parent. A new email ends sessions and password links.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminAccount"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/parents/{id}/anonymisation:
+    post:
+      tags:
+        - admin-people
+      operationId: anonymiseParent
+      summary: Irreversible; 409 while an order or a return is open
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The parent's personal data is erased.
+        default:
+          $ref: "#/components/responses/Error"
   /admin/staff:
+    get:
+      tags:
+        - admin-people
+      operationId: listStaffUsers
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The shop staff and administrators by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminAccount"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
     post:
       tags:
         - admin-people
@@ -174,10 +583,196 @@ paths:
                 $ref: "#/components/schemas/Account"
         default:
           $ref: "#/components/responses/Error"
-  /admin/pupils:
+  /admin/staff/{id}:
+    put:
+      tags:
+        - admin-people
+      operationId: updateStaffUser
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StaffUserInput"
+      responses:
+        "200":
+          description: The staff user. A new email, role or school ends sessions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminAccount"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/accounts/{id}:
+    get:
+      tags:
+        - admin-people
+      operationId: getAdminAccount
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The parent or staff user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminAccount"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/accounts/{id}/invitation:
     post:
       tags:
         - admin-people
+      operationId: inviteAccount
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The invitation is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/accounts/{id}/deactivation:
+    put:
+      tags:
+        - admin-people
+      operationId: deactivateAccount
+      summary: 409 for the last administrator who can sign in
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The account is signed out and cannot sign in.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-people
+      operationId: reactivateAccount
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The account can sign in.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/school-invitations:
+    get:
+      tags:
+        - admin-people
+      operationId: listSchoolInvitations
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: For each school, its current pupils' parents by account status.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/SchoolInvitationSummary"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/schools/{id}/invitations:
+    post:
+      tags:
+        - admin-people
+      operationId: inviteSchoolParents
+      summary: Invites the school's parents who have never been invited
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: isReminder
+          in: query
+          description: Writes to the parents whose invitation is over a day old and
+            unanswered.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: The number of invitations queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SchoolInvitationResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/pupils:
+    get:
+      tags:
+        - admin-pupils
+      operationId: listAdminPupils
+      x-roles:
+        - admin
+      parameters:
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: yearGroup
+          in: query
+          schema:
+            $ref: "#/components/schemas/Name"
+        - name: hasLeft
+          in: query
+          description: Lists the pupils who have left in place of the current ones.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+        - name: hasNoParent
+          in: query
+          description: Keeps only the pupils without a linked parent.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The pupils by name. A search matches the name, or the whole
+            external id.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminPupil"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - admin-pupils
       operationId: createPupil
       x-roles:
         - admin
@@ -194,6 +789,233 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Pupil"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/pupils/{id}:
+    get:
+      tags:
+        - admin-pupils
+      operationId: getAdminPupil
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The pupil.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminPupil"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - admin-pupils
+      operationId: updatePupil
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PupilChange"
+      responses:
+        "200":
+          description: The pupil. A change of school ends enrolments and waiting-list
+            entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminPupil"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/pupils/{id}/parents/{parentId}:
+    put:
+      tags:
+        - admin-pupils
+      operationId: linkParent
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: parentId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The parent is linked.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-pupils
+      operationId: unlinkParent
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: parentId
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The link is removed, and no import restores it.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/pupils/{id}/departure:
+    put:
+      tags:
+        - admin-pupils
+      operationId: markPupilLeft
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The pupil has left and has no enrolments.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-pupils
+      operationId: readmitPupil
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The pupil is a current pupil.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/pupils/{id}/anonymisation:
+    post:
+      tags:
+        - admin-pupils
+      operationId: anonymisePupil
+      summary: Irreversible; 409 while an order or a return is open
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The pupil's personal data is erased.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/suppliers:
+    get:
+      tags:
+        - admin-suppliers
+      operationId: listSuppliers
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The suppliers by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Supplier"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - admin-suppliers
+      operationId: createSupplier
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SupplierInput"
+      responses:
+        "201":
+          description: The new supplier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Supplier"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/suppliers/{id}:
+    get:
+      tags:
+        - admin-suppliers
+      operationId: getSupplier
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The supplier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Supplier"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - admin-suppliers
+      operationId: updateSupplier
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SupplierInput"
+      responses:
+        "200":
+          description: The supplier.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Supplier"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-suppliers
+      operationId: deleteSupplier
+      summary: Deletes a supplier that has no products or orders
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The supplier is deleted.
         default:
           $ref: "#/components/responses/Error"
   /auth/login:
@@ -820,6 +1642,87 @@ paths:
                 $ref: "#/components/schemas/School"
         default:
           $ref: "#/components/responses/Error"
+  /admin/schools/{id}:
+    get:
+      tags:
+        - schools
+      operationId: getSchool
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The school.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/School"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - schools
+      operationId: updateSchool
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SchoolInput"
+      responses:
+        "200":
+          description: The school.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/School"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - schools
+      operationId: deleteSchool
+      summary: Deletes a school that no other record refers to
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The school is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/school-years:
+    get:
+      tags:
+        - schools
+      operationId: listSchoolYears
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: The school years, latest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/SchoolYear"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
   /admin/year-groups:
     get:
       tags:
@@ -844,6 +1747,87 @@ paths:
                       $ref: "#/components/schemas/YearGroup"
                   nextCursor:
                     $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - schools
+      operationId: createYearGroup
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/YearGroup"
+      responses:
+        "201":
+          description: The new year group, last in the order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/YearGroup"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      tags:
+        - schools
+      operationId: renameYearGroup
+      x-roles:
+        - admin
+      parameters:
+        - name: name
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Name"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/YearGroup"
+      responses:
+        "204":
+          description: Every record has the new name.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - schools
+      operationId: deleteYearGroup
+      summary: Deletes a year group that no other record refers to
+      x-roles:
+        - admin
+      parameters:
+        - name: name
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Name"
+      responses:
+        "204":
+          description: The year group is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/year-groups/order:
+    put:
+      tags:
+        - schools
+      operationId: reorderYearGroups
+      summary: 409 unless `names` holds exactly the existing year groups
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/YearGroupOrder"
+      responses:
+        "204":
+          description: The order is saved.
         default:
           $ref: "#/components/responses/Error"
   /staff/sales:
@@ -1247,41 +2231,120 @@ components:
               $ref: "#/components/schemas/Id"
             isDefault:
               type: boolean
-    Area:
-      type: string
-      enum:
-        - book
-        - supply
-        - uniform
-    SupplierInput:
+    BookListEntryInput:
       type: object
       required:
-        - name
-        - noticeEmail
-        - handlesReturns
+        - schoolId
+        - yearGroup
+        - productId
+        - required
       properties:
-        name:
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        yearGroup:
           $ref: "#/components/schemas/Name"
-        noticeEmail:
-          $ref: "#/components/schemas/Email"
-        handlesReturns:
+        productId:
+          $ref: "#/components/schemas/Id"
+        required:
           type: boolean
-        returnAddress:
-          type: string
-          maxLength: 500
-        language:
-          description: The language of the supplier's notices; by default the request's.
-          type: string
-          pattern: ^(en|es)$
-    Supplier:
+        schoolYear:
+          $ref: "#/components/schemas/SchoolStartYear"
+    BookListEntry:
       allOf:
-        - $ref: "#/components/schemas/SupplierInput"
+        - $ref: "#/components/schemas/BookListEntryInput"
         - type: object
           required:
             - id
           properties:
             id:
               $ref: "#/components/schemas/Id"
+    BookListEntryChange:
+      type: object
+      required:
+        - required
+      properties:
+        required:
+          type: boolean
+    BookListKey:
+      type: object
+      required:
+        - schoolYear
+        - schoolId
+        - yearGroup
+      properties:
+        schoolYear:
+          $ref: "#/components/schemas/SchoolStartYear"
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        yearGroup:
+          $ref: "#/components/schemas/Name"
+    BookListOverview:
+      type: object
+      required:
+        - yearGroup
+        - requiredCount
+        - optionalCount
+        - requiredCents
+      properties:
+        yearGroup:
+          type: string
+        requiredCount:
+          type: integer
+        optionalCount:
+          type: integer
+        requiredCents:
+          type: integer
+    BookListEntryDetail:
+      type: object
+      required:
+        - id
+        - productId
+        - name
+        - priceCents
+        - archived
+        - required
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        productId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        priceCents:
+          type: integer
+        imageId:
+          $ref: "#/components/schemas/Id"
+        archived:
+          type: boolean
+        required:
+          type: boolean
+    BookListCopyInput:
+      type: object
+      required:
+        - source
+        - target
+      properties:
+        source:
+          $ref: "#/components/schemas/BookListKey"
+        target:
+          $ref: "#/components/schemas/BookListKey"
+    BookListCopyResult:
+      type: object
+      required:
+        - copiedCount
+        - unavailableCount
+      properties:
+        copiedCount:
+          type: integer
+        unavailableCount:
+          type: integer
+          description: Books that are archived or not sold at the target school.
+    Area:
+      type: string
+      enum:
+        - book
+        - supply
+        - uniform
     ProductInput:
       type: object
       required:
@@ -1358,6 +2421,7 @@ components:
         - priceCents
         - vatRate
         - supplierId
+        - supplierName
         - schoolIds
         - yearGroups
         - variants
@@ -1380,6 +2444,8 @@ components:
           type: integer
         supplierId:
           $ref: "#/components/schemas/Id"
+        supplierName:
+          type: string
         schoolIds:
           type: array
           items:
@@ -1403,31 +2469,27 @@ components:
           $ref: "#/components/schemas/Id"
         archived:
           type: boolean
-    BookListEntryInput:
+    LicencePoolSummary:
       type: object
       required:
-        - schoolId
-        - yearGroup
         - productId
-        - required
+        - name
+        - freeCount
+        - assignedCount
+        - pendingCount
       properties:
-        schoolId:
-          $ref: "#/components/schemas/Id"
-        yearGroup:
-          $ref: "#/components/schemas/Name"
         productId:
           $ref: "#/components/schemas/Id"
-        required:
-          type: boolean
-    BookListEntry:
-      allOf:
-        - $ref: "#/components/schemas/BookListEntryInput"
-        - type: object
-          required:
-            - id
-          properties:
-            id:
-              $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        imageId:
+          $ref: "#/components/schemas/Id"
+        freeCount:
+          type: integer
+        assignedCount:
+          type: integer
+        pendingCount:
+          type: integer
     ParentInput:
       type: object
       required:
@@ -1460,6 +2522,99 @@ components:
           $ref: "#/components/schemas/StaffRole"
         schoolId:
           $ref: "#/components/schemas/Id"
+    AccountStatus:
+      type: string
+      enum:
+        - not_invited
+        - invited
+        - active
+        - deactivated
+        - anonymised
+    AdminAccount:
+      type: object
+      required:
+        - id
+        - role
+        - fullName
+        - email
+        - status
+        - pupils
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        role:
+          $ref: "#/components/schemas/Role"
+        fullName:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        schoolName:
+          type: string
+        status:
+          $ref: "#/components/schemas/AccountStatus"
+        invitedAt:
+          $ref: "#/components/schemas/Instant"
+        pupils:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminLinkedPupil"
+    AdminLinkedPupil:
+      type: object
+      required:
+        - id
+        - fullName
+        - schoolName
+        - yearGroup
+        - hasLeft
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        fullName:
+          type: string
+        schoolName:
+          type: string
+        yearGroup:
+          type: string
+        hasLeft:
+          type: boolean
+    SchoolInvitationSummary:
+      type: object
+      required:
+        - schoolId
+        - schoolName
+        - activeCount
+        - invitedCount
+        - notInvitedCount
+        - remindableCount
+      properties:
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        schoolName:
+          type: string
+        activeCount:
+          type: integer
+        invitedCount:
+          type: integer
+        notInvitedCount:
+          type: integer
+        remindableCount:
+          type: integer
+          description: The invited parents whom a reminder would reach.
+    SchoolInvitationResult:
+      type: object
+      required:
+        - invitedCount
+      properties:
+        invitedCount:
+          type: integer
+    PupilExternalId:
+      type: string
+      maxLength: 100
+      pattern: \S
     PupilInput:
       type: object
       required:
@@ -1480,9 +2635,103 @@ components:
           uniqueItems: true
           items:
             $ref: "#/components/schemas/Id"
+        externalId:
+          $ref: "#/components/schemas/PupilExternalId"
     Pupil:
       allOf:
         - $ref: "#/components/schemas/PupilInput"
+        - type: object
+          required:
+            - id
+          properties:
+            id:
+              $ref: "#/components/schemas/Id"
+    PupilChange:
+      type: object
+      required:
+        - fullName
+        - schoolId
+        - yearGroup
+      properties:
+        fullName:
+          $ref: "#/components/schemas/Name"
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        yearGroup:
+          $ref: "#/components/schemas/Name"
+        externalId:
+          $ref: "#/components/schemas/PupilExternalId"
+    AdminPupil:
+      type: object
+      required:
+        - id
+        - fullName
+        - schoolId
+        - schoolName
+        - yearGroup
+        - hasLeft
+        - isAnonymised
+        - parents
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        fullName:
+          type: string
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        schoolName:
+          type: string
+        yearGroup:
+          type: string
+        externalId:
+          type: string
+        hasLeft:
+          type: boolean
+        isAnonymised:
+          type: boolean
+        parents:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminLinkedParent"
+    AdminLinkedParent:
+      type: object
+      required:
+        - id
+        - fullName
+        - email
+        - status
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        fullName:
+          type: string
+        email:
+          type: string
+        status:
+          $ref: "#/components/schemas/AccountStatus"
+    SupplierInput:
+      type: object
+      required:
+        - name
+        - noticeEmail
+        - handlesReturns
+      properties:
+        name:
+          $ref: "#/components/schemas/Name"
+        noticeEmail:
+          $ref: "#/components/schemas/Email"
+        handlesReturns:
+          type: boolean
+        returnAddress:
+          type: string
+          maxLength: 500
+        language:
+          description: The language of the supplier's notices; by default the request's.
+          type: string
+          pattern: ^(en|es)$
+    Supplier:
+      allOf:
+        - $ref: "#/components/schemas/SupplierInput"
         - type: object
           required:
             - id
@@ -1946,13 +3195,46 @@ components:
           properties:
             id:
               $ref: "#/components/schemas/Id"
+    SchoolStartYear:
+      description: The calendar year in which a school year starts.
+      type: integer
+      format: int32
+      minimum: 2000
+      maximum: 2200
+    SchoolYearStatus:
+      type: string
+      enum:
+        - draft
+        - current
+        - past
+    SchoolYear:
+      type: object
+      required:
+        - startYear
+        - status
+      properties:
+        startYear:
+          type: integer
+        status:
+          $ref: "#/components/schemas/SchoolYearStatus"
     YearGroup:
       type: object
       required:
         - name
       properties:
         name:
-          type: string
+          $ref: "#/components/schemas/Name"
+    YearGroupOrder:
+      type: object
+      required:
+        - names
+      properties:
+        names:
+          type: array
+          maxItems: 200
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Name"
     CounterPaymentMethod:
       type: string
       enum:

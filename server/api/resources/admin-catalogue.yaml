@@ -1,16 +1,30 @@
 paths:
-  /admin/suppliers:
-    post:
-      operationId: createSupplier
-      x-roles: [admin]
-      requestBody:
-        required: true
-        content: { application/json: { schema: { $ref: "#/components/schemas/SupplierInput" } } }
-      responses:
-        "201":
-          description: The new supplier.
-          content: { application/json: { schema: { $ref: "#/components/schemas/Supplier" } } }
   /admin/products:
+    get:
+      operationId: listAdminProducts
+      x-roles: [admin]
+      parameters:
+        - { name: area, in: query, schema: { $ref: "#/components/schemas/Area" } }
+        - { name: schoolId, in: query, schema: { $ref: "#/components/schemas/Id" } }
+        - name: archived
+          in: query
+          description: "Lists the archived products in place of those on sale."
+          x-go-type-skip-optional-pointer: true
+          schema: { type: boolean }
+        - { $ref: "#/components/parameters/Search" }
+        - { $ref: "#/components/parameters/Cursor" }
+        - { $ref: "#/components/parameters/Limit" }
+      responses:
+        "200":
+          description: The products by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: "#/components/schemas/AdminProduct" } }
+                  nextCursor: { $ref: "#/components/schemas/NextCursor" }
     post:
       operationId: createProduct
       x-roles: [admin]
@@ -21,37 +35,84 @@ paths:
         "201":
           description: The new product.
           content: { application/json: { schema: { $ref: "#/components/schemas/AdminProduct" } } }
-  /admin/book-list-entries:
-    post:
-      operationId: createBookListEntry
+  /admin/products/{id}:
+    get:
+      operationId: getAdminProduct
       x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses:
+        "200":
+          description: The product.
+          content: { application/json: { schema: { $ref: "#/components/schemas/AdminProduct" } } }
+    put:
+      operationId: updateProduct
+      x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/ProductInput" } } }
+      responses:
+        "200":
+          description: The product. Existing order lines keep their values.
+          content: { application/json: { schema: { $ref: "#/components/schemas/AdminProduct" } } }
+  /admin/products/{id}/archival:
+    put:
+      operationId: archiveProduct
+      x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses: { "204": { description: "The product is off sale." } }
+    delete:
+      operationId: restoreProduct
+      x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses: { "204": { description: "The product is on sale." } }
+  /admin/products/{id}/image:
+    post:
+      operationId: uploadProductImage
+      summary: Takes a JPEG, PNG or WebP file of up to 5 MB and 25 megapixels
+      x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
       requestBody:
         required: true
         content:
-          { application/json: { schema: { $ref: "#/components/schemas/BookListEntryInput" } } }
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties: { file: { type: string, format: binary } }
+      responses: { "204": { description: "The product has the image." } }
+    delete:
+      operationId: removeProductImage
+      x-roles: [admin]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses: { "204": { description: "The product has no image." } }
+  /admin/licence-pools:
+    get:
+      operationId: listLicencePools
+      x-roles: [admin]
+      parameters:
+        - name: isEmpty
+          in: query
+          description: "Keeps only the pools without a free code."
+          x-go-type-skip-optional-pointer: true
+          schema: { type: boolean }
+        - { $ref: "#/components/parameters/Search" }
+        - { $ref: "#/components/parameters/Cursor" }
+        - { $ref: "#/components/parameters/Limit" }
       responses:
-        "201":
-          description: The new entry, in the current school year.
-          content: { application/json: { schema: { $ref: "#/components/schemas/BookListEntry" } } }
+        "200":
+          description: By name, the books with a licence that are on sale or have pending units.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: "#/components/schemas/LicencePoolSummary" } }
+                  nextCursor: { $ref: "#/components/schemas/NextCursor" }
 components:
   schemas:
     Area: { type: string, enum: [book, supply, uniform] }
-    SupplierInput:
-      type: object
-      required: [name, noticeEmail, handlesReturns]
-      properties:
-        name: { $ref: "#/components/schemas/Name" }
-        noticeEmail: { $ref: "#/components/schemas/Email" }
-        handlesReturns: { type: boolean }
-        returnAddress: { type: string, maxLength: 500 }
-        language:
-          description: The language of the supplier's notices; by default the request's.
-          type: string
-          pattern: "^(en|es)$"
-    Supplier:
-      allOf:
-        - { $ref: "#/components/schemas/SupplierInput" }
-        - { type: object, required: [id], properties: { id: { $ref: "#/components/schemas/Id" } } }
     ProductInput:
       type: object
       required: [area, name, priceCents, supplierId, schoolIds]
@@ -101,6 +162,7 @@ components:
         - priceCents
         - vatRate
         - supplierId
+        - supplierName
         - schoolIds
         - yearGroups
         - variants
@@ -115,6 +177,7 @@ components:
         priceCents: { type: integer }
         vatRate: { type: integer }
         supplierId: { $ref: "#/components/schemas/Id" }
+        supplierName: { type: string }
         schoolIds: { type: array, items: { $ref: "#/components/schemas/Id" } }
         yearGroups: { type: array, items: { type: string } }
         variants: { type: array, items: { type: string } }
@@ -123,15 +186,13 @@ components:
         minQty: { type: integer, description: Present for packs only. }
         imageId: { $ref: "#/components/schemas/Id" }
         archived: { type: boolean }
-    BookListEntryInput:
+    LicencePoolSummary:
       type: object
-      required: [schoolId, yearGroup, productId, required]
+      required: [productId, name, freeCount, assignedCount, pendingCount]
       properties:
-        schoolId: { $ref: "#/components/schemas/Id" }
-        yearGroup: { $ref: "#/components/schemas/Name" }
         productId: { $ref: "#/components/schemas/Id" }
-        required: { type: boolean }
-    BookListEntry:
-      allOf:
-        - { $ref: "#/components/schemas/BookListEntryInput" }
-        - { type: object, required: [id], properties: { id: { $ref: "#/components/schemas/Id" } } }
+        name: { type: string }
+        imageId: { $ref: "#/components/schemas/Id" }
+        freeCount: { type: integer }
+        assignedCount: { type: integer }
+        pendingCount: { type: integer }

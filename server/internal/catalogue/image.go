@@ -45,8 +45,13 @@ func SetProductImage(db *gorm.DB, productID uuid.UUID, data []byte) error {
 		if err := tx.Create(&resized).Error; err != nil {
 			return err
 		}
-		return database.RequireRows(tx.Exec(`UPDATE products SET image_id = ? WHERE id = ?`, resized.ID, productID))
+		return replaceImage(tx, productID, &resized.ID)
 	})
+}
+
+// RemoveProductImage deletes a product's image, if it has one.
+func RemoveProductImage(db *gorm.DB, productID uuid.UUID) error {
+	return db.Transaction(func(tx *gorm.DB) error { return replaceImage(tx, productID, nil) })
 }
 
 // GetImage returns the JPEG data of one size of an image.
@@ -55,6 +60,22 @@ func GetImage(db *gorm.DB, imageID uuid.UUID, size api.ImageSize) ([]byte, error
 		SELECT CASE WHEN ? THEN large_jpeg ELSE small_jpeg END AS data FROM product_images WHERE id = ?`,
 		size == api.ImageSizeLarge, imageID))
 	return row.Data, err
+}
+
+// replaceImage points a product at imageID and deletes its previous image.
+func replaceImage(tx *gorm.DB, productID uuid.UUID, imageID *uuid.UUID) error {
+	previous, err := database.ScanOne[struct{ ImageID *uuid.UUID }](tx.Raw(
+		`SELECT image_id FROM products WHERE id = ? FOR NO KEY UPDATE`, productID))
+	if err != nil {
+		return err
+	}
+	if err := tx.Exec(`UPDATE products SET image_id = ? WHERE id = ?`, imageID, productID).Error; err != nil {
+		return err
+	}
+	if err := tx.Exec(`DELETE FROM product_images WHERE id = ?`, previous.ImageID).Error; err != nil {
+		return err
+	}
+	return publishProductChange(tx, productID)
 }
 
 func resizeImage(data []byte) (productImage, error) {

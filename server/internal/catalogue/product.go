@@ -11,6 +11,8 @@ import (
 	"cabas/api"
 	"cabas/internal/apperror"
 	"cabas/internal/database"
+	"cabas/internal/realtime"
+	"cabas/internal/school"
 )
 
 const (
@@ -26,33 +28,46 @@ var productRefusals = map[string]error{
 
 // CreateProduct adds a product; with MinQty it is a pack.
 func CreateProduct(db *gorm.DB, input api.ProductInput) (api.AdminProduct, error) {
-	if err := validateProduct(db, input); err != nil {
-		return api.AdminProduct{}, err
-	}
 	productID := uuid.New()
-	err := db.Exec(`
-		WITH product AS (
+	return saveProduct(db, productID, input, func(tx *gorm.DB) error {
+		return tx.Exec(`
 			INSERT INTO products (id, area, name, description, sku, price_cents, vat_rate, supplier_id,
 				year_groups, variants, has_licence, classroom_url, min_qty, archived)
 			VALUES (@id, @area, @name, @description, btrim(@sku), @priceCents, @vatRate, @supplierID,
-				@yearGroups, @variants, @hasLicence, @classroomURL, @minQty, @archived)
-		)
-		INSERT INTO product_schools (product_id, school_id)
-		SELECT DISTINCT CAST(@id AS uuid), unnest(CAST(@schoolIDs AS uuid[]))`, buildProductArgs(productID, input)).Error
-	if err != nil {
-		return api.AdminProduct{}, database.MapConstraintError(err, productRefusals)
-	}
-	return GetAdminProduct(db, productID)
+				@yearGroups, @variants, @hasLicence, @classroomURL, @minQty, @archived)`,
+			buildProductArgs(productID, input)).Error
+	})
 }
 
-// GetAdminProduct returns a product with every field that an administrator edits.
-func GetAdminProduct(db *gorm.DB, productID uuid.UUID) (api.AdminProduct, error) {
-	return database.ScanOne[api.AdminProduct](db.Raw(`
-		SELECT id, area, name, description, sku, price_cents, vat_rate, supplier_id, has_licence,
-			classroom_url, min_qty, image_id, archived,
-			to_json(year_groups) AS year_groups, to_json(variants) AS variants,
-			to_json(ARRAY(SELECT school_id FROM product_schools WHERE product_id = products.id)) AS school_ids
-		FROM products WHERE id = ?`, productID))
+// UpdateProduct replaces a product's fields. An omitted classroom URL stays, for the licences already issued.
+func UpdateProduct(db *gorm.DB, productID uuid.UUID, input api.ProductInput) (api.AdminProduct, error) {
+	return saveProduct(db, productID, input, func(tx *gorm.DB) error {
+		if err := checkProductUsage(tx, productID, input); err != nil {
+			return err
+		}
+		// The schools that lose the product hear of it too.
+		if err := publishProductChange(tx, productID); err != nil {
+			return err
+		}
+		return tx.Exec(`
+			WITH removed AS (
+				DELETE FROM product_schools WHERE product_id = @id AND school_id <> ALL(@schoolIDs)
+			)
+			UPDATE products SET area = @area, name = @name, description = @description, sku = btrim(@sku),
+				price_cents = @priceCents, vat_rate = @vatRate, supplier_id = @supplierID,
+				year_groups = @yearGroups, variants = @variants, has_licence = @hasLicence,
+				classroom_url = coalesce(@classroomURL, classroom_url), min_qty = @minQty, archived = @archived
+			WHERE id = @id`, buildProductArgs(productID, input)).Error
+	})
+}
+
+// SetProductArchived takes a product off sale, or puts it back. Its book-list entries stay.
+func SetProductArchived(db *gorm.DB, productID uuid.UUID, isArchived bool) error {
+	err := database.RequireRows(db.Exec(`UPDATE products SET archived = ? WHERE id = ?`, isArchived, productID))
+	if err != nil {
+		return err
+	}
+	return publishProductChange(db, productID)
 }
 
 // GetDefaultVATRate returns the Spanish VAT rate, in percent, that usually applies in an area.
@@ -63,7 +78,42 @@ func GetDefaultVATRate(area api.Area) int {
 	return standardVATRate
 }
 
-func validateProduct(db *gorm.DB, input api.ProductInput) error {
+// saveProduct validates input, calls writeRow and adds the product's schools.
+func saveProduct(
+	db *gorm.DB, productID uuid.UUID, input api.ProductInput, writeRow func(tx *gorm.DB) error,
+) (api.AdminProduct, error) {
+	err := db.Transaction(func(tx *gorm.DB) error {
+		if err := validateProduct(tx, input); err != nil {
+			return err
+		}
+		if err := writeRow(tx); err != nil {
+			return err
+		}
+		err := tx.Exec(`
+			INSERT INTO product_schools (product_id, school_id)
+			SELECT ?, unnest(CAST(? AS uuid[])) ON CONFLICT DO NOTHING`, productID, pq.Array(input.SchoolIDs)).Error
+		if err != nil {
+			return err
+		}
+		return publishProductChange(tx, productID)
+	})
+	if err != nil {
+		return api.AdminProduct{}, database.MapConstraintError(err, productRefusals)
+	}
+	return GetAdminProduct(db, productID)
+}
+
+func publishProductChange(db *gorm.DB, productID uuid.UUID) error {
+	schoolIDs, err := database.ScanAll[uuid.UUID](db.Raw(
+		`SELECT school_id FROM product_schools WHERE product_id = ?`, productID))
+	if err != nil {
+		return err
+	}
+	return realtime.PublishToSchools(db, schoolIDs, "/products", "/pupils", "/staff/stock",
+		"/admin/products", "/admin/licence-pools", "/admin/book-lists", "/admin/book-list-entries")
+}
+
+func validateProduct(tx *gorm.DB, input api.ProductInput) error {
 	isBook := input.Area == api.AreaBook
 	switch {
 	case input.HasLicence && !isBook:
@@ -73,12 +123,7 @@ func validateProduct(db *gorm.DB, input api.ProductInput) error {
 	case isBook && len(input.Variants) > 0:
 		return apperror.InvalidField("variants", "not_for_books")
 	}
-	knownCount, err := database.ScanOne[int](db.Raw(
-		`SELECT count(*) FROM year_groups WHERE name = ANY(?)`, pq.Array(input.YearGroups)))
-	if err == nil && knownCount != len(input.YearGroups) {
-		return apperror.InvalidField("yearGroups", "unknown")
-	}
-	return err
+	return school.LockYearGroups(tx, input.YearGroups)
 }
 
 func buildProductArgs(productID uuid.UUID, input api.ProductInput) database.Args {

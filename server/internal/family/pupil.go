@@ -14,7 +14,16 @@ import (
 	"cabas/internal/realtime"
 )
 
-// Pupil is a pupil who has not left the group.
+// ErrAnonymised refuses a change to an anonymised pupil or parent.
+var ErrAnonymised = apperror.Conflict("record_anonymised")
+
+var pupilRefusals = map[string]error{
+	"pupils_school_id_fkey":  apperror.InvalidField("schoolId", "unknown"),
+	"pupils_year_group_fkey": apperror.InvalidField("yearGroup", "unknown"),
+	"pupils_external_id_key": apperror.Conflict("external_id_taken").WithField("externalId", "taken"),
+}
+
+// Pupil holds the fields of a pupil that other features read.
 type Pupil struct {
 	ID        uuid.UUID
 	SchoolID  uuid.UUID
@@ -30,24 +39,45 @@ const linkedPupilsQuery = `
 // CreatePupil adds a pupil and links the given parents.
 func CreatePupil(db *gorm.DB, input api.PupilInput) (api.Pupil, error) {
 	pupil := api.Pupil{
-		ID:        uuid.New(),
-		FullName:  strings.TrimSpace(input.FullName),
-		SchoolID:  input.SchoolID,
-		YearGroup: input.YearGroup,
-		ParentIDs: input.ParentIDs,
+		ID:         uuid.New(),
+		FullName:   strings.TrimSpace(input.FullName),
+		SchoolID:   input.SchoolID,
+		YearGroup:  input.YearGroup,
+		ParentIDs:  input.ParentIDs,
+		ExternalID: input.ExternalID,
 	}
 	err := db.Transaction(func(tx *gorm.DB) error {
-		err := tx.Exec(`INSERT INTO pupils (id, school_id, year_group, full_name) VALUES (?, ?, ?, ?)`,
-			pupil.ID, pupil.SchoolID, pupil.YearGroup, pupil.FullName).Error
+		err := tx.Exec(`
+			INSERT INTO pupils (id, school_id, year_group, full_name, external_id) VALUES (?, ?, ?, ?, btrim(?))`,
+			pupil.ID, pupil.SchoolID, pupil.YearGroup, pupil.FullName, pupil.ExternalID).Error
 		if err != nil {
 			return err
 		}
 		return linkParents(tx, pupil.ID, pupil.ParentIDs)
 	})
-	return pupil, database.MapConstraintError(err, map[string]error{
-		"pupils_school_id_fkey":  apperror.InvalidField("schoolId", "unknown"),
-		"pupils_year_group_fkey": apperror.InvalidField("yearGroup", "unknown"),
-	})
+	return pupil, database.MapConstraintError(err, pupilRefusals)
+}
+
+// UpdatePupil replaces a pupil's details. The caller ends the enrolments of a pupil who changes school.
+func UpdatePupil(tx *gorm.DB, pupilID uuid.UUID, input api.PupilChange) error {
+	err := tx.Exec(`
+		UPDATE pupils SET full_name = ?, school_id = ?, year_group = ?, external_id = btrim(?) WHERE id = ?`,
+		strings.TrimSpace(input.FullName), input.SchoolID, input.YearGroup, input.ExternalID, pupilID).Error
+	return database.MapConstraintError(err, pupilRefusals)
+}
+
+// LockEditablePupil locks a pupil, whether current or not, and refuses one that is anonymised.
+func LockEditablePupil(tx *gorm.DB, pupilID uuid.UUID) (Pupil, error) {
+	row, err := database.ScanOne[struct {
+		Pupil
+		IsAnonymised bool
+	}](tx.Raw(`
+		SELECT id, school_id, year_group, full_name, anonymised_at IS NOT NULL AS is_anonymised
+		FROM pupils WHERE id = ? FOR NO KEY UPDATE`, pupilID))
+	if row.IsAnonymised {
+		return Pupil{}, ErrAnonymised
+	}
+	return row.Pupil, err
 }
 
 // GetLinkedPupil returns one of a parent's pupils, or apperror.ErrNotFound.
@@ -71,17 +101,4 @@ func PublishToParents(tx *gorm.DB, pupilIDs []uuid.UUID, apiPaths ...string) err
 		return err
 	}
 	return realtime.Publish(tx, realtime.ToAccounts(parentIDs...), apiPaths...)
-}
-
-func linkParents(tx *gorm.DB, pupilID uuid.UUID, parentIDs []uuid.UUID) error {
-	result := tx.Exec(`
-		INSERT INTO pupil_parents (pupil_id, parent_id)
-		SELECT ?, id FROM accounts WHERE id = ANY(?) AND role = 'parent'`, pupilID, pq.Array(parentIDs))
-	if result.Error != nil {
-		return result.Error
-	}
-	if int(result.RowsAffected) != len(parentIDs) {
-		return apperror.InvalidField("parentIds", "unknown")
-	}
-	return realtime.Publish(tx, realtime.ToAccounts(parentIDs...), "/pupils")
 }
