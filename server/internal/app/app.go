@@ -19,6 +19,7 @@ import (
 	"cabas/internal/jobs"
 	"cabas/internal/mail"
 	"cabas/internal/payment"
+	"cabas/internal/realtime"
 	"cabas/internal/school"
 	"cabas/migrations"
 )
@@ -41,6 +42,7 @@ type App struct {
 	Jobs       *jobs.Registry
 	SigningKey auth.SigningKey
 
+	hub          *realtime.Hub
 	listenerPool *pgxpool.Pool
 	jobClient    *river.Client[*sql.Tx]
 }
@@ -78,17 +80,22 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if app.jobClient, err = app.Jobs.NewClient(app.listenerPool); err != nil {
 		return nil, fmt.Errorf("create job client: %w", err)
 	}
+	app.hub = realtime.NewHub(auth.SocketAuthorizer{DB: db, SigningKey: app.SigningKey})
 	app.Router, err = app.newRouter(dependencies)
 	return app, err
 }
 
 // StartWorkers begins the background work, which runs until Close.
 func (a *App) StartWorkers(ctx context.Context) error {
+	if err := a.hub.Start(ctx, a.Config.DatabaseURL); err != nil {
+		return fmt.Errorf("start live event listener: %w", err)
+	}
 	return a.jobClient.Start(context.WithoutCancel(ctx))
 }
 
-// Close waits for running jobs until ctx ends, then closes the database connections.
+// Close ends the sockets, waits for running jobs until ctx ends, then closes the database connections.
 func (a *App) Close(ctx context.Context) error {
+	a.hub.Stop()
 	stopErr := a.jobClient.Stop(ctx)
 	a.listenerPool.Close()
 	pool, err := a.DB.DB()

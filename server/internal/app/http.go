@@ -56,6 +56,7 @@ func (a *App) newRouter(dependencies Dependencies) (*gin.Engine, error) {
 	router.Use(dependencies.Middleware...)
 	router.NoRoute(func(c *gin.Context) { httpapi.RespondWithError(c, apperror.ErrNotFound) })
 
+	router.GET("/live", gin.WrapF(a.hub.Accept))
 	htmlpages.Register(router, a.DB)
 	handler := &httpapi.Handler{DB: a.DB, Config: a.Config, SigningKey: a.SigningKey, Gateway: dependencies.Gateway}
 	return router, handler.Register(router)

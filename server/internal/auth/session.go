@@ -64,24 +64,28 @@ func Authenticate(db *gorm.DB, key SigningKey, accessToken string) (Caller, erro
 	if err != nil {
 		return Caller{}, err
 	}
+	return findCaller(db, claims.SessionID)
+}
+
+func findCaller(db *gorm.DB, sessionID uuid.UUID) (Caller, error) {
 	caller, err := database.ScanOne[Caller](db.Raw(`
 		SELECT sessions.account_id, sessions.id AS session_id, accounts.role, accounts.school_id
 		FROM sessions JOIN accounts ON accounts.id = sessions.account_id
-		WHERE sessions.id = ? AND accounts.deactivated_at IS NULL`, claims.SessionID))
+		WHERE sessions.id = ? AND accounts.deactivated_at IS NULL`, sessionID))
 	if errors.Is(err, apperror.ErrNotFound) {
 		return Caller{}, ErrUnauthenticated
 	}
 	return caller, err
 }
 
-// EndSession revokes the caller's tokens.
+// EndSession revokes the caller's tokens and closes their sockets.
 func EndSession(db *gorm.DB, caller Caller) error {
-	return db.Exec(`DELETE FROM sessions WHERE id = ?`, caller.SessionID).Error
+	return changeAccount(db, caller.AccountID, `DELETE FROM sessions WHERE id = ?`, caller.SessionID)
 }
 
-// EndAllSessions revokes every token of an account.
+// EndAllSessions revokes every token of an account and closes its sockets.
 func EndAllSessions(tx *gorm.DB, accountID uuid.UUID) error {
-	return tx.Exec(`DELETE FROM sessions WHERE account_id = ?`, accountID).Error
+	return changeAccount(tx, accountID, `DELETE FROM sessions WHERE account_id = ?`, accountID)
 }
 
 func issueTokens(db *gorm.DB, key SigningKey, account api.Account, claims tokenClaims) (api.Session, error) {

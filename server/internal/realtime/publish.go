@@ -12,6 +12,14 @@ import (
 // channel is the PostgreSQL notification channel. A payload is "<audience> <path> <path>...".
 const channel = "live_events"
 
+// An event that names one of these paths makes each receiving socket read its session and audiences again.
+const (
+	accountPath = "/me"
+	pupilsPath  = "/pupils"
+)
+
+const schoolParentsPrefix = "parents:"
+
 // Audience identifies the accounts that receive an event.
 type Audience string
 
@@ -33,8 +41,9 @@ func ToSchoolStaff(schoolID uuid.UUID) []Audience {
 }
 
 // ToSchoolParents returns the audience of the parents who have a pupil at one school.
+// Its events are coalesced to one every schoolEventInterval.
 func ToSchoolParents(schoolID uuid.UUID) []Audience {
-	return []Audience{Audience("parents:" + schoolID.String())}
+	return []Audience{Audience(schoolParentsPrefix + schoolID.String())}
 }
 
 // Publish announces, when tx commits, that the responses under each of apiPaths are stale.
@@ -44,4 +53,9 @@ func Publish(tx *gorm.DB, audiences []Audience, apiPaths ...string) error {
 	}
 	return tx.Exec(`SELECT pg_notify(?, audience || ' ' || ?) FROM unnest(CAST(? AS text[])) audience`,
 		channel, strings.Join(apiPaths, " "), pq.Array(audiences)).Error
+}
+
+// PublishAccountChange announces a change to an account or its sessions. It closes the sockets of ended sessions.
+func PublishAccountChange(tx *gorm.DB, accountID uuid.UUID) error {
+	return Publish(tx, ToAccounts(accountID), accountPath)
 }
