@@ -30,7 +30,8 @@ export function setSignedInAccount(account: Schema<"Account">) {
 /** Leaves the account and erases its cached responses. Its cart and queued licence views stay. */
 export async function endSession({ hasExpired }: { hasExpired: boolean }) {
   const { account } = useAccountStore.getState();
-  if (!account) return;
+  // Signing out makes requests in flight fail as expired, in either order; the sign-out prevails.
+  if (!account && hasExpired) return;
   useAccountStore.setState({ account: null, hasExpired });
-  await AsyncStorage.removeItem(buildCacheStorageKey(account.id));
+  if (account) await AsyncStorage.removeItem(buildCacheStorageKey(account.id));
 }

@@ -1,7 +1,7 @@
 import "@/locales/setup";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { onlineManager } from "@tanstack/react-query";
+import { focusManager, onlineManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import i18next from "i18next";
 
@@ -10,6 +10,8 @@ import { useCartStore } from "@/stores/cart";
 import { useConfirmationStore } from "@/stores/confirmation";
 import { useLicenceViewStore } from "@/stores/licenceViews";
 import { useSnackbarStore } from "@/stores/snackbar";
+
+import { FakeWebSocket } from "./FakeWebSocket";
 
 // Time is fake under renderRouter; this covers a query's one retry.
 configure({ asyncUtilTimeout: 4000 });
@@ -25,6 +27,8 @@ beforeEach(async () => {
     store.setState(store.getInitialState());
   }
   onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  FakeWebSocket.instances = [];
   jest.clearAllMocks();
   await i18next.changeLanguage("en");
   await AsyncStorage.clear();

@@ -1,6 +1,10 @@
 // NativeWind skips core component registration when NODE_ENV is "test".
 import "react-native-css-interop/dist/runtime/components";
 
+import { FakeWebSocket } from "./FakeWebSocket";
+
+globalThis.WebSocket = FakeWebSocket;
+
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),

@@ -1501,6 +1501,66 @@ paths:
                 $ref: "#/components/schemas/Order"
         default:
           $ref: "#/components/responses/Error"
+  /me:
+    get:
+      tags:
+        - profile
+      operationId: getProfile
+      x-roles:
+        - parent
+        - shop
+        - admin
+      responses:
+        "200":
+          description: The caller's account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Profile"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - profile
+      operationId: updateProfile
+      summary: Replaces the caller's name and phone; only an administrator changes an
+        email
+      x-roles:
+        - parent
+        - shop
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProfileInput"
+      responses:
+        "204":
+          description: The profile is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/mail-settings:
+    patch:
+      tags:
+        - profile
+      operationId: updateMailSettings
+      summary: Changes the settings that the body holds
+      x-roles:
+        - parent
+        - shop
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MailSettingsInput"
+      responses:
+        "204":
+          description: The settings are saved.
+        default:
+          $ref: "#/components/responses/Error"
   /pupils:
     get:
       tags:
@@ -3110,6 +3170,51 @@ components:
           $ref: "#/components/schemas/OrderStatus"
         createdAt:
           $ref: "#/components/schemas/Instant"
+    MailLanguage:
+      type: string
+      enum:
+        - en
+        - es
+    NotificationCategory:
+      type: string
+      enum:
+        - orders
+        - licences
+        - activities
+    Profile:
+      allOf:
+        - $ref: "#/components/schemas/Account"
+        - type: object
+          required:
+            - language
+            - mutedMailCategories
+          properties:
+            language:
+              $ref: "#/components/schemas/MailLanguage"
+            mutedMailCategories:
+              type: array
+              items:
+                $ref: "#/components/schemas/NotificationCategory"
+    ProfileInput:
+      type: object
+      required:
+        - fullName
+      properties:
+        fullName:
+          $ref: "#/components/schemas/Name"
+        phone:
+          $ref: "#/components/schemas/Phone"
+    MailSettingsInput:
+      type: object
+      properties:
+        language:
+          $ref: "#/components/schemas/MailLanguage"
+        mutedMailCategories:
+          description: The categories that go to the inbox only.
+          type: array
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/NotificationCategory"
     PupilSummary:
       type: object
       required:

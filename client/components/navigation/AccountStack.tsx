@@ -6,6 +6,7 @@ import { Fragment, useState, type ComponentType, type PropsWithChildren } from "
 import { createPersistOptions, createQueryClient } from "@/api/queryClient";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { AccountContext } from "@/hooks/account";
+import { useLiveUpdates } from "@/hooks/liveUpdates";
 import { useAccountStore } from "@/stores/account";
 import { useColorResolver } from "@/theme/palette";
 
@@ -26,6 +27,7 @@ export function AccountStack({
   return (
     <AccountContext value={account}>
       <AccountCache key={account.id} accountId={account.id}>
+        <ServerSync />
         <RoleProvider>
           <BottomSheetModalProvider>
             <Stack screenOptions={stackOptions} />
@@ -35,6 +37,11 @@ export function AccountStack({
       </AccountCache>
     </AccountContext>
   );
+}
+
+function ServerSync() {
+  useLiveUpdates();
+  return null;
 }
 
 /** Each account has its own QueryClient, so a late response can never reach another account. */
