@@ -1,6 +1,8 @@
 package main
 
 import (
+	"context"
+	"log/slog"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -8,6 +10,7 @@ import (
 	"cabas/internal/app"
 	"cabas/internal/config"
 	"cabas/internal/mail"
+	"cabas/internal/redsys"
 )
 
 func newServeCommand() *cobra.Command {
@@ -16,19 +19,36 @@ func newServeCommand() *cobra.Command {
 		Short: "Apply pending migrations, then serve the API and work the jobs",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			settings, err := config.Load(nil)
-			if err != nil {
-				return err
-			}
-			mailer, err := mail.NewSMTPMailer(settings)
-			if err != nil {
-				return err
-			}
-			server, err := app.New(command.Context(), settings, app.Dependencies{Mailer: mailer, GetNow: time.Now})
-			if err != nil {
-				return err
-			}
-			return server.Serve(command.Context())
+			return runServer(command.Context())
 		},
 	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.Load(nil)
+	if err != nil {
+		return err
+	}
+	mailer, err := mail.NewSMTPMailer(settings)
+	if err != nil {
+		return err
+	}
+	gateway, err := redsys.LoadGateway(settings.PublicURL)
+	if err != nil {
+		return err
+	}
+	dependencies := app.Dependencies{Mailer: mailer, GetNow: time.Now}
+	if gateway != nil {
+		dependencies.Gateway = gateway
+	} else {
+		slog.Warn("online payment is disabled: the REDSYS_* settings are not set")
+	}
+	server, err := app.New(ctx, settings, dependencies)
+	if err != nil {
+		return err
+	}
+	if gateway != nil {
+		gateway.RegisterRoutes(server.Router, server.DB)
+	}
+	return server.Serve(ctx)
 }

@@ -28,8 +28,9 @@ const poolSize = 4
 
 // Gateway implements payment.Gateway.
 type Gateway struct {
-	db        *gorm.DB
-	publicURL string
+	db *gorm.DB
+	// PublicURL is the address of the server that the gateway serves.
+	PublicURL string
 }
 
 // LedgerEntry sums the money moved for one payment reference.
@@ -46,7 +47,7 @@ func Open(ctx context.Context, databaseURL, publicURL string) (*Gateway, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &Gateway{db: db, publicURL: publicURL}, db.Exec(`
+	return &Gateway{db: db, PublicURL: publicURL}, db.Exec(`
 		SELECT pg_advisory_xact_lock(hashtext('dev_charges'));
 		CREATE TABLE IF NOT EXISTS dev_charges (
 			id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -75,7 +76,7 @@ func (g *Gateway) Charge(ctx context.Context, charge payment.Charge) (payment.Ch
 	case TokenApproved, TokenTimeout:
 		result = payment.ChargeResult{Outcome: payment.OutcomeApproved}
 	case TokenChallenge:
-		result = payment.ChargeResult{Outcome: payment.OutcomePending, AuthorizationURL: g.publicURL + "/dev/bank/" + charge.PaymentRef}
+		result = payment.ChargeResult{Outcome: payment.OutcomePending, AuthorizationURL: g.PublicURL + "/dev/bank/" + charge.PaymentRef}
 	}
 	err := g.db.WithContext(ctx).Exec(
 		`INSERT INTO dev_charges (payment_ref, amount_cents, outcome, decline_code) VALUES (?, ?, ?, ?)`,

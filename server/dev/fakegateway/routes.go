@@ -19,7 +19,8 @@ const challengePage = pageHead + `<form method="post" class="card"><p>Do you app
 <button class="button" name="decision" value="approve">Approve</button>
 <button class="button secondary" name="decision" value="decline">Decline</button></form></main>`
 
-const completedPage = pageHead + `<p class="card">Done. Close this page to return to the app.</p></main>`
+const completedPage = pageHead + `<p class="card">Done. Close this page to return to the app.</p>
+<a class="button" href="cabas://cart">Open in the app</a></main>`
 
 // RegisterRoutes adds the ledger and the bank page. serverDB receives the bank's notification.
 func (g *Gateway) RegisterRoutes(router *gin.Engine, serverDB *gorm.DB) {

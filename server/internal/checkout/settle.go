@@ -1,6 +1,9 @@
 package checkout
 
 import (
+	"errors"
+	"fmt"
+
 	"gorm.io/gorm"
 
 	"cabas/api"
@@ -13,12 +16,19 @@ import (
 	"cabas/internal/payment"
 )
 
+// ErrAmountMismatch means that the gateway approved an amount other than the payment's. The payment keeps
+// its status, so reconciliation hands a pending one to an administrator.
+var ErrAmountMismatch = errors.New("approved amount differs from the payment's")
+
 // ApplyChargeResult records what the gateway said about a payment and returns the payment's new state.
 // Checkout, the bank's notification and reconciliation all call it; a repeated result changes nothing.
 func ApplyChargeResult(db *gorm.DB, paymentRef string, result payment.ChargeResult) (payment.Payment, error) {
 	return updatePayment(db, paymentRef, func(tx *gorm.DB, current *payment.Payment) error {
 		isPending := current.Status == payment.StatusPending
 		switch {
+		case result.ApprovedCents != nil && *result.ApprovedCents != current.AmountCents:
+			return fmt.Errorf("payment_ref=%s has amount_cents=%d, approved_cents=%d: %w",
+				paymentRef, current.AmountCents, *result.ApprovedCents, ErrAmountMismatch)
 		case isPending && result.Outcome == payment.OutcomeApproved:
 			return approvePayment(tx, current)
 		case isPending && result.Outcome == payment.OutcomeDeclined:

@@ -39,6 +39,8 @@ const (
 // ChargeResult is the gateway's answer about a charge.
 type ChargeResult struct {
 	Outcome Outcome
+	// ApprovedCents is the amount that the processor says it collected, if it says.
+	ApprovedCents *int
 	// DeclineCode selects the message decline.<code>.
 	DeclineCode string
 	// AuthorizationURL is the bank page on which the parent completes a pending charge.

@@ -61,6 +61,11 @@ func Get(db *gorm.DB, paymentID uuid.UUID) (Payment, error) {
 	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE id = ?`, paymentID))
 }
 
+// GetByRef returns a payment by the reference that the gateway knows it by.
+func GetByRef(db *gorm.DB, paymentRef string) (Payment, error) {
+	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE payment_ref = ?`, paymentRef))
+}
+
 // GetPending returns a parent's pending payment.
 func GetPending(db *gorm.DB, parentID uuid.UUID) (Payment, error) {
 	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE parent_id = ? AND status = 'pending'`, parentID))
