@@ -30,6 +30,22 @@ paths:
                 properties:
                   items: { type: array, items: { $ref: "#/components/schemas/BookListItem" } }
                   nextCursor: { $ref: "#/components/schemas/NextCursor" }
+  /pupils/{id}/ordered-items:
+    get:
+      operationId: listOrderedItems
+      x-roles: [parent]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses:
+        "200":
+          description: What either parent has ordered this school year outside the book list, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, nextCursor]
+                properties:
+                  items: { type: array, items: { $ref: "#/components/schemas/PupilOrderedItem" } }
+                  nextCursor: { $ref: "#/components/schemas/NextCursor" }
   /pupils/{id}/owned-marks/{productId}:
     put:
       operationId: addOwnedMark
@@ -71,3 +87,15 @@ components:
         required: { type: boolean }
         status: { $ref: "#/components/schemas/BookStatus" }
         isLicencePending: { type: boolean }
+    PupilOrderedItem:
+      description: Both parents read it, so it has nothing of the order, its price or its buyer.
+      type: object
+      required: [productId, area, name, variant, qty, lineStatus]
+      properties:
+        productId: { $ref: "#/components/schemas/Id" }
+        area: { $ref: "#/components/schemas/Area" }
+        name: { type: string }
+        imageId: { $ref: "#/components/schemas/Id" }
+        variant: { type: string }
+        qty: { type: integer }
+        lineStatus: { $ref: "#/components/schemas/OrderStatus" }

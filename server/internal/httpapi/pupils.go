@@ -17,6 +17,11 @@ func (h *Handler) GetBookList(ctx context.Context, request api.GetBookListReques
 	return api.GetBookList200JSONResponse{Items: books}, err
 }
 
+func (h *Handler) ListOrderedItems(ctx context.Context, request api.ListOrderedItemsRequestObject) (api.ListOrderedItemsResponseObject, error) {
+	items, err := booklist.ListOrderedItems(h.getDB(ctx), getCaller(ctx).AccountID, request.ID)
+	return api.ListOrderedItems200JSONResponse{Items: items}, err
+}
+
 func (h *Handler) AddOwnedMark(ctx context.Context, request api.AddOwnedMarkRequestObject) (api.AddOwnedMarkResponseObject, error) {
 	err := booklist.AddOwnedMark(h.getDB(ctx), getCaller(ctx).AccountID, request.ID, request.ProductID)
 	return api.AddOwnedMark204Response{}, err

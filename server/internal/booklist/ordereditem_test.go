@@ -1,0 +1,85 @@
+package booklist_test
+
+import (
+	"maps"
+	"net/http"
+	"slices"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"cabas/api"
+	"cabas/dev/apptest"
+)
+
+func getOrderedItems(f *apptest.Fixture, parent *apptest.Parent) apptest.Response {
+	return parent.Get("/pupils/" + f.Pupil.ID.String() + "/ordered-items")
+}
+
+func listOrderedItems(f *apptest.Fixture) []api.PupilOrderedItem {
+	return apptest.DecodeItems[api.PupilOrderedItem](getOrderedItems(f, f.OtherParent))
+}
+
+func TestOtherParentSeesOnlyItemSizeQuantityAndStatus(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 2))
+
+	items := apptest.DecodeItems[map[string]any](getOrderedItems(f, f.OtherParent))
+
+	require.Len(t, items, 1)
+	assert.ElementsMatch(t, []string{"productId", "area", "name", "variant", "qty", "lineStatus"},
+		slices.Collect(maps.Keys(items[0])))
+	assert.Subset(t, items[0], map[string]any{"name": "Polo", "variant": "S", "qty": 2.0})
+}
+
+func TestOrderedItemsLeaveOutTheBooksOfTheList(t *testing.T) {
+	f := apptest.NewFixture(t)
+	dictionary := f.CreateProduct(api.ProductInput{Area: api.AreaBook, Name: "Dictionary", PriceCents: 1690})
+	f.Parent.PlaceOrder(f.NewLine(f.CreateBook("Mathematics 4", 1), 1), f.NewLine(dictionary, 1))
+
+	items := listOrderedItems(f)
+
+	require.Len(t, items, 1)
+	assert.Equal(t, "Dictionary", items[0].Name)
+}
+
+func TestOrderedItemsLeaveOutRefundedUnits(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 3))
+
+	f.Exec(`UPDATE order_lines SET refunded_qty = 1`)
+
+	assert.Equal(t, 2, listOrderedItems(f)[0].Qty)
+}
+
+func TestExchangedUnitIsListedInItsNewSize(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+
+	f.Exec(`
+		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, supplier_id, name,
+			variant, qty, unit_cents, vat_rate, line_status, original_line_id)
+		SELECT order_id, 1, school_year, product_id, pupil_id, supplier_id, name, 'M', 1, 0, vat_rate, 'paid', id
+		FROM order_lines`)
+
+	items := listOrderedItems(f)
+	require.Len(t, items, 1)
+	assert.Equal(t, "M", items[0].Variant)
+}
+
+func TestOrderedItemsLeaveOutEarlierSchoolYears(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+
+	f.Exec(`INSERT INTO school_years (start_year, status) VALUES (2000, 'past')`)
+	f.Exec(`UPDATE order_lines SET school_year = 2000`)
+
+	assert.Empty(t, listOrderedItems(f))
+}
+
+func TestAnotherFamilysOrderedItemsAreNotFound(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	getOrderedItems(f, f.CreateFamily("Hugo García").Parent).RequireError(http.StatusNotFound, "not_found")
+}
