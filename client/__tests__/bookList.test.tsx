@@ -69,3 +69,20 @@ test.each([
 
   expect(screen.getByRole("button", { name: expectedCartLabel })).toBeOnTheScreen();
 });
+
+test("the list shows the uniforms that were ordered", async () => {
+  const api = createParentApi();
+  const item = {
+    productId: "polo",
+    area: "uniform",
+    name: "Polo",
+    variant: "8",
+    qty: 2,
+    lineStatus: "shipped",
+  };
+  api.respond("GET /pupils/pupil-1/ordered-items", buildList([item]));
+  renderApp("/pupils/pupil-1", { api });
+
+  expect(await screen.findByText("Size 8 · Quantity 2")).toBeOnTheScreen();
+  expect(screen.getByText("Shipped")).toBeOnTheScreen();
+});

@@ -5,17 +5,23 @@ import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-cl
 
 import { buildCacheStorageKey, useAccountStore } from "@/stores/account";
 
+import { serializeCache } from "./cacheSerializer";
 import { isStoredOffline } from "./queryKeys";
 
 /** Raise this when a stored response changes shape; the app then drops the cache and refetches. */
 const CACHE_VERSION = "1";
 const STALE_TIME_MS = 30_000;
+const UNREACHABLE_RETRY_INTERVAL_MS = 10_000;
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
       queries: {
         staleTime: STALE_TIME_MS,
+        refetchOnReconnect: "always",
+        // An outage that is shorter than NetInfo's probe interval produces no reconnect event.
+        refetchInterval: (query) =>
+          query.state.error?.code === "offline" && UNREACHABLE_RETRY_INTERVAL_MS,
         retry: (failureCount, error) =>
           failureCount < 1 && !error.isRefusal && error.code !== "timeout",
       },
@@ -38,13 +44,18 @@ export function createPersistOptions(
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage, key: buildCacheStorageKey(accountId) }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: buildCacheStorageKey(accountId),
+      serialize: serializeCache,
+    }),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
-      shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && isStoredOffline(query.queryKey),
+      // A 404 means that the record is gone or no longer this account's.
+      shouldDehydrateQuery: ({ queryKey, state }) =>
+        state.data !== undefined && state.error?.status !== 404 && isStoredOffline(queryKey),
     },
   };
 }

@@ -16,6 +16,12 @@ export function isStoredOffline(queryKey: QueryKey) {
   return isUnderAnyPath(queryKey, OFFLINE_PATHS);
 }
 
+/** When the device cannot store every response, it keeps those with the higher priority. */
+export function getOfflinePriority(queryKey: QueryKey) {
+  if (isUnderAnyPath(queryKey, ["/pupils", "/licences"])) return 2;
+  return isUnderAnyPath(queryKey, ["/orders/{id}"]) ? 0 : 1;
+}
+
 /** Refetches the queries at or under each of apiPaths: "/orders" covers "/orders/{id}". */
 export function invalidatePaths(queryClient: QueryClient, apiPaths: readonly string[]) {
   return queryClient.invalidateQueries({

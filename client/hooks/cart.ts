@@ -3,7 +3,16 @@ import { useMemo } from "react";
 
 import { EMPTY_CART, updateCart, useCartStore, type Cart } from "@/stores/cart";
 import { requestConfirmation } from "@/stores/confirmation";
-import { addLine, findLine, removeLine, updateLine, type CartLine } from "@/utils/cartLines";
+import { showSnackbar } from "@/stores/snackbar";
+import {
+  addLine,
+  findLine,
+  MAX_LINE_COUNT,
+  removeLine,
+  restoreLine,
+  updateLine,
+  type CartLine,
+} from "@/utils/cartLines";
 import { playTapHaptic } from "@/utils/feedback";
 
 import { useAccount } from "./account";
@@ -29,12 +38,29 @@ export function useCartActions() {
     const changeLines = (change: (lines: CartLine[]) => CartLine[]) =>
       updateCart(accountId, ({ lines }) => ({ lines: change(lines) }));
 
+    function removeWithUndo(line: CartLine) {
+      const index = getLines().indexOf(line);
+      changeLines((lines) => removeLine(lines, line));
+      showSnackbar({
+        message: t("cart.removed", { name: line.product.name }),
+        action: {
+          label: t("common.undo"),
+          onPress: () => changeLines((lines) => restoreLine(lines, line, index)),
+        },
+      });
+    }
+
     return {
       changeLines,
+      removeWithUndo,
 
       /** Asks first if a book would be a second copy. Resolves to whether the line was added. */
       async addToCart(line: CartLine, { isAlreadyHeld = false } = {}) {
         const existing = findLine(getLines(), line);
+        if (!existing && getLines().length >= MAX_LINE_COUNT) {
+          showSnackbar({ message: t("cart.full", { count: MAX_LINE_COUNT }) });
+          return false;
+        }
         const isDuplicate =
           line.product.area === "book" && (isAlreadyHeld || line.qty > 1 || !!existing);
         if (isDuplicate && !(await confirmDuplicateBook(line.product.name))) return false;
@@ -44,7 +70,7 @@ export function useCartActions() {
       },
 
       async setQty(line: CartLine, qty: number) {
-        if (qty === 0) return changeLines((lines) => removeLine(lines, line));
+        if (qty === 0) return removeWithUndo(line);
         const needsConfirmation = line.product.area === "book" && qty > 1 && !line.confirmDuplicate;
         if (needsConfirmation && !(await confirmDuplicateBook(line.product.name))) return;
         changeLines((lines) =>

@@ -29,6 +29,24 @@ export function useBookListQuery(pupilId: string) {
   return useApiQuery("/pupils/{id}/book-list", { path: { id: pupilId } }, { select: selectItems });
 }
 
+export function useOrderedItemsQuery(pupilId: string) {
+  return useApiQuery(
+    "/pupils/{id}/ordered-items",
+    { path: { id: pupilId } },
+    { select: selectItems },
+  );
+}
+
+/** Returns a function that gives a book's status for the pupil, whether or not it is on their list. */
+export function useBookStatusLookup(pupilId: string) {
+  const books = useBookListQuery(pupilId).data;
+  const orderedItems = useOrderedItemsQuery(pupilId).data;
+  return (productId: string): Schema<"BookStatus"> =>
+    orderedItems?.some((item) => item.area === "book" && item.productId === productId)
+      ? "ordered"
+      : (books?.find((book) => book.productId === productId)?.status ?? "pending");
+}
+
 type OwnedMarkChange = { book: Schema<"BookListItem">; isOwned: boolean };
 
 /** Shows the mark at once, and takes it back if the server refuses. */

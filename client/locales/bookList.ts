@@ -9,6 +9,13 @@ const en = {
   addPending_one: "Add {{count}} pending book · {{total}}",
   addPending_other: "Add {{count}} pending books · {{total}}",
   viewCart: "View cart · {{total}}",
+  orderedItems: {
+    title: "Supplies and uniforms",
+    otherBooks: "Other books",
+    qty: "Quantity {{qty}}",
+    none: "Nothing ordered yet this school year",
+    browse: "Shop supplies and uniforms",
+  },
   status: {
     pending: "Pending",
     inCart: "In cart",
@@ -32,6 +39,13 @@ const es: typeof en = {
   addPending_one: "Añadir {{count}} pendiente · {{total}}",
   addPending_other: "Añadir {{count}} pendientes · {{total}}",
   viewCart: "Ver la cesta · {{total}}",
+  orderedItems: {
+    title: "Material y uniformes",
+    otherBooks: "Otros libros",
+    qty: "Cantidad: {{qty}}",
+    none: "Aún no hay nada pedido este curso",
+    browse: "Comprar material y uniformes",
+  },
   status: {
     pending: "Pendiente",
     inCart: "En la cesta",

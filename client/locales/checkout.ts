@@ -15,7 +15,10 @@ const en = {
   openBank: "Open the bank's page",
   cancel: "Cancel payment",
   cancelOther: "Cancel it",
-  updatePrices: "Update cart",
+  blocked_one: "Review the marked item to check out.",
+  blocked_other: "Review the {{count}} marked items to check out.",
+  refused_one: "You haven't been charged. Review the marked item to check out.",
+  refused_other: "You haven't been charged. Review the {{count}} marked items to check out.",
   buyAnyway: "Confirm",
 };
 
@@ -36,7 +39,10 @@ const es: typeof en = {
   openBank: "Abrir la página del banco",
   cancel: "Cancelar el pago",
   cancelOther: "Cancelarlo",
-  updatePrices: "Actualizar",
+  blocked_one: "Revisa el artículo marcado para continuar.",
+  blocked_other: "Revisa los {{count}} artículos marcados para continuar.",
+  refused_one: "No te hemos cobrado. Revisa el artículo marcado para continuar.",
+  refused_other: "No te hemos cobrado. Revisa los {{count}} artículos marcados para continuar.",
   buyAnyway: "Confirmar",
 };
 

@@ -1,5 +1,91 @@
-const en = {};
+const en = {
+  areas: { book: "Books", supply: "Supplies", uniform: "Uniforms" },
+  packs: "Packs",
+  extras: "Extras",
+  minimum_one: "Minimum {{count}} pack",
+  minimum_other: "Minimum {{count}} packs",
+  openSearch: "Search",
+  closeSearch: "Close search",
+  searchPlaceholder: "Search by name or ISBN",
+  size: "Size",
+  chooseSizeOf: "Choose a size: {{name}}",
+  inCart: "{{qty}} in cart",
+  addToCart: "Add to cart",
+  added: "Added for {{name}}",
+  viewCart: "View cart",
+  forPupil: "For {{name}}",
+  whoFor: "Who is it for?",
+  choosePupil: "Choose who it's for",
+  chooseSize: "Choose a size",
+  choosePupilAndSize: "Choose who it's for and a size",
+  lastSizeOwn: "You last bought size {{variant}} for {{name}} on {{date}}",
+  lastSize: "The last size bought for {{name}} was {{variant}}",
+  alreadyHeld: "{{name}} already has this book, or it's on order",
+  licenceIncluded: "Includes the digital licence for the classroom platform",
+  isbn: "ISBN {{sku}}",
+  empty: {
+    title: "Nothing here yet",
+    message: "The school hasn't added anything here for {{name}}'s year. Try a search.",
+  },
+  noMatch: {
+    title: "No results",
+    message: "Nothing at {{school}} matches “{{search}}”. Check the spelling or try fewer words.",
+  },
+  noPupils: {
+    title: "Nothing to shop for yet",
+    message: "Once the school links your children to your account, you can shop for them here.",
+    action: "Contact your school",
+  },
+  gone: {
+    title: "No longer available",
+    message: "This item isn't on sale at your children's schools.",
+    action: "Back to the shop",
+  },
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  areas: { book: "Libros", supply: "Material", uniform: "Uniformes" },
+  packs: "Packs",
+  extras: "Material suelto",
+  minimum_one: "Mínimo {{count}} pack",
+  minimum_other: "Mínimo {{count}} packs",
+  openSearch: "Buscar",
+  closeSearch: "Cerrar la búsqueda",
+  searchPlaceholder: "Busca por nombre o ISBN",
+  size: "Talla",
+  chooseSizeOf: "Elegir talla: {{name}}",
+  inCart: "{{qty}} en la cesta",
+  addToCart: "Añadir a la cesta",
+  added: "Añadido para {{name}}",
+  viewCart: "Ver la cesta",
+  forPupil: "Para {{name}}",
+  whoFor: "¿Para quién es?",
+  choosePupil: "Elige para quién es",
+  chooseSize: "Elige una talla",
+  choosePupilAndSize: "Elige para quién es y una talla",
+  lastSizeOwn: "El {{date}} compraste la talla {{variant}} para {{name}}",
+  lastSize: "La última talla comprada para {{name}} fue la {{variant}}",
+  alreadyHeld: "{{name}} ya tiene este libro o está pedido",
+  licenceIncluded: "Incluye la licencia digital para el aula virtual",
+  isbn: "ISBN {{sku}}",
+  empty: {
+    title: "Aún no hay nada",
+    message: "El colegio no ha añadido nada aquí para el curso de {{name}}. Prueba a buscar.",
+  },
+  noMatch: {
+    title: "Sin resultados",
+    message: "No hay nada en {{school}} con «{{search}}». Revisa el texto o usa menos palabras.",
+  },
+  noPupils: {
+    title: "Aún no puedes comprar",
+    message: "Cuando el colegio vincule a tus hijos con tu cuenta, podrás comprar aquí para ellos.",
+    action: "Contactar con el colegio",
+  },
+  gone: {
+    title: "Ya no está disponible",
+    message: "Este artículo no está a la venta en los colegios de tus hijos.",
+    action: "Volver a la tienda",
+  },
+};
 
 export const shop = { en, es };

@@ -3,6 +3,7 @@ import type { Schema } from "@/api/types";
 import { sumValues } from "./collections";
 
 export const MAX_QTY = 99;
+export const MAX_LINE_COUNT = 200;
 
 /** What the cart shows of a product, stored with the line so that the cart opens offline. */
 export type CartProduct = {
@@ -65,4 +66,29 @@ export function sumLineCents(lines: CartLine[]) {
 
 export function toRequestLine({ product, ...line }: CartLine): Schema<"CartLine"> {
   return { ...line, expectedUnitCents: product.priceCents };
+}
+
+/** One pupil's quantity of a product across its variants, which is what a pack's minimum applies to. */
+export function sumProductQty(lines: CartLine[], { pupilId, productId }: CartLineIdentity) {
+  return sumValues(lines, (line) =>
+    line.pupilId === pupilId && line.productId === productId ? line.qty : 0,
+  );
+}
+
+/** Puts a line in another size, merging it into that size's line if there is one. */
+export function changeLineVariant(lines: CartLine[], line: CartLine, variant: string | undefined) {
+  const changed = { ...line, variant };
+  return findLine(lines, changed)
+    ? addLine(removeLine(lines, line), changed)
+    : updateLine(lines, line, { variant });
+}
+
+/** Undoes a removal, unless the same line has been added again since. */
+export function restoreLine(lines: CartLine[], line: CartLine, index: number) {
+  return findLine(lines, line) ? lines : [...lines.slice(0, index), line, ...lines.slice(index)];
+}
+
+export function toCartProduct(product: Schema<"ShopProductSummary">): CartProduct {
+  const { area, name, priceCents, imageId, hasLicence, minQty } = product;
+  return { area, name, priceCents, imageId, hasLicence, minQty };
 }

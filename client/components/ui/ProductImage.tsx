@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
@@ -21,6 +22,36 @@ type ProductImageProps = {
 export function useImageUrl(imageId: string | null | undefined, size: Schema<"ImageSize">) {
   const { api } = useServices();
   return imageId ? `${api.baseUrl}/images/${imageId}/${size}` : undefined;
+}
+
+type ProductPictureProps = Pick<ProductImageProps, "product"> & { size: Schema<"ImageSize"> };
+
+/** A product's picture at its parent's width, with a placeholder if it has none or it fails to load. */
+export function ProductPicture({ product: { area, imageId }, size }: ProductPictureProps) {
+  const imageUrl = useImageUrl(imageId, size);
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const isLarge = size === "large";
+  return (
+    <View
+      style={{ aspectRatio: isLarge ? 1.2 : 1.1 }}
+      className="w-full items-center justify-center overflow-hidden rounded-xl bg-surface-muted"
+    >
+      {imageUrl && imageUrl !== failedUrl ? (
+        <Image
+          accessibilityLabel=""
+          source={imageUrl}
+          recyclingKey={imageId}
+          contentFit="cover"
+          onError={() => setFailedUrl(imageUrl)}
+          className={area === "book" ? "aspect-[3/4] h-[84%] rounded-md" : "h-full w-full"}
+        />
+      ) : (
+        <View className="aspect-square h-3/5 items-center justify-center rounded-full bg-brand-subtle">
+          <Icon name={PLACEHOLDER_ICONS[area]} size={isLarge ? 80 : 38} color="brand" />
+        </View>
+      )}
+    </View>
+  );
 }
 
 /** A product's thumbnail. The area's icon shows while it loads, and if the product has no image. */

@@ -1,6 +1,8 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { invalidatePaths } from "@/api/queryKeys";
 import type { Schema } from "@/api/types";
 import { CartButton } from "@/components/navigation/CartButton";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
@@ -14,11 +16,13 @@ import { useBookListQuery, usePupil } from "@/hooks/pupils";
 
 import { BookListSummary } from "./BookListSummary";
 import { BookRow } from "./BookRow";
+import { OrderedItems } from "./OrderedItems";
 import { useBookListFooter } from "./useBookListFooter";
 
 export function BookListScreen() {
   const { t } = useTranslation();
   const { id: pupilId } = useLocalSearchParams<{ id: string }>();
+  const queryClient = useQueryClient();
   const pupil = usePupil(pupilId);
   const booksQuery = useBookListQuery(pupilId);
   const footer = useBookListFooter(pupilId, booksQuery.data ?? []);
@@ -38,7 +42,7 @@ export function BookListScreen() {
         }
       >
         {(books) => (
-          <ScrollBody onRefresh={booksQuery.refetch}>
+          <ScrollBody onRefresh={() => invalidatePaths(queryClient, ["/pupils"])}>
             {pupil && <BookListSummary pupil={pupil} />}
             {books.length === 0 && (
               <IllustratedMessage
@@ -53,6 +57,7 @@ export function BookListScreen() {
               pupilId={pupilId}
               books={books.filter((book) => !book.required)}
             />
+            <OrderedItems pupilId={pupilId} />
           </ScrollBody>
         )}
       </QueryView>

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
+import { BookStatusBadge } from "@/components/badges/BookStatusBadge";
 import { AppText } from "@/components/ui/AppText";
-import { Badge, type BadgeProps } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { ProductImage } from "@/components/ui/ProductImage";
@@ -14,13 +14,6 @@ import { findLine } from "@/utils/cartLines";
 import { formatPrice, joinDetails } from "@/utils/format";
 
 import { buildBookLine } from "./bookLine";
-
-const STATUS_BADGES: Record<Schema<"BookStatus"> | "inCart", Omit<BadgeProps, "label">> = {
-  pending: { tone: "warning" },
-  inCart: { tone: "info" },
-  ordered: { tone: "brand", icon: "checkmark" },
-  owned: { tone: "neutral" },
-};
 
 export const BookRow = memo(function BookRow({
   pupilId,
@@ -57,7 +50,7 @@ export const BookRow = memo(function BookRow({
         )}
       </View>
       <View className="items-end gap-1.5">
-        <Badge label={t(`bookList.status.${status}`)} {...STATUS_BADGES[status]} />
+        <BookStatusBadge status={status} />
         {!isInCart && (
           <Button
             isSmall

@@ -1,37 +1,82 @@
+import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
+import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { QuantityStepper } from "@/components/ui/QuantityStepper";
 import { useCartActions } from "@/hooks/cart";
 import { MAX_QTY, type CartLine } from "@/utils/cartLines";
+import type { LineProblem } from "@/utils/cartProblems";
 import { formatPrice, joinDetails } from "@/utils/format";
 
-export const CartLineRow = memo(function CartLineRow({ line }: { line: CartLine }) {
+import { LineProblemBanner } from "./LineProblemBanner";
+
+type CartLineRowProps = {
+  line: CartLine;
+  problem: LineProblem | undefined;
+  currentProduct: Schema<"ShopProduct"> | null | undefined;
+};
+
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  problem,
+  currentProduct,
+}: CartLineRowProps) {
   const { t } = useTranslation();
-  const { setQty } = useCartActions();
+  const { setQty, removeWithUndo } = useCartActions();
   const { product, variant, qty } = line;
+  const isPurchasable = problem !== "unavailable" && problem !== "pupilUnlinked";
   const details = joinDetails(
     product.hasLicence && t("cart.withLicence"),
     variant && t("common.size", { variant }),
+    qty > 1 && t("cart.unitPrice", { price: formatPrice(product.priceCents) }),
   );
   return (
-    <View className="flex-row items-center gap-3 px-3.5 py-3">
-      <ProductImage product={product} />
-      <View className="flex-1">
-        <AppText variant="strong">{product.name}</AppText>
-        {!!details && <AppText variant="secondary">{details}</AppText>}
-        <AppText variant="price">{formatPrice(qty * product.priceCents)}</AppText>
+    <View className="gap-2.5 px-3.5 py-3">
+      <View className="flex-row items-center gap-3">
+        <Pressable
+          role="link"
+          disabled={!isPurchasable}
+          onPress={() => router.push(`/products/${line.productId}?pupilId=${line.pupilId}`)}
+          className="flex-1 flex-row items-center gap-3 active:opacity-60"
+        >
+          <View className="w-16 items-center">
+            <ProductImage product={product} />
+          </View>
+          <View className="flex-1">
+            <AppText variant="strong">{product.name}</AppText>
+            {!!details && <AppText variant="secondary">{details}</AppText>}
+            <AppText variant="price">{formatPrice(qty * product.priceCents)}</AppText>
+          </View>
+        </Pressable>
+        {isPurchasable && (
+          <View className="gap-1">
+            <QuantityStepper
+              itemName={product.name}
+              value={qty}
+              min={0}
+              max={MAX_QTY}
+              onChange={(nextQty) => setQty(line, nextQty)}
+            />
+            {qty > 1 && (
+              <Button
+                isSmall
+                variant="text"
+                label={t("common.remove")}
+                accessibilityLabel={t("common.removeItem", { name: product.name })}
+                onPress={() => removeWithUndo(line)}
+              />
+            )}
+          </View>
+        )}
       </View>
-      <QuantityStepper
-        itemName={product.name}
-        value={qty}
-        min={0}
-        max={MAX_QTY}
-        onChange={(nextQty) => setQty(line, nextQty)}
-      />
+      {problem && (
+        <LineProblemBanner line={line} problem={problem} currentProduct={currentProduct} />
+      )}
     </View>
   );
 });

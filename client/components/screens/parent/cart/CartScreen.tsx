@@ -15,15 +15,19 @@ import { CartLineRow } from "./CartLineRow";
 import { CheckoutFooter } from "./CheckoutFooter";
 import { DeliveryAddress } from "./DeliveryAddress";
 import { PendingPaymentFooter } from "./PendingPaymentFooter";
+import { useCartValidation } from "./useCartValidation";
 
 export function CartScreen() {
   const { t } = useTranslation();
   const lines = useCart((cart) => cart.lines);
   const isCheckingPayment = useCheckout().phase === "checking";
+  const { productsById, getProblem, isOffline, refresh } = useCartValidation(lines);
   const footer = isCheckingPayment ? (
     <PendingPaymentFooter />
   ) : (
-    lines.length > 0 && <CheckoutFooter />
+    lines.length > 0 && (
+      <CheckoutFooter problemCount={lines.filter(getProblem).length} isOffline={isOffline} />
+    )
   );
   return (
     <Screen title={t("cart.title")} footer={footer}>
@@ -35,7 +39,7 @@ export function CartScreen() {
           action={{ label: t("common.seeBookLists"), onPress: () => router.dismissTo("/") }}
         />
       ) : (
-        <ScrollBody>
+        <ScrollBody onRefresh={refresh}>
           {groupItems(lines, (line) => line.pupilId).map((pupilLines) => (
             <PupilSection
               key={pupilLines[0].pupilId}
@@ -43,7 +47,12 @@ export function CartScreen() {
               subtotalCents={sumLineCents(pupilLines)}
             >
               {pupilLines.map((line) => (
-                <CartLineRow key={getLineKey(line)} line={line} />
+                <CartLineRow
+                  key={getLineKey(line)}
+                  line={line}
+                  problem={getProblem(line)}
+                  currentProduct={productsById[line.productId]}
+                />
               ))}
             </PupilSection>
           ))}

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -10,7 +10,6 @@ import { RowContent } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { useCart } from "@/hooks/cart";
 import { useCheckout } from "@/hooks/checkout";
-import { useIsOnline } from "@/hooks/connectivity";
 import { useServices } from "@/services/ServicesContext";
 import { describeAddress } from "@/utils/address";
 import { sumLineCents } from "@/utils/cartLines";
@@ -19,21 +18,33 @@ import { formatPrice } from "@/utils/format";
 import { CheckoutFailure } from "./CheckoutFailure";
 import { useDeliveryAddress } from "./DeliveryAddress";
 
-export function CheckoutFooter() {
+type CheckoutFooterProps = { problemCount: number; isOffline: boolean };
+
+export function CheckoutFooter({ problemCount, isOffline }: CheckoutFooterProps) {
   const { t } = useTranslation();
   const { paymentSheet } = useServices();
   const checkout = useCheckout();
-  const isOnline = useIsOnline();
   const totalCents = useCart((cart) => sumLineCents(cart.lines));
   const address = useDeliveryAddress();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasProblems = problemCount > 0;
+
+  // Once the marked lines are fixed, the refusal that they caused no longer applies.
+  const clearFailure = useEffectEvent(checkout.clearFailure);
+  useEffect(() => (hasProblems ? () => clearFailure() : undefined), [hasProblems]);
+
   return (
     <>
-      {isOnline ? (
-        <CheckoutFailure />
-      ) : (
-        <Banner icon="cloud-offline-outline" message={t("checkout.offline")} />
+      {isOffline && <Banner icon="cloud-offline-outline" message={t("checkout.offline")} />}
+      {!isOffline && hasProblems && (
+        <Banner
+          tone="warning"
+          message={t(checkout.failure ? "checkout.refused" : "checkout.blocked", {
+            count: problemCount,
+          })}
+        />
       )}
+      {!isOffline && !hasProblems && <CheckoutFailure />}
       <View className="flex-row items-center gap-3">
         <RowContent
           title={t("common.total")}
@@ -44,7 +55,7 @@ export function CheckoutFooter() {
       <Button
         icon="lock-closed"
         label={t("checkout.start")}
-        isDisabled={!isOnline}
+        isDisabled={isOffline || hasProblems}
         isBusy={checkout.phase === "submitting"}
         onPress={() => (address ? setIsSheetOpen(true) : router.push("/addresses/new"))}
       />

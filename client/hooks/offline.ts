@@ -1,0 +1,61 @@
+import { useQueries, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { buildQueryOptions } from "@/api/queryHooks";
+import type { Schema } from "@/api/types";
+import { useServices } from "@/services/ServicesContext";
+
+import { useAddressesQuery } from "./addresses";
+import { useLicenceSync } from "./licences";
+import { useOrdersQuery } from "./orders";
+import { usePupilsQuery } from "./pupils";
+
+/** Caches what a parent can open without a connection, whether or not its screen was ever visited. */
+export function useOfflinePrefetch() {
+  useLicenceSync();
+  useAddressesQuery();
+  usePupilListPrefetch();
+  useOrderDetailPrefetch();
+}
+
+function usePupilListPrefetch() {
+  const { api } = useServices();
+  const pupils = usePupilsQuery().data ?? [];
+  useQueries({
+    queries: pupils.flatMap(({ id }) => [
+      buildQueryOptions(api, "/pupils/{id}/book-list", { path: { id } }),
+      buildQueryOptions(api, "/pupils/{id}/ordered-items", { path: { id } }),
+    ]),
+    // The results are only cached, so a change in them needs no render.
+    combine: () => null,
+  });
+}
+
+/** Fetches one order at a time, and only if the list shows that it is new or has advanced. */
+function useOrderDetailPrefetch() {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const { data: orders, dataUpdatedAt } = useOrdersQuery();
+
+  // dataUpdatedAt is a dependency so that each refetch of the list retries the failed details.
+  useEffect(() => {
+    let isCancelled = false;
+    async function prefetchDetails() {
+      for (const order of orders ?? []) {
+        if (isCancelled) return;
+        const options = buildQueryOptions(api, "/orders/{id}", { path: { id: order.id } });
+        const cached = queryClient.getQueryData<Schema<"Order">>(options.queryKey);
+        if (cached && joinLineStatuses(cached) === joinLineStatuses(order)) continue;
+        await queryClient.prefetchQuery({ ...options, staleTime: 0 });
+      }
+    }
+    void prefetchDetails();
+    return () => {
+      isCancelled = true;
+    };
+  }, [api, queryClient, orders, dataUpdatedAt]);
+}
+
+function joinLineStatuses(order: Schema<"Order"> | Schema<"OrderSummary">) {
+  return order.lines.map((line) => line.lineStatus).join();
+}
