@@ -17,6 +17,243 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /activities:
+    get:
+      tags:
+        - activities
+      operationId: listActivities
+      x-roles:
+        - parent
+      parameters:
+        - name: pupilId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Activities that have not ended, by name. `pupilId` keeps those open
+            to that pupil.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ActivityListing"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /enrolments:
+    get:
+      tags:
+        - activities
+      operationId: listEnrolments
+      x-roles:
+        - parent
+      responses:
+        "200":
+          description: The current enrolments of the caller's children.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Enrolment"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - activities
+      operationId: createEnrolment
+      summary: Enrols a pupil, which also accepts the pupil's offer for that slot
+      x-roles:
+        - parent
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrolmentInput"
+      responses:
+        "201":
+          description: The new enrolment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Enrolment"
+        default:
+          $ref: "#/components/responses/Error"
+  /enrolments/{id}/slots:
+    get:
+      tags:
+        - activities
+      operationId: listEnrolmentSlots
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The activity's slots, with clashes as of the day on which a change
+            would take effect.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ActivitySlot"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /enrolments/{id}/slot-change:
+    post:
+      tags:
+        - activities
+      operationId: changeEnrolmentSlot
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrolmentSlotChange"
+      responses:
+        "200":
+          description: The enrolment, moved or with the move scheduled.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Enrolment"
+        default:
+          $ref: "#/components/responses/Error"
+  /enrolments/{id}/cancellation:
+    post:
+      tags:
+        - activities
+      operationId: cancelEnrolment
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The enrolment, cancelled or with the cancellation scheduled.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Enrolment"
+        default:
+          $ref: "#/components/responses/Error"
+  /enrolments/{id}/scheduled-change:
+    delete:
+      tags:
+        - activities
+      operationId: withdrawEnrolmentChange
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The enrolment without its scheduled change.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Enrolment"
+        default:
+          $ref: "#/components/responses/Error"
+  /waiting-list:
+    get:
+      tags:
+        - activities
+      operationId: listWaitingListEntries
+      x-roles:
+        - parent
+      responses:
+        "200":
+          description: The entries of the caller's children, offers first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/WaitingListEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - activities
+      operationId: joinWaitingList
+      x-roles:
+        - parent
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WaitingListInput"
+      responses:
+        "201":
+          description: The new entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WaitingListEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /waiting-list/{id}:
+    delete:
+      tags:
+        - activities
+      operationId: leaveWaitingList
+      x-roles:
+        - parent
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The pupil left the list, or declined the offer.
+        default:
+          $ref: "#/components/responses/Error"
   /me/addresses:
     get:
       tags:
@@ -62,6 +299,291 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SavedAddress"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activities:
+    get:
+      tags:
+        - admin-activities
+      operationId: listAdminActivities
+      x-roles:
+        - admin
+      parameters:
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/ActivityStatus"
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Activities by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminActivity"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      tags:
+        - admin-activities
+      operationId: createActivity
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityInput"
+      responses:
+        "201":
+          description: The new activity.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminActivity"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activities/{id}:
+    get:
+      tags:
+        - admin-activities
+      operationId: getAdminActivity
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The activity with the occupancy of its slots.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminActivity"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      tags:
+        - admin-activities
+      operationId: updateActivity
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ActivityInput"
+      responses:
+        "200":
+          description: The activity. A slot without `id` is added, and one that is left
+            out is removed.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminActivity"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activities/{id}/archival:
+    put:
+      tags:
+        - admin-activities
+      operationId: archiveActivity
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The activity is archived, and its enrolments and waiting lists have
+            ended.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - admin-activities
+      operationId: restoreActivity
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The activity is not archived.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activities/{id}/roster:
+    get:
+      tags:
+        - admin-activities
+      operationId: getActivityRoster
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The pupils of every slot, enrolled ones by name and then the
+            waiting list in order.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/RosterEntry"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activities/{id}/roster/export:
+    get:
+      tags:
+        - admin-activities
+      operationId: exportActivityRoster
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: The roster as a workbook, with the parents' contact details.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/enrolments:
+    post:
+      tags:
+        - admin-activities
+      operationId: createAdminEnrolment
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrolmentInput"
+      responses:
+        "201":
+          description: The new enrolment, even before enrolment opens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Enrolment"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/enrolments/{id}/cancellation:
+    post:
+      tags:
+        - admin-activities
+      operationId: cancelAdminEnrolment
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EnrolmentRemoval"
+      responses:
+        "204":
+          description: The pupil is removed, whatever the change rules say.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activity-statement:
+    get:
+      tags:
+        - admin-activities
+      operationId: getActivityStatement
+      x-roles:
+        - admin
+      parameters:
+        - name: month
+          in: query
+          required: true
+          schema:
+            type: string
+            pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: The month's totals for each activity, by school and name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ActivityStatementTotal"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/activity-statement/export:
+    get:
+      tags:
+        - admin-activities
+      operationId: exportActivityStatement
+      x-roles:
+        - admin
+      parameters:
+        - name: month
+          in: query
+          required: true
+          schema:
+            type: string
+            pattern: ^2[0-9]{3}-(0[1-9]|1[0-2])$
+        - name: schoolId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+      responses:
+        "200":
+          description: A workbook with one row for each pupil and activity billed in the
+            month.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /admin/book-lists:
@@ -2389,6 +2911,319 @@ components:
             type: string
         details:
           description: Data specific to `code`, described by the operation that returns it.
+    ActivityCategory:
+      type: string
+      enum:
+        - sport
+        - music
+        - art
+        - technology
+        - languages
+        - dance
+        - theatre
+        - games
+        - study
+        - other
+    SlotSchedule:
+      type: object
+      required:
+        - id
+        - weekdays
+        - start
+        - end
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: Monday is 1.
+        start:
+          type: string
+        end:
+          type: string
+    ActivitySlot:
+      allOf:
+        - $ref: "#/components/schemas/SlotSchedule"
+        - type: object
+          required:
+            - activityId
+            - capacity
+            - remainingCapacity
+            - enrolledCount
+            - reservedCount
+            - offeredCount
+            - waitingCount
+            - isHeldByPupil
+          properties:
+            activityId:
+              $ref: "#/components/schemas/Id"
+            capacity:
+              type: integer
+            remainingCapacity:
+              type: integer
+            enrolledCount:
+              type: integer
+            reservedCount:
+              type: integer
+              description: Scheduled moves into the slot.
+            offeredCount:
+              type: integer
+            waitingCount:
+              type: integer
+            isHeldByPupil:
+              type: boolean
+            clashingActivityName:
+              type: string
+            waitingPosition:
+              type: integer
+              description: The pupil's position on the waiting list, or 0 with an offer.
+    Activity:
+      type: object
+      required:
+        - id
+        - schoolId
+        - schoolName
+        - name
+        - description
+        - category
+        - monthlyCents
+        - changeDeadlineDays
+        - allowSlotChange
+        - allowCancel
+        - startsOn
+        - endsOn
+        - yearGroups
+        - slots
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        schoolName:
+          type: string
+        name:
+          type: string
+        description:
+          type: string
+        category:
+          $ref: "#/components/schemas/ActivityCategory"
+        monthlyCents:
+          type: integer
+        changeDeadlineDays:
+          type: integer
+        allowSlotChange:
+          type: boolean
+        allowCancel:
+          type: boolean
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        yearGroups:
+          type: array
+          items:
+            type: string
+        enrolmentOpensAt:
+          $ref: "#/components/schemas/Instant"
+        slots:
+          type: array
+          items:
+            $ref: "#/components/schemas/ActivitySlot"
+    EnrolmentTerms:
+      description: What a parent agrees to by enrolling today.
+      type: object
+      required:
+        - monthlyCents
+        - allowSlotChange
+        - allowCancel
+        - firstDay
+        - lastDay
+      properties:
+        monthlyCents:
+          type: integer
+        allowSlotChange:
+          type: boolean
+        allowCancel:
+          type: boolean
+        firstDay:
+          type: string
+          format: date
+          description: Its month is the first one billed.
+        lastDay:
+          type: string
+          format: date
+        changeDeadline:
+          type: string
+          format: date
+          description: The last day of immediate changes; absent once it has passed.
+    ActivityListing:
+      allOf:
+        - $ref: "#/components/schemas/Activity"
+        - type: object
+          required:
+            - terms
+          properties:
+            terms:
+              $ref: "#/components/schemas/EnrolmentTerms"
+              x-oapi-codegen-extra-tags:
+                gorm: serializer:json
+            enrolDisabledReason:
+              type: string
+    EnrolmentInput:
+      type: object
+      required:
+        - pupilId
+        - slotId
+      properties:
+        pupilId:
+          $ref: "#/components/schemas/Id"
+        slotId:
+          $ref: "#/components/schemas/Id"
+        expectedMonthlyCents:
+          $ref: "#/components/schemas/PriceCents"
+    EnrolmentSlotChange:
+      type: object
+      required:
+        - slotId
+      properties:
+        slotId:
+          $ref: "#/components/schemas/Id"
+    EnrolmentStatus:
+      type: string
+      enum:
+        - active
+        - cancelled
+    Enrolment:
+      type: object
+      required:
+        - id
+        - pupilId
+        - activityId
+        - activityName
+        - category
+        - slotId
+        - slot
+        - status
+        - monthlyCents
+        - startsOn
+        - endsOn
+        - hasStarted
+        - createdAt
+        - isChangeImmediate
+        - canChangeSlot
+        - canCancel
+        - canWithdraw
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        pupilId:
+          $ref: "#/components/schemas/Id"
+        activityId:
+          $ref: "#/components/schemas/Id"
+        activityName:
+          type: string
+        category:
+          $ref: "#/components/schemas/ActivityCategory"
+        slotId:
+          $ref: "#/components/schemas/Id"
+        slot:
+          $ref: "#/components/schemas/SlotSchedule"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        status:
+          $ref: "#/components/schemas/EnrolmentStatus"
+        monthlyCents:
+          type: integer
+          description: The price captured on enrolment.
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        hasStarted:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        changedAt:
+          $ref: "#/components/schemas/Instant"
+        scheduledOn:
+          type: string
+          format: date
+          description: The day of a move to `scheduledSlot` or, without that, of a
+            cancellation.
+        scheduledSlot:
+          $ref: "#/components/schemas/SlotSchedule"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        changeEffectiveOn:
+          type: string
+          format: date
+          description: When a change made now would take effect; absent while changes are
+            closed.
+        isChangeImmediate:
+          type: boolean
+        canChangeSlot:
+          type: boolean
+        changeSlotDisabledReason:
+          type: string
+        canCancel:
+          type: boolean
+        cancelDisabledReason:
+          type: string
+        canWithdraw:
+          type: boolean
+        withdrawDisabledReason:
+          type: string
+    WaitingListInput:
+      type: object
+      required:
+        - pupilId
+        - slotId
+      properties:
+        pupilId:
+          $ref: "#/components/schemas/Id"
+        slotId:
+          $ref: "#/components/schemas/Id"
+    WaitingListEntry:
+      type: object
+      required:
+        - id
+        - pupilId
+        - activityName
+        - category
+        - slot
+        - terms
+        - position
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        pupilId:
+          $ref: "#/components/schemas/Id"
+        activityName:
+          type: string
+        category:
+          $ref: "#/components/schemas/ActivityCategory"
+        slot:
+          $ref: "#/components/schemas/SlotSchedule"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        terms:
+          $ref: "#/components/schemas/EnrolmentTerms"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        position:
+          type: integer
+          description: From 1, or 0 with an offer.
+        offerExpiresAt:
+          $ref: "#/components/schemas/Instant"
+        clashingActivityName:
+          type: string
+          description: While set, vacancies skip the pupil.
     Address:
       type: object
       required:
@@ -2425,6 +3260,180 @@ components:
               $ref: "#/components/schemas/Id"
             isDefault:
               type: boolean
+    ActivityStatus:
+      type: string
+      enum:
+        - published
+        - draft
+        - ended
+        - archived
+    SlotTime:
+      type: string
+      pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+    ActivitySlotInput:
+      type: object
+      required:
+        - weekdays
+        - start
+        - end
+        - capacity
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        weekdays:
+          type: array
+          minItems: 1
+          maxItems: 7
+          uniqueItems: true
+          items:
+            type: integer
+            format: int32
+            minimum: 1
+            maximum: 7
+        start:
+          $ref: "#/components/schemas/SlotTime"
+        end:
+          $ref: "#/components/schemas/SlotTime"
+        capacity:
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 1000
+    ActivityInput:
+      type: object
+      required:
+        - schoolId
+        - name
+        - monthlyCents
+        - changeDeadlineDays
+        - allowSlotChange
+        - allowCancel
+        - startsOn
+        - endsOn
+        - slots
+      properties:
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        name:
+          $ref: "#/components/schemas/Name"
+        description:
+          type: string
+          maxLength: 2000
+          x-go-type-skip-optional-pointer: true
+        category:
+          $ref: "#/components/schemas/ActivityCategory"
+        monthlyCents:
+          $ref: "#/components/schemas/PriceCents"
+        changeDeadlineDays:
+          type: integer
+          format: int32
+          minimum: 0
+          maximum: 365
+        allowSlotChange:
+          type: boolean
+        allowCancel:
+          type: boolean
+        startsOn:
+          type: string
+          format: date
+        endsOn:
+          type: string
+          format: date
+        yearGroups:
+          description: Empty means every year group.
+          type: array
+          maxItems: 50
+          uniqueItems: true
+          items:
+            type: string
+            maxLength: 200
+        enrolmentOpensAt:
+          $ref: "#/components/schemas/Instant"
+        slots:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/ActivitySlotInput"
+    AdminActivity:
+      allOf:
+        - $ref: "#/components/schemas/Activity"
+        - type: object
+          required:
+            - status
+          properties:
+            status:
+              $ref: "#/components/schemas/ActivityStatus"
+    RosterStatus:
+      type: string
+      enum:
+        - enrolled
+        - reserved
+        - offered
+        - waiting
+    RosterEntry:
+      type: object
+      required:
+        - id
+        - slotId
+        - pupilId
+        - pupilName
+        - yearGroup
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id of the enrolment or of the waiting-list entry.
+        slotId:
+          $ref: "#/components/schemas/Id"
+        pupilId:
+          $ref: "#/components/schemas/Id"
+        pupilName:
+          type: string
+        yearGroup:
+          type: string
+        status:
+          $ref: "#/components/schemas/RosterStatus"
+        scheduledOn:
+          type: string
+          format: date
+          description: The day on which the pupil leaves the slot or, if `reserved`, joins
+            it.
+        position:
+          type: integer
+        offerExpiresAt:
+          $ref: "#/components/schemas/Instant"
+    EnrolmentRemoval:
+      type: object
+      required:
+        - atMonthEnd
+      properties:
+        atMonthEnd:
+          type: boolean
+          description: Keeps the pupil until the month ends.
+    ActivityStatementTotal:
+      type: object
+      required:
+        - activityId
+        - activityName
+        - category
+        - schoolName
+        - pupilCount
+        - totalCents
+      properties:
+        activityId:
+          $ref: "#/components/schemas/Id"
+        activityName:
+          type: string
+        category:
+          $ref: "#/components/schemas/ActivityCategory"
+        schoolName:
+          type: string
+        pupilCount:
+          type: integer
+        totalCents:
+          type: integer
     BookListEntryInput:
       type: object
       required:

@@ -66,3 +66,17 @@ func (d *Date) Scan(value any) error {
 	*d = DateOf(midnightUTC)
 	return nil
 }
+
+// StartOfMonth returns the first day of the date's month.
+func (d Date) StartOfMonth() Date { return NewDate(d.Year(), d.Month(), 1) }
+
+// StartOfNextMonth returns the first day of the month after the date's.
+func (d Date) StartOfNextMonth() Date { return NewDate(d.Year(), d.Month()+1, 1) }
+
+// Latest returns the later of two dates.
+func Latest(first, second Date) Date {
+	if second.After(first) {
+		return second
+	}
+	return first
+}
