@@ -2023,6 +2023,89 @@ paths:
                 $ref: "#/components/schemas/Order"
         default:
           $ref: "#/components/responses/Error"
+  /orders/{id}/delivery:
+    post:
+      tags:
+        - orders
+      operationId: confirmOrderDelivery
+      summary: The buyer confirms that several shipped lines have arrived
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - lineIds
+              properties:
+                lineIds:
+                  type: array
+                  minItems: 1
+                  maxItems: 200
+                  items:
+                    $ref: "#/components/schemas/Id"
+      responses:
+        "204":
+          description: The lines are delivered.
+        default:
+          $ref: "#/components/responses/Error"
+  /order-lines/{id}/delivery:
+    post:
+      tags:
+        - orders
+      operationId: confirmLineDelivery
+      summary: The buyer confirms that a shipped line has arrived
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The line is delivered.
+        default:
+          $ref: "#/components/responses/Error"
+  /order-lines/{id}/problems:
+    post:
+      tags:
+        - orders
+      operationId: reportOrderProblem
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrderProblemInput"
+      responses:
+        "201":
+          description: The problem, which waits for an administrator.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OrderProblem"
+        default:
+          $ref: "#/components/responses/Error"
+  /order-problems/{id}/withdrawal:
+    post:
+      tags:
+        - orders
+      operationId: withdrawOrderProblem
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The problem is closed.
+        default:
+          $ref: "#/components/responses/Error"
   /products:
     get:
       tags:
@@ -2306,6 +2389,61 @@ paths:
       responses:
         "204":
           description: The book has no mark.
+        default:
+          $ref: "#/components/responses/Error"
+  /returns:
+    post:
+      tags:
+        - returns
+      operationId: createReturn
+      x-roles:
+        - parent
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReturnInput"
+      responses:
+        "201":
+          description: The new request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReturnRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /returns/{id}:
+    get:
+      tags:
+        - returns
+      operationId: getReturn
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: One of the caller's return requests.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReturnRequest"
+        default:
+          $ref: "#/components/responses/Error"
+  /returns/{id}/withdrawal:
+    post:
+      tags:
+        - returns
+      operationId: withdrawReturn
+      summary: The buyer withdraws a request whose item has not been received
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The request is withdrawn.
         default:
           $ref: "#/components/responses/Error"
   /schools:
@@ -4139,6 +4277,7 @@ components:
         - schoolYear
         - viewEndsReturn
         - viewedAt
+        - isOnHold
       properties:
         id:
           $ref: "#/components/schemas/Id"
@@ -4158,7 +4297,10 @@ components:
           type: string
         code:
           type: string
-          description: Absent while the licence is pending.
+          description: Absent while the licence is pending or on hold.
+        isOnHold:
+          type: boolean
+          description: True while the book is in an open return.
         viewedAt:
           type: string
           format: date-time
@@ -4257,6 +4399,9 @@ components:
         - createdAt
         - lines
         - events
+        - returns
+        - problems
+        - refunds
       properties:
         id:
           $ref: "#/components/schemas/Id"
@@ -4282,6 +4427,18 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/OrderEvent"
+        returns:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReturnRequest"
+        problems:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderProblem"
+        refunds:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderRefund"
     OrderLine:
       allOf:
         - $ref: "#/components/schemas/OrderSummaryLine"
@@ -4290,6 +4447,11 @@ components:
             - pupilId
             - supplierId
             - supplierName
+            - refundedQty
+            - unclaimedQty
+            - isDeliveryAssumed
+            - returnOptions
+            - problemKinds
           properties:
             pupilId:
               $ref: "#/components/schemas/Id"
@@ -4299,18 +4461,160 @@ components:
               type: string
             tracking:
               type: string
+            originalLineId:
+              type: string
+              format: uuid
+              description: Set on a zero-price replacement line.
+            refundedQty:
+              type: integer
+              description: Counted on the original line.
+            unclaimedQty:
+              type: integer
+              description: Units that are not refunded, replaced or in an open return.
+            isDeliveryAssumed:
+              type: boolean
+            returnOptions:
+              $ref: "#/components/schemas/ReturnOptions"
+            problemKinds:
+              description: The problems that the buyer can report now.
+              type: array
+              items:
+                $ref: "#/components/schemas/OrderProblemKind"
     OrderEvent:
       description: Some of one supplier's lines reached a status.
       type: object
       required:
         - supplierId
+        - lineIds
         - status
         - createdAt
       properties:
+        lineIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
         supplierId:
           $ref: "#/components/schemas/Id"
         status:
           $ref: "#/components/schemas/OrderStatus"
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    OrderRefund:
+      type: object
+      required:
+        - id
+        - qty
+        - amountCents
+        - isConfirmed
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        orderLineId:
+          $ref: "#/components/schemas/Id"
+        qty:
+          type: integer
+        amountCents:
+          type: integer
+        isConfirmed:
+          type: boolean
+          description: True once the gateway has confirmed the refund.
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    OrderProblemKind:
+      type: string
+      enum:
+        - cancel
+        - not_arrived
+        - faulty
+    OrderProblemStatus:
+      type: string
+      enum:
+        - open
+        - refunded
+        - resent
+        - declined
+        - withdrawn
+    OrderProblemInput:
+      type: object
+      required:
+        - kind
+      properties:
+        kind:
+          $ref: "#/components/schemas/OrderProblemKind"
+        qty:
+          description: The units affected, by default all. Before delivery it is always all.
+          type: integer
+          format: int32
+          minimum: 1
+          maximum: 99
+        description:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+    OrderProblem:
+      type: object
+      required:
+        - id
+        - orderLineId
+        - kind
+        - qty
+        - description
+        - status
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        orderLineId:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/OrderProblemKind"
+        qty:
+          type: integer
+        description:
+          type: string
+        status:
+          $ref: "#/components/schemas/OrderProblemStatus"
+        reply:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    OrderActionKind:
+      type: string
+      enum:
+        - shipped
+        - delivered
+        - cancelled
+        - problem_reported
+        - problem_refunded
+        - problem_resent
+        - problem_declined
+        - problem_withdrawn
+        - return_requested
+        - return_approved
+        - return_received
+        - return_refunded
+        - return_exchanged
+        - return_rejected
+        - return_withdrawn
+        - licence_replaced
+    OrderAction:
+      description: One entry of the record of who did what to an order.
+      type: object
+      required:
+        - kind
+        - lineIds
+        - createdAt
+      properties:
+        kind:
+          $ref: "#/components/schemas/OrderActionKind"
+        lineIds:
+          type: array
+          items:
+            $ref: "#/components/schemas/Id"
+        actorName:
+          type: string
+          description: An account or a supplier; absent for the server.
         createdAt:
           $ref: "#/components/schemas/Instant"
     ShopProductSummary:
@@ -4512,6 +4816,197 @@ components:
           type: integer
         lineStatus:
           $ref: "#/components/schemas/OrderStatus"
+    ReturnKind:
+      type: string
+      enum:
+        - return
+        - exchange
+    ReturnMethod:
+      type: string
+      enum:
+        - shop
+        - parcel
+        - pickup
+    ReturnHandler:
+      description: Who decides and receives. `admin` takes the returns of a supplier
+        that handles none.
+      type: string
+      enum:
+        - shop
+        - supplier
+        - admin
+    ReturnStatus:
+      description: A return is `refunded` once the gateway has confirmed its refund,
+        and `received` until then.
+      type: string
+      enum:
+        - requested
+        - approved
+        - received
+        - refunded
+        - exchanged
+        - rejected
+        - withdrawn
+    ReturnInput:
+      type: object
+      required:
+        - orderLineId
+        - qty
+        - reason
+        - kind
+        - method
+      properties:
+        orderLineId:
+          $ref: "#/components/schemas/Id"
+        qty:
+          $ref: "#/components/schemas/Quantity"
+        reason:
+          type: string
+          maxLength: 500
+          pattern: \S
+        kind:
+          $ref: "#/components/schemas/ReturnKind"
+        newVariant:
+          description: For an exchange; by default the same size.
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+        method:
+          $ref: "#/components/schemas/ReturnMethod"
+        pickupAddress:
+          $ref: "#/components/schemas/Address"
+    ReturnOptions:
+      description: Whether and how the buyer can return an order line now.
+      type: object
+      required:
+        - canReturn
+        - returnableQty
+        - canExchange
+        - variants
+        - methods
+        - handlesReturns
+        - unitRefundCents
+      properties:
+        canReturn:
+          type: boolean
+        returnDisabledReason:
+          type: string
+        returnableQty:
+          type: integer
+        lastReturnDate:
+          type: string
+          format: date
+          description: Absent until delivery.
+        canExchange:
+          type: boolean
+          description: False once the product is archived.
+        variants:
+          type: array
+          items:
+            type: string
+        methods:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReturnMethod"
+        handlesReturns:
+          type: boolean
+          description: If false a parcel goes to the school.
+        unitRefundCents:
+          type: integer
+    ReturnRequest:
+      type: object
+      required:
+        - id
+        - number
+        - orderId
+        - orderNumber
+        - orderLineId
+        - name
+        - area
+        - variant
+        - pupilName
+        - qty
+        - reason
+        - kind
+        - method
+        - handler
+        - status
+        - isHeld
+        - canWithdraw
+        - refundCents
+        - supplierName
+        - schoolName
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: string
+          example: R-1024
+        orderId:
+          $ref: "#/components/schemas/Id"
+        orderNumber:
+          type: string
+        orderLineId:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        area:
+          $ref: "#/components/schemas/Area"
+        imageId:
+          $ref: "#/components/schemas/Id"
+        variant:
+          type: string
+        pupilName:
+          type: string
+        qty:
+          type: integer
+        reason:
+          type: string
+        kind:
+          $ref: "#/components/schemas/ReturnKind"
+        newVariant:
+          type: string
+        method:
+          $ref: "#/components/schemas/ReturnMethod"
+        pickupAddress:
+          $ref: "#/components/schemas/Address"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        handler:
+          $ref: "#/components/schemas/ReturnHandler"
+        status:
+          $ref: "#/components/schemas/ReturnStatus"
+        isHeld:
+          type: boolean
+          description: True while an administrator decides, because the licence code was
+            viewed meanwhile.
+        canWithdraw:
+          type: boolean
+        reply:
+          type: string
+          description: The instructions of an approval or the reason for a rejection.
+        refundCents:
+          type: integer
+          description: Zero for an exchange.
+        replacementLineId:
+          $ref: "#/components/schemas/Id"
+        supplierName:
+          type: string
+        supplierReturnAddress:
+          type: string
+        schoolName:
+          type: string
+        schoolPhone:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        approvedAt:
+          $ref: "#/components/schemas/Instant"
+        receivedAt:
+          $ref: "#/components/schemas/Instant"
+        closedAt:
+          $ref: "#/components/schemas/Instant"
     SchoolInput:
       type: object
       required:

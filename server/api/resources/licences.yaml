@@ -35,7 +35,15 @@ components:
     Licence:
       type: object
       required:
-        [id, pupilId, productId, orderLineId, productName, schoolYear, viewEndsReturn, viewedAt]
+        - id
+        - pupilId
+        - productId
+        - orderLineId
+        - productName
+        - schoolYear
+        - viewEndsReturn
+        - viewedAt
+        - isOnHold
       properties:
         id: { $ref: "#/components/schemas/Id" }
         pupilId: { $ref: "#/components/schemas/Id" }
@@ -45,7 +53,8 @@ components:
         imageId: { $ref: "#/components/schemas/Id" }
         schoolYear: { type: integer }
         classroomUrl: { type: string }
-        code: { type: string, description: Absent while the licence is pending. }
+        code: { type: string, description: Absent while the licence is pending or on hold. }
+        isOnHold: { type: boolean, description: True while the book is in an open return. }
         viewedAt: { type: string, format: date-time, nullable: true }
         viewEndsReturn:
           type: boolean

@@ -8,9 +8,10 @@ import (
 
 	"cabas/api"
 	"cabas/internal/alert"
+	"cabas/internal/database"
 	"cabas/internal/family"
 	"cabas/internal/i18n"
-	"cabas/internal/jobs"
+	"cabas/internal/linktoken"
 	"cabas/internal/mail"
 	"cabas/internal/order"
 )
@@ -21,11 +22,35 @@ type mailNoticeArgs struct {
 
 func (mailNoticeArgs) Kind() string { return "mail_supplier_notice" }
 
-// RegisterJobs adds the package's job handlers.
-func RegisterJobs(registry *jobs.Registry, sender mail.Sender) {
-	jobs.AddHandler(registry, func(db *gorm.DB, args mailNoticeArgs) error {
-		return mailNotice(db, sender, args.NoticeID)
+// Translate renders a message in the supplier's language, with the notice's numbers and names.
+func (notice Notice) Translate(messageID string) string {
+	return notice.Language.Translate(messageID, i18n.Params{
+		"Number": notice.Number, "OrderNumber": notice.OrderNumber, "SupplierName": notice.SupplierName,
+		"Return": notice.Return,
 	})
+}
+
+// ListSections returns what the notice's mail and page show besides its lines.
+func (notice Notice) ListSections() []mail.Section {
+	if notice.Kind == NoticeShipment {
+		return []mail.Section{{Title: notice.Translate("mail.notice.recipient"), Lines: family.FormatAddress(notice.Address)}}
+	}
+	if notice.Return == nil {
+		return nil
+	}
+	sections := []mail.Section{
+		{Title: notice.Translate("mail.notice.request"), Lines: []string{
+			notice.Translate("mail.notice.return_kind." + string(notice.Return.Kind)),
+			notice.Translate("mail.notice.return_method." + string(notice.Return.Method)),
+		}},
+		{Title: notice.Translate("mail.notice.reason"), Lines: []string{notice.Return.Reason}},
+	}
+	if notice.Return.PickupAddress != nil && notice.hasLink() {
+		sections = append(sections, mail.Section{
+			Title: notice.Translate("mail.notice.pickup_address"), Lines: family.FormatAddress(*notice.Return.PickupAddress),
+		})
+	}
+	return sections
 }
 
 func mailNotice(db *gorm.DB, sender mail.Sender, noticeID uuid.UUID) error {
@@ -33,62 +58,63 @@ func mailNotice(db *gorm.DB, sender mail.Sender, noticeID uuid.UUID) error {
 	if err != nil || notice.IsSent {
 		return err
 	}
-	if len(notice.OpenLines) == 0 {
-		return recordNoticeSent(db, notice)
+	if notice.isObsolete() {
+		return recordNoticeSent(db, notice, "")
 	}
-	token, err := createLink(db, notice.ID)
-	if err != nil {
-		return err
+	message, token := composeNoticeMail(notice), ""
+	if notice.hasLink() {
+		if token, err = createLink(db, notice.ID); err != nil {
+			return err
+		}
+		message.ActionLabel = notice.Translate("mail.notice." + string(notice.Kind) + ".action")
+		message.ActionURL = sender.PublicURL + "/supplier/" + token
+		message.Footnote = notice.Translate("mail.notice.footnote")
 	}
-	if err := sender.Send(db.Statement.Context, composeNoticeMail(notice, sender.PublicURL+"/supplier/"+token)); err != nil {
+	if err := sender.Send(db.Statement.Context, message); err != nil {
 		return errors.Join(err, db.Transaction(func(tx *gorm.DB) error {
 			params := i18n.Params{"SupplierName": notice.SupplierName, "OrderNumber": notice.OrderNumber}
 			return alert.Raise(tx, alert.KindNoticeFailed, notice.ID, params)
 		}))
 	}
-	return recordNoticeSent(db, notice)
+	return recordNoticeSent(db, notice, token)
 }
 
-func composeNoticeMail(notice Notice, linkURL string) mail.Message {
-	translate := func(part string) string {
-		return notice.Language.Translate("mail.notice."+part, i18n.Params{
-			"Number": notice.Number, "OrderNumber": notice.OrderNumber, "SupplierName": notice.SupplierName,
-		})
-	}
-	items := make([]string, len(notice.OpenLines))
-	for index, line := range notice.OpenLines {
-		items[index] = line.Describe()
+func composeNoticeMail(notice Notice) mail.Message {
+	items := mail.Section{Title: notice.Translate("mail.notice.items")}
+	for _, line := range notice.Lines {
+		text := line.Describe()
+		if line.IsReplacement {
+			text += " · " + notice.Translate("mail.notice.replacement")
+		}
+		items.Lines = append(items.Lines, text)
 	}
 	return mail.Message{
 		To:         notice.NoticeEmail,
 		Language:   notice.Language,
-		Subject:    translate("subject"),
-		Paragraphs: []string{translate("body")},
-		Sections: []mail.Section{
-			{Title: translate("items"), Lines: items},
-			{Title: translate("recipient"), Lines: family.FormatAddress(notice.Address)},
-		},
-		ActionLabel: translate("action"),
-		ActionURL:   linkURL,
-		Footnote:    translate("footnote"),
+		Subject:    notice.Translate("mail.notice." + string(notice.Kind) + ".subject"),
+		Paragraphs: []string{notice.Translate("mail.notice." + string(notice.Kind) + ".body")},
+		Sections:   append([]mail.Section{items}, notice.ListSections()...),
 	}
 }
 
-func recordNoticeSent(db *gorm.DB, notice Notice) error {
+// recordNoticeSent takes the token of the mailed link, or "" if there was none.
+func recordNoticeSent(db *gorm.DB, notice Notice, token string) error {
 	return db.Transaction(func(tx *gorm.DB) error {
 		locked, err := order.Lock(tx, notice.OrderID)
 		if err != nil {
 			return err
 		}
-		transition := order.Transition{LineIDs: notice.listOpenLineIDs(), Status: api.OrderStatusSentToSupplier}
-		if _, err := order.ApplyTransition(tx, locked, transition); err != nil {
-			return err
+		if notice.Kind == NoticeShipment {
+			transition := order.Transition{LineIDs: notice.listLineIDs(), Status: api.OrderStatusSentToSupplier}
+			if _, err := order.ApplyTransition(tx, locked, transition); err != nil {
+				return err
+			}
 		}
 		// A supplier who has already consumed the mailed link may be owed another mail for the lines left.
 		err = tx.Exec(`
-			UPDATE supplier_notices SET sent_at = ?
-			WHERE id = ? AND EXISTS (SELECT FROM supplier_links WHERE notice_id = supplier_notices.id)`,
-			tx.NowFunc(), notice.ID).Error
+			UPDATE supplier_notices SET sent_at = @now
+			WHERE id = @id AND (NOT @hasLink OR EXISTS (SELECT FROM supplier_links WHERE token_hash = @tokenHash))`,
+			database.Args{"now": tx.NowFunc(), "id": notice.ID, "hasLink": token != "", "tokenHash": linktoken.Hash(token)}).Error
 		if err != nil {
 			return err
 		}

@@ -1,70 +1,99 @@
 package htmlpages
 
 import (
+	"strings"
+
 	"github.com/gin-gonic/gin"
-	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"cabas/internal/apperror"
-	"cabas/internal/family"
 	"cabas/internal/fulfilment"
-	"cabas/internal/i18n"
 )
 
-func registerSupplierPages(group *gin.RouterGroup, db *gorm.DB) {
-	group.Match(readMethods, "/supplier/:token", func(c *gin.Context) {
-		showShipmentForm(c, db.WithContext(c.Request.Context()), nil)
-	})
-	group.POST("/supplier/:token", func(c *gin.Context) {
-		submitShipment(c, db.WithContext(c.Request.Context()))
-	})
+// noticeView is the data of every template behind a supplier's link.
+type noticeView struct {
+	fulfilment.Notice
+	Token string
+	// SuccessMessage acknowledges an answer that leaves the link valid.
+	SuccessMessage string
+	c              *gin.Context
+	hasFormError   bool
 }
 
-func showShipmentForm(c *gin.Context, db *gorm.DB, formError error) {
+// lineView is a line with its size, reference and replacement note on one row.
+type lineView struct {
+	fulfilment.NoticeLine
+	Details string
+}
+
+// noticeHandler serves a request whose link is valid.
+type noticeHandler func(db *gorm.DB, view noticeView)
+
+func registerSupplierPages(group *gin.RouterGroup, db *gorm.DB) {
+	requireNotice := func(handle noticeHandler) gin.HandlerFunc {
+		return func(c *gin.Context) { loadNotice(c, db.WithContext(c.Request.Context()), handle) }
+	}
+	group.Match(readMethods, "/supplier/:token", requireNotice(func(_ *gorm.DB, view noticeView) { view.renderForm(nil) }))
+	group.Match(readMethods, "/supplier/:token/packing-list", requireNotice(showPackingList))
+	group.POST("/supplier/:token", requireNotice(func(db *gorm.DB, view noticeView) {
+		if view.Kind == fulfilment.NoticeShipment {
+			submitShipmentForm(db, view)
+		} else {
+			submitReturnForm(db, view)
+		}
+	}))
+}
+
+func loadNotice(c *gin.Context, db *gorm.DB, handle noticeHandler) {
 	notice, err := fulfilment.FindNoticeByLink(db, c.Param("token"))
 	if err != nil {
 		renderError(c, err)
 		return
 	}
-	checkedLineIDs := map[string]bool{}
-	for _, line := range notice.OpenLines {
-		checkedLineIDs[line.ID.String()] = formError == nil
-	}
-	for _, lineID := range c.PostFormArray("lineId") {
-		checkedLineIDs[lineID] = true
-	}
-	renderPage(c, "shipment.gohtml", Page{
-		Language: notice.Language,
-		Title:    notice.Language.Translate("page.shipment.title", i18n.Params{"OrderNumber": notice.OrderNumber}),
-		Data: gin.H{
-			"Notice":         notice,
-			"AddressLines":   family.FormatAddress(notice.Address),
-			"CheckedLineIDs": checkedLineIDs,
-			"Tracking":       c.PostForm("tracking"),
-		},
-	}, formError)
+	handle(db, noticeView{Notice: notice, Token: c.Param("token"), c: c})
 }
 
-func submitShipment(c *gin.Context, db *gorm.DB) {
-	shipment := fulfilment.Shipment{Tracking: c.PostForm("tracking")}
-	for _, value := range c.PostFormArray("lineId") {
-		lineID, err := uuid.Parse(value)
-		if err != nil {
-			showShipmentForm(c, db, apperror.Invalid("line_not_open"))
-			return
+// DescribeLines returns the notice's lines for display.
+func (view noticeView) DescribeLines() []lineView {
+	lines := make([]lineView, len(view.Lines))
+	for index, line := range view.Lines {
+		var details []string
+		if line.Variant != "" {
+			details = append(details, view.Translate("page.supplier.size")+" "+line.Variant)
 		}
-		shipment.LineIDs = append(shipment.LineIDs, lineID)
+		if line.SKU != "" {
+			details = append(details, view.Translate("page.supplier.sku")+" "+line.SKU)
+		}
+		if line.IsReplacement {
+			details = append(details, view.Translate("mail.notice.replacement"))
+		}
+		lines[index] = lineView{NoticeLine: line, Details: strings.Join(details, " · ")}
 	}
-	remainingCount, err := fulfilment.ConfirmShipment(db, c.Param("token"), shipment)
-	if err != nil {
-		showShipmentForm(c, db, err)
-		return
+	return lines
+}
+
+// GetInput returns what the supplier typed in a form that was refused.
+func (view noticeView) GetInput(name string) string {
+	if !view.hasFormError {
+		return ""
 	}
-	language := getLanguage(c)
-	body := language.Translate("page.shipment.confirmed_body", nil)
-	if remainingCount > 0 {
-		body += " " + language.Translate("page.shipment.lines_remaining", i18n.Params{"Count": remainingCount})
+	return view.c.PostForm(name)
+}
+
+func (view noticeView) renderForm(formError error) {
+	view.hasFormError = formError != nil
+	templateName, titleID := "return.gohtml", "page.return.title"
+	if view.Kind == fulfilment.NoticeShipment {
+		templateName, titleID = "shipment.gohtml", "page.shipment.title"
 	}
-	title := language.Translate("page.shipment.confirmed_title", nil)
-	renderPage(c, "message.gohtml", Page{Language: language, Title: title, Data: message{Body: body}}, nil)
+	renderPage(view.c, templateName, Page{Language: view.Language, Title: view.Translate(titleID), Data: view}, formError)
+}
+
+// renderRefusal reads the notice again, because a change to it may be the cause of formError.
+func (view noticeView) renderRefusal(db *gorm.DB, formError error) {
+	loadNotice(view.c, db, func(_ *gorm.DB, current noticeView) { current.renderForm(formError) })
+}
+
+func (view noticeView) renderConfirmation(titleID, body string) {
+	page := Page{Language: view.Language, Title: view.Translate(titleID), Data: message{Body: body}}
+	renderPage(view.c, "message.gohtml", page, nil)
 }

@@ -22,7 +22,7 @@ func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (databas
 			FROM order_lines lines
 			JOIN pupils ON pupils.id = lines.pupil_id
 			JOIN products ON products.id = lines.product_id
-			WHERE lines.order_id = orders.id
+			WHERE lines.order_id = orders.id AND lines.original_line_id IS NULL
 		) AS lines`).
 		Where("parent_id = ?", parentID).
 		Order("created_at DESC, id DESC")
@@ -37,11 +37,27 @@ func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (databas
 
 // Get returns one of a parent's orders with its lines and timeline.
 func Get(db *gorm.DB, parentID, orderID uuid.UUID) (api.Order, error) {
+	if err := RequireBuyer(db, parentID, orderID); err != nil {
+		return api.Order{}, err
+	}
+	return GetByID(db, orderID)
+}
+
+// RequireBuyer returns apperror.ErrNotFound unless the parent bought the order.
+func RequireBuyer(db *gorm.DB, parentID, orderID uuid.UUID) error {
+	_, err := database.ScanOne[uuid.UUID](db.Raw(`SELECT id FROM orders WHERE id = ? AND parent_id = ?`, orderID, parentID))
+	return err
+}
+
+// GetByID returns any order with its lines and timeline. Package orderdetail adds its returns, problems
+// and refunds, and what the buyer can do with each line.
+func GetByID(db *gorm.DB, orderID uuid.UUID) (api.Order, error) {
 	return database.ScanOne[api.Order](db.Raw(`
 		SELECT id, number, status, total_cents, payment_ref, address_snapshot, created_at, (
 			SELECT json_agg(json_build_object(`+summaryLineFields+`,
 				'pupilId', lines.pupil_id, 'supplierId', lines.supplier_id, 'supplierName', suppliers.name,
-				'tracking', lines.tracking
+				'tracking', lines.tracking, 'originalLineId', lines.original_line_id, 'refundedQty', lines.refunded_qty,
+				'unclaimedQty', lines.qty - lines.claimed_qty, 'isDeliveryAssumed', lines.is_delivery_assumed
 			) ORDER BY lines.position)
 			FROM order_lines lines
 			JOIN pupils ON pupils.id = lines.pupil_id
@@ -49,10 +65,11 @@ func Get(db *gorm.DB, parentID, orderID uuid.UUID) (api.Order, error) {
 			JOIN suppliers ON suppliers.id = lines.supplier_id
 			WHERE lines.order_id = orders.id
 		) AS lines, to_json(ARRAY(
-			SELECT json_build_object('supplierId', supplier_id, 'status', status, 'createdAt', created_at)
+			SELECT json_build_object(
+				'supplierId', supplier_id, 'lineIds', line_ids, 'status', status, 'createdAt', created_at)
 			FROM order_events WHERE order_id = orders.id ORDER BY id
 		)) AS events
-		FROM orders WHERE id = ? AND parent_id = ?`, orderID, parentID))
+		FROM orders WHERE id = ?`, orderID))
 }
 
 // GetIDByPaymentRef returns the id of a payment's order.

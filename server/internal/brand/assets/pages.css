@@ -60,7 +60,9 @@ header {
 }
 main,
 form,
-.card {
+.card,
+.columns,
+.stack {
   display: grid;
   gap: 12px;
 }
@@ -72,8 +74,18 @@ h2 {
   font-size: 18px;
   line-height: 24px;
 }
-.muted {
+.muted,
+.hint,
+.caption {
   color: var(--foreground-muted);
+}
+.hint,
+.caption {
+  font-size: 14px;
+  line-height: 20px;
+}
+.user-text {
+  white-space: pre-line;
 }
 .card {
   padding: 16px;
@@ -81,9 +93,16 @@ h2 {
   border-radius: 16px;
   background: var(--surface);
 }
-.error {
+.error,
+.success {
   padding: 12px 16px;
   border-radius: 12px;
+}
+.success {
+  background: var(--brand-subtle);
+  color: var(--brand);
+}
+.error {
   background: var(--danger-subtle);
   color: var(--danger);
 }
@@ -106,17 +125,85 @@ h2 {
     system-ui,
     sans-serif;
 }
-.choice {
+fieldset {
+  min-width: 0;
+  padding: 0;
+  border: 0;
+}
+legend {
+  padding: 0;
+}
+summary {
+  margin: -16px;
+  padding: 16px;
+  font-weight: 700;
+  cursor: pointer;
+}
+details.card {
+  display: block;
+}
+details > form {
+  margin-top: 16px;
+}
+.line {
   display: flex;
   align-items: center;
   gap: 12px;
   min-height: 44px;
+  padding: 10px 0;
+  border-bottom: 1px solid var(--border);
 }
-.choice input {
+.line:first-child {
+  padding-top: 0;
+}
+.line input {
   flex: none;
   width: 22px;
   height: 22px;
   accent-color: var(--brand);
+}
+.line-text {
+  display: grid;
+  flex: 1;
+}
+.quantity {
+  font-weight: 700;
+  white-space: nowrap;
+}
+table {
+  border-collapse: collapse;
+}
+th,
+td {
+  padding: 10px 0 10px 16px;
+  text-align: center;
+  overflow-wrap: normal;
+}
+th {
+  padding-top: 0;
+  color: var(--foreground-muted);
+  font-size: 14px;
+}
+td {
+  border-top: 1px solid var(--border);
+}
+tr > :first-child {
+  width: 100%;
+  padding-left: 0;
+  text-align: left;
+  overflow-wrap: anywhere;
+}
+.tick-box {
+  display: inline-block;
+  width: 22px;
+  height: 22px;
+  border: 1.5px solid var(--foreground-muted);
+  border-radius: 6px;
+  vertical-align: middle;
+}
+.address-label p {
+  font-size: 20px;
+  line-height: 28px;
 }
 .button {
   min-height: 50px;
@@ -134,4 +221,32 @@ h2 {
 .button.secondary {
   background: var(--brand-subtle);
   color: var(--brand);
+}
+.button.danger {
+  background: var(--danger-subtle);
+  color: var(--danger);
+}
+.button:active {
+  opacity: 0.7;
+}
+@media screen and (min-width: 860px) {
+  body:has(.columns) {
+    max-width: 960px;
+  }
+  .columns {
+    grid-template-columns: 320px 1fr;
+    align-items: start;
+  }
+}
+@media print {
+  body {
+    max-width: none;
+    background: none;
+  }
+  .button {
+    display: none;
+  }
+  tr {
+    break-inside: avoid;
+  }
 }
