@@ -1,11 +1,16 @@
 import { openBrowserAsync } from "expo-web-browser";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import type { PaymentFormProps, PaymentSheet } from "@/services/paymentSheet";
+import {
+  bankPaymentSheet,
+  type PaymentFormProps,
+  type PaymentSheet,
+} from "@/services/paymentSheet";
 import { formatPrice } from "@/utils/format";
 
 const TEST_CARDS = [
@@ -42,6 +47,8 @@ function TestCardForm({ totalCents, onSubmit }: PaymentFormProps) {
 }
 
 export const fakePaymentSheet: PaymentSheet = {
+  ...bankPaymentSheet,
   Form: TestCardForm,
-  openAuthorization: (url) => openBrowserAsync(url),
+  // A browser cannot follow the deep link that ends an auth session.
+  ...(Platform.OS === "web" && { openAuthorization: (url) => openBrowserAsync(url) }),
 };

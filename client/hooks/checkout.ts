@@ -17,7 +17,10 @@ import { playErrorHaptic, playSuccessHaptic } from "@/utils/feedback";
 import { useAccount } from "./account";
 import { useCart } from "./cart";
 
-const REPLAY_INTERVAL_MS = 2000;
+// Each replay of a pending payment queries the bank, so the interval grows while the parent types.
+const FAST_REPLAY_COUNT = 10;
+const FAST_REPLAY_INTERVAL_MS = 2000;
+const SLOW_REPLAY_INTERVAL_MS = 5000;
 
 type CheckoutRequest = Schema<"CheckoutRequest">;
 
@@ -61,6 +64,7 @@ export function useCheckoutMachine() {
   async function sendCheckout(request: CheckoutRequest): Promise<Schema<"CheckoutResult">> {
     try {
       const result = await api.sendRequest("post", "/checkout", { body: request });
+      if (!result.pending) paymentSheet.closeAuthorization();
       if (result.orderId) completeCheckout(request, result.orderId);
       if (result.declined)
         failCheckout(new RequestError({ code: "declined", message: result.reason ?? "" }));
@@ -80,7 +84,9 @@ export function useCheckoutMachine() {
   const replay = useQuery({
     queryKey: ["checkout", pendingRequest?.idempotencyKey],
     queryFn: pendingRequest ? () => sendCheckout(pendingRequest) : skipToken,
-    refetchInterval: REPLAY_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.dataUpdateCount < FAST_REPLAY_COUNT ? FAST_REPLAY_INTERVAL_MS : SLOW_REPLAY_INTERVAL_MS,
+    refetchOnWindowFocus: "always",
   });
 
   const cancellation = useApiMutation({
