@@ -1,89 +1,129 @@
-// Package importer previews and commits administrators' files.
 package importer
 
 import (
-	"cmp"
 	"regexp"
-	"unicode/utf8"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"cabas/api"
 	"cabas/internal/apperror"
+	"cabas/internal/calendar"
 	"cabas/internal/catalogue"
 	"cabas/internal/i18n"
 	"cabas/internal/licence"
+	"cabas/internal/realtime"
 	"cabas/internal/spreadsheet"
 )
 
 const maxCodeLength = 200
 
-var licenceCodeLayout = spreadsheet.Layout{{
-	IsRequired: true,
-	Headers: []string{
-		"code", "codes", "licence", "license", "licence code", "license code", "access code",
-		"código", "códigos", "licencia", "licencias", "código de licencia", "código de acceso", "clave",
-	},
-}}
+var (
+	codeColumn = &spreadsheet.Column{
+		IsRequired: true,
+		English: []string{
+			"Code", "Codes", "Licence", "Licences", "License", "Licenses", "Licence code", "Licence codes", "License code",
+			"License codes", "Licence key", "License key", "Access code", "Access codes", "Activation code", "Key",
+		},
+		Spanish: []string{
+			"Código", "Códigos", "Licencia", "Licencias", "Código de licencia", "Códigos de licencia", "Código licencia",
+			"Código de acceso", "Códigos de acceso", "Código de activación", "Clave", "Claves", "Clave de acceso",
+		},
+	}
+	licenceCodeLayout = spreadsheet.Layout{codeColumn}
 
-// A spreadsheet that took a code for a number writes it like 9,78841E+12.
-var scientificNotation = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+	// footerText matches a totals row or a comment.
+	footerText = regexp.MustCompile(`^(?i)((sub)?total(e?s)?($|[:\s])|#\s)`)
+)
 
-// File is an uploaded file and how to import it.
-type File struct {
-	Data     []byte
-	Encoding spreadsheet.Encoding
-	IsDryRun bool
-	// Language is that of the row errors.
-	Language i18n.Language
+type licenceCodePlan struct {
+	productID uuid.UUID
+	// lastHeadingNumber is the last row of a title or an unknown header, or 0.
+	lastHeadingNumber int
+	importTimes       map[string]time.Time
+	rowNumbers        map[string]int
+	newCodes          []string
+	location          *time.Location
 }
 
-// ImportLicenceCodes adds a file's valid codes to a product's pool in one transaction.
-func ImportLicenceCodes(db *gorm.DB, productID uuid.UUID, file File) (api.ImportResult, error) {
+// ImportLicenceCodes adds a file's new codes to a product's pool, and gives them to the units that wait.
+func ImportLicenceCodes(db *gorm.DB, productID uuid.UUID, file File) (result api.ImportResult, err error) {
 	product, err := catalogue.GetAdminProduct(db, productID)
 	if err != nil {
-		return api.ImportResult{}, err
+		return result, err
 	}
 	if !product.HasLicence {
-		return api.ImportResult{}, apperror.Conflict("product_has_no_licence")
+		return result, apperror.Conflict("product_has_no_licence")
 	}
-	rows, err := spreadsheet.Read(file.Data, file.Encoding, licenceCodeLayout)
+	table, err := spreadsheet.Read(file.File, licenceCodeLayout)
 	if err != nil {
-		return api.ImportResult{}, err
+		return result, err
 	}
-
-	result := api.ImportResult{RowErrors: []api.RowError{}}
-	var codes []string
-	for _, row := range rows {
-		if problem := cmp.Or(row.Problem, checkCode(row.Cells[0])); problem != nil {
-			rowError := api.RowError{Row: row.Number, Code: problem.Code, Message: problem.TranslateMessage(file.Language)}
-			result.RowErrors = append(result.RowErrors, rowError)
-		} else {
-			codes = append(codes, row.Cells[0])
+	changes := &licenceCodePlan{productID: productID, rowNumbers: map[string]int{}, location: db.NowFunc().Location()}
+	if !table.HasHeader {
+		changes.lastHeadingNumber = findLastHeadingNumber(table.Rows)
+	}
+	err = db.Transaction(func(tx *gorm.DB) error {
+		if !file.IsDryRun {
+			if err := licence.LockPool(tx, productID); err != nil {
+				return err
+			}
 		}
-	}
-
-	if file.IsDryRun {
-		result.CreatedCount, err = licence.CountNewCodes(db, productID, codes)
-	} else {
-		err = db.Transaction(func(tx *gorm.DB) (err error) {
-			result.CreatedCount, err = licence.AddCodes(tx, productID, codes)
+		if result, err = classifyRows(tx, table, file.Language, changes); err != nil {
 			return err
-		})
-	}
-	result.DuplicateCount = len(codes) - result.CreatedCount
+		}
+		result.AssignedPupilCount, err = licence.CountAssignablePupils(tx, productID, result.CreatedCount)
+		if err != nil || file.IsDryRun {
+			return err
+		}
+		return changes.store(tx)
+	})
 	return result, err
 }
 
-func checkCode(code string) *apperror.Error {
+func (p *licenceCodePlan) load(tx *gorm.DB, rows []spreadsheet.Row) (err error) {
+	p.importTimes, err = licence.GetImportTimes(tx, p.productID, listCells(rows, codeColumn))
+	return err
+}
+
+func (p *licenceCodePlan) addRow(row *rowParser) outcome {
+	code := row.readIdentifier(codeColumn, maxCodeLength)
 	switch {
-	case code == "":
-		return apperror.Invalid("code_missing")
-	case utf8.RuneCountInString(code) > maxCodeLength:
-		return apperror.Invalid("code_too_long").WithParams(i18n.Params{"MaxLength": maxCodeLength})
-	case scientificNotation.MatchString(code):
-		return apperror.Invalid("code_shortened").WithParams(i18n.Params{"Value": code})
+	case row.Number <= p.lastHeadingNumber:
+		row.reject(codeColumn, "code_is_heading", nil)
+	case footerText.MatchString(code):
+		row.reject(codeColumn, "code_is_footer", nil)
 	}
-	return nil
+	if row.problem != nil {
+		return outcome{}
+	}
+	if firstRowNumber, isRepeated := p.rowNumbers[code]; isRepeated {
+		return outcome{api.RowNoteKindDuplicate, message{"code_repeated", i18n.Params{"Row": firstRowNumber}}}
+	}
+	p.rowNumbers[code] = row.Number
+	if importedAt, isKnown := p.importTimes[code]; isKnown {
+		date := calendar.DateOf(importedAt.In(p.location))
+		return outcome{api.RowNoteKindDuplicate, message{"code_known", i18n.Params{"Date": date}}}
+	}
+	p.newCodes = append(p.newCodes, code)
+	return newCreatedOutcome(code)
+}
+
+func (p *licenceCodePlan) store(tx *gorm.DB) error {
+	if _, err := licence.AddCodes(tx, p.productID, p.newCodes); err != nil {
+		return err
+	}
+	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin")
+}
+
+// listCells returns a column's values, without those that are damaged.
+func listCells(rows []spreadsheet.Row, column *spreadsheet.Column) []string {
+	cells := make([]string, 0, len(rows))
+	for _, row := range rows {
+		if cell, problem := row.GetCell(column); problem == nil && cell != "" {
+			cells = append(cells, cell)
+		}
+	}
+	return cells
 }

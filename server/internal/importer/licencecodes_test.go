@@ -1,7 +1,9 @@
 package importer_test
 
 import (
+	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -50,4 +52,82 @@ func TestUnreadableEncodingNamesTheRow(t *testing.T) {
 		RequireError(http.StatusUnprocessableEntity, "encoding_unreadable")
 
 	assert.Contains(t, refusal.Message, "Row 2")
+}
+
+func TestHeadingsAndTotalsAreNotImportedAsCodes(t *testing.T) {
+	f := apptest.NewFixture(t)
+	book := f.CreateBook("Workbook 4", 0)
+	for _, content := range []string{
+		"Serial\nAB12CD\nEF34GH\n",
+		"VOUCHER\nAB12CD\nEF34GH\n",
+		"English Workbook 4\n\nSerial\nAB12CD\nEF34GH\n",
+		"Pedido de junio\nAB12 CD34\nEF34 GH56\n",
+		"Code\nAB12CD\nEF34GH\nTotal: 2\n",
+		"ABCDEF\nEF34GH\n",
+	} {
+		response := f.Admin.Upload("/admin/products/"+book.ID.String()+"/licence-imports?dryRun=true", []byte(content))
+
+		assert.Equal(t, 2, apptest.Decode[api.ImportResult](response).CreatedCount, content)
+	}
+}
+
+func TestDuplicateCodesSayWhereTheyWereSeen(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	result := apptest.Decode[api.ImportResult](f.ImportCodes(f.CreateBook("Workbook 4", 1), "CODE-1\nCODE-1\n"))
+
+	require.Len(t, result.RowNotes, 2)
+	assert.Contains(t, result.RowNotes[0].Message, "Already imported on")
+	assert.Equal(t, "Same code as row 1", result.RowNotes[1].Message)
+}
+
+func TestPreviewCountsTheWaitingPupilsWhoGetACode(t *testing.T) {
+	f := apptest.NewFixture(t)
+	book := f.CreateBook("Workbook 4", 0)
+	for _, family := range []apptest.Family{f.Family, f.CreateFamily("Hugo Romero"), f.CreateFamily("Sofía Ortega")} {
+		family.Parent.PlaceOrder(family.NewLine(book, 1))
+	}
+
+	response := f.Admin.Upload("/admin/products/"+book.ID.String()+"/licence-imports?dryRun=true", []byte("A1\nA2"))
+
+	assert.Equal(t, 2, apptest.Decode[api.ImportResult](response).AssignedPupilCount)
+}
+
+func TestRowErrorsAreCappedButAllCounted(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	result := apptest.Decode[api.ImportResult](f.ImportCodes(f.CreateBook("Workbook 4", 0), "Code\n"+strings.Repeat("1E+12\n", 150)))
+
+	assert.Len(t, result.RowErrors, 100)
+	assert.Equal(t, 150, result.ProblemCount)
+}
+
+func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	refusal := f.ImportCodes(f.CreateBook("Workbook 4", 0), strings.Repeat("A", 20<<20+1)).
+		RequireError(http.StatusRequestEntityTooLarge, "request_too_large")
+
+	assert.Contains(t, refusal.Message, "20 MB")
+}
+
+func TestImportRacingWithCheckoutsLeavesNoUnitPendingBesideAFreeCode(t *testing.T) {
+	const familyCount = 6
+	f := apptest.NewFixture(t)
+	families := make([]apptest.Family, familyCount)
+	for index := range families {
+		families[index] = f.CreateFamily(fmt.Sprintf("Pupil %d", index))
+	}
+	for round := range 5 {
+		book := f.CreateBook(fmt.Sprintf("Workbook %d", round), 0)
+
+		apptest.RunConcurrently(familyCount+1, func(index int) any {
+			if index == familyCount {
+				return f.ImportCodes(book, "A1\nA2\nA3\nA4\nA5\nA6\nA7\n").RequireSuccess()
+			}
+			return families[index].Parent.PlaceOrder(families[index].NewLine(book, 1))
+		})
+
+		assert.Equal(t, api.LicencePool{FreeCount: 1, AssignedCount: familyCount}, f.GetPool(book))
+	}
 }

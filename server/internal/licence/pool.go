@@ -1,6 +1,8 @@
 package licence
 
 import (
+	"time"
+
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
@@ -35,10 +37,27 @@ func AddCodes(tx *gorm.DB, productID uuid.UUID, codes []string) (int, error) {
 	return int(result.RowsAffected), FillPending(tx, productID)
 }
 
-// CountNewCodes returns the number that AddCodes would return.
-func CountNewCodes(db *gorm.DB, productID uuid.UUID, codes []string) (int, error) {
+// GetImportTimes returns when each of codes was added to a product's pool; a new code has no entry.
+func GetImportTimes(db *gorm.DB, productID uuid.UUID, codes []string) (map[string]time.Time, error) {
+	type storedCode struct {
+		Code      string
+		CreatedAt time.Time
+	}
+	storedCodes, err := database.ScanAll[storedCode](db.Raw(`
+		SELECT code, created_at FROM licence_codes WHERE product_id = ? AND code = ANY(?)`, productID, pq.Array(codes)))
+	importTimes := make(map[string]time.Time, len(storedCodes))
+	for _, stored := range storedCodes {
+		importTimes[stored.Code] = stored.CreatedAt
+	}
+	return importTimes, err
+}
+
+// CountAssignablePupils returns how many waiting pupils get a code if the pool gains newCodeCount codes.
+func CountAssignablePupils(db *gorm.DB, productID uuid.UUID, newCodeCount int) (int, error) {
 	return database.ScanOne[int](db.Raw(`
-		SELECT count(*) FROM (
-			SELECT unnest(CAST(? AS text[])) EXCEPT SELECT code FROM licence_codes WHERE product_id = ?
-		) new_codes`, pq.Array(codes), productID))
+		SELECT count(DISTINCT pupil_id) FROM (
+			SELECT pupil_id FROM licences WHERE product_id = @productID AND code_id IS NULL AND voided_at IS NULL
+			ORDER BY created_at, id
+			LIMIT @newCodeCount + (SELECT count(*) FROM licence_codes WHERE product_id = @productID AND status = 'free')
+		) units`, database.Args{"productID": productID, "newCodeCount": newCodeCount}))
 }

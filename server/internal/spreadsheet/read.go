@@ -7,143 +7,119 @@ import (
 	"strings"
 	"unicode"
 
-	"golang.org/x/text/unicode/norm"
-
 	"cabas/internal/apperror"
 	"cabas/internal/i18n"
 )
 
 const (
-	maxRowCount = 200_000
+	maxRowCount    = 200_000
+	maxColumnCount = 200
 	// maxTitleRowCount is the number of non-empty rows that may stand above the header.
 	maxTitleRowCount = 10
 )
 
 var (
 	errTooManyRows = apperror.Invalid("too_many_rows").WithParams(i18n.Params{"MaxRowCount": maxRowCount})
-	zipSignature   = []byte("PK\x03\x04")
+	errFileEmpty   = apperror.Invalid("file_empty")
+
+	zipSignature = []byte("PK\x03\x04")
+	// An Excel 97-2003 workbook and a password-protected xlsx file are both compound files.
+	compoundFileSignature = []byte("\xD0\xCF\x11\xE0")
 )
 
-// Column is one column of a Layout. Its headers match in any case, with or without accents.
-type Column struct {
-	Headers    []string
-	IsRequired bool
+// File is a CSV or xlsx file.
+type File struct {
+	Data []byte
+	// Encoding applies to a CSV file without a byte order mark.
+	Encoding Encoding
+	// Language is that of the column titles in refusals.
+	Language i18n.Language
 }
 
-// Layout lists the columns to read. A file for a one-column layout needs no header.
-type Layout []Column
-
-// Row is one non-empty row below the header. Cells are trimmed and follow the layout's order.
-type Row struct {
-	Number int
-	Cells  []string
-	// Problem is set if the row cannot be read safely.
-	Problem *apperror.Error
+// Table holds a file's rows and names the parts of the file that were not read.
+type Table struct {
+	Rows           []Row
+	HasHeader      bool
+	IgnoredColumns []string
+	IgnoredSheets  []string
 }
 
 // record is one non-empty row of the file, before columns are matched.
 type record struct {
-	number  int
-	cells   []string
-	problem *apperror.Error
+	number int
+	// cells are trimmed and end with a non-empty one.
+	cells []string
+	// dateIndexes lists the xlsx cells that are formatted as dates.
+	dateIndexes []int
+	// isSplitAtDecimalComma is set if an unquoted decimal comma has shifted the cells that follow it.
+	isSplitAtDecimalComma bool
 }
 
-// Read returns the rows of a CSV or xlsx file. encoding applies to a CSV file without a byte order mark.
-func Read(data []byte, encoding Encoding, layout Layout) ([]Row, error) {
+// Read returns the non-empty rows below the header. A file for a one-column layout needs no header.
+func Read(file File, layout Layout) (Table, error) {
+	var table Table
 	var records []record
 	var err error
-	if bytes.HasPrefix(data, zipSignature) {
-		records, err = readXLSX(data)
-	} else {
-		records, err = readCSV(data, encoding, layout)
+	switch {
+	case bytes.HasPrefix(file.Data, zipSignature):
+		records, table.IgnoredSheets, err = readXLSX(file.Data, layout)
+	case bytes.HasPrefix(file.Data, compoundFileSignature):
+		err = apperror.Invalid("workbook_legacy")
+	default:
+		records, err = readCSV(file.Data, file.Encoding, layout)
 	}
 	if err != nil {
-		return nil, err
+		return Table{}, err
 	}
-
-	headerIndex, cellIndexes := layout.findHeader(records)
-	columnCount := 1
-	switch {
-	case headerIndex >= 0:
-		columnCount = len(records[headerIndex].cells)
-	case len(layout) == 1:
-		cellIndexes = []int{0}
-	default:
-		return nil, apperror.Invalid("header_missing")
-	}
-	records = records[headerIndex+1:]
 	if len(records) == 0 {
-		return nil, apperror.Invalid("file_empty")
-	}
-	if len(records) > maxRowCount {
-		return nil, errTooManyRows
+		return Table{}, errFileEmpty
 	}
 
-	rows := make([]Row, len(records))
-	for index, record := range records {
-		rows[index] = record.selectCells(cellIndexes, columnCount)
+	fileHeader, err := layout.resolveHeader(records, file.Language)
+	if err != nil {
+		return Table{}, err
 	}
-	return rows, nil
-}
-
-// findHeader returns the index of the first record that has every required column, or -1, and the index
-// of each column's cell, or -1.
-func (layout Layout) findHeader(records []record) (headerIndex int, cellIndexes []int) {
-	for recordIndex, candidate := range records[:min(len(records), maxTitleRowCount+1)] {
-		cellIndexes, isComplete := make([]int, len(layout)), true
-		for columnIndex, column := range layout {
-			cellIndexes[columnIndex] = slices.IndexFunc(candidate.cells, column.matchesHeader)
-			isComplete = isComplete && (cellIndexes[columnIndex] >= 0 || !column.IsRequired)
-		}
-		if isComplete {
-			return recordIndex, cellIndexes
+	table.HasHeader, table.IgnoredColumns = fileHeader.recordIndex >= 0, fileHeader.unknownTitles
+	for index := fileHeader.recordIndex + 1; index < len(records); index++ {
+		if !fileHeader.isRepeatedBy(records[index]) {
+			table.Rows = append(table.Rows, Row{Number: records[index].number, record: &records[index], header: &fileHeader})
 		}
 	}
-	return -1, nil
-}
-
-func (column Column) matchesHeader(cell string) bool {
-	return slices.ContainsFunc(column.Headers, func(header string) bool {
-		return normalizeHeader(header) == normalizeHeader(cell)
-	})
-}
-
-// normalizeHeader keeps lowercase letters and digits; NFD separates accents from their letters.
-func normalizeHeader(header string) string {
-	return strings.Map(func(character rune) rune {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
-			return unicode.ToLower(character)
-		}
-		return -1
-	}, norm.NFD.String(header))
-}
-
-func (r record) selectCells(cellIndexes []int, columnCount int) Row {
-	row := Row{Number: r.number, Cells: make([]string, len(cellIndexes)), Problem: r.problem}
-	for columnIndex, cellIndex := range cellIndexes {
-		if cellIndex >= 0 && cellIndex < len(r.cells) {
-			row.Cells[columnIndex] = r.cells[cellIndex]
-		}
+	switch {
+	case len(table.Rows) == 0:
+		return Table{}, errFileEmpty
+	case len(table.Rows) > maxRowCount:
+		return Table{}, errTooManyRows
 	}
-	if len(r.cells) > columnCount {
-		row.Problem = apperror.Invalid("extra_cells")
-	}
-	return row
+	return table, nil
 }
 
 // appendRecord trims the cells, drops the trailing empty ones, and skips the record if none is left.
 func appendRecord(records []record, next record) ([]record, error) {
+	cellCount := 0
 	for index, cell := range next.cells {
-		next.cells[index] = strings.TrimSpace(cell)
+		if next.cells[index] = strings.TrimFunc(cell, isInvisible); next.cells[index] != "" {
+			cellCount = index + 1
+		}
 	}
-	for len(next.cells) > 0 && next.cells[len(next.cells)-1] == "" {
-		next.cells = next.cells[:len(next.cells)-1]
-	}
-	if len(next.cells) == 0 {
+	switch {
+	case cellCount == 0:
 		return records, nil
-	}
-	if len(records) > maxRowCount+maxTitleRowCount {
+	case cellCount > maxColumnCount:
+		return nil, apperror.Invalid("too_many_columns").
+			WithParams(i18n.Params{"Row": next.number, "MaxColumnCount": maxColumnCount})
+	case len(records) > maxRowCount+maxTitleRowCount:
 		return nil, errTooManyRows
 	}
+	next.cells = slices.Clone(next.cells[:cellCount])
 	return append(records, next), nil
+}
+
+// isInvisible covers spaces, zero-width characters, a stray byte order mark and DOS's end-of-file mark.
+func isInvisible(character rune) bool {
+	return unicode.IsSpace(character) || unicode.Is(unicode.Cf, character) || character == '\x1a'
+}
+
+func newRowRefusal(code string, rowNumber int) error {
+	return apperror.Invalid(code).WithParams(i18n.Params{"Row": rowNumber})
 }
