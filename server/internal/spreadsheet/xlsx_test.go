@@ -25,7 +25,6 @@ func TestWorkbookCellIsReadAsItsAuthorMeantIt(t *testing.T) {
 		{"leading zeros from a format", 123, "000000", "000123"},
 		{"dashes from a format", 120034, "0000-0000", "0012-0034"},
 		{"ISBN shown in scientific notation", 9788412345678, "0.00E+00", "9788412345678"},
-		{"float noise", 59.699999999999996, "General", "59.7"},
 		{"price rounded by its format", 12.5, "0", "12.5"},
 		{"currency format", 1234.5, `#,##0.00 "€"`, "1234.5"},
 		{"percentage", 0.21, "0%", "21%"},
@@ -45,6 +44,14 @@ func TestWorkbookCellIsReadAsItsAuthorMeantIt(t *testing.T) {
 			assert.Equal(t, []string{testCase.expected}, readValues(t, encodeWorkbook(t, workbook), nameLayout))
 		})
 	}
+}
+
+func TestWorkbookNumberLosesItsFloatNoise(t *testing.T) {
+	workbook := excelize.NewFile()
+	// SetCellValue would round the number that Excel stores.
+	require.NoError(t, workbook.SetCellDefault(sheetName, "A1", "59.699999999999996"))
+
+	assert.Equal(t, []string{"59.7"}, readValues(t, encodeWorkbook(t, workbook), nameLayout))
 }
 
 func TestVisibleSheetWithTheHeaderIsRead(t *testing.T) {
