@@ -1,5 +1,145 @@
-const en = {};
+const en = {
+  title: "Next school year",
+  current: "Current year",
+  next: "Next year",
+  draft: "Draft",
+  bookListCount_one: "{{count, number}} book list",
+  bookListCount_other: "{{count, number}} book lists",
+  activityCount_one: "{{count, number}} activity",
+  activityCount_other: "{{count, number}} activities",
+  previewTitle: "Check before starting",
+  importSummary: "Add books to the draft's lists",
+  withoutBookList_one: "{{count, number}} pupil will be in a year group with no book list.",
+  withoutBookList_other: "{{count, number}} pupils will be in a year group with no book list.",
+  preparation: {
+    title: "1. Prepare",
+    done: "The draft is ready",
+    summary: "Copies this year into a draft that only administrators see: {{contents}}.",
+    contents: "{{contents}}. Parents don't see it yet.",
+    action: "Prepare {{years}}",
+    question: "Prepare {{years}}?",
+    consequence:
+      "Book lists and activities are copied as they are today. Nothing changes for parents.",
+    confirm: "Create the draft",
+    success: "The draft of {{years}} is ready",
+  },
+  start: {
+    title: "2. Start",
+    summary:
+      "Choose who repeats or leaves. Everyone else moves up, and parents see the new book lists.",
+    action: "Start {{years}}",
+    question: "Start {{years}}?",
+    consequence:
+      "Moving up: {{promotedCount, number}}. Repeating: {{repeaterCount, number}}. Finishing or leaving: {{departingCount, number}}, whose activities end today. Parents see the new book lists at once. This can't be undone.",
+    confirm: "Start the new year",
+    success: "{{years}} has started",
+  },
+  outcomes: {
+    promote_one: "Moves up",
+    promote_other: "Move up",
+    repeat_one: "Repeats",
+    repeat_other: "Repeat",
+    leave_one: "Leaves",
+    leave_other: "Leave",
+    finish_one: "Finishes",
+    finish_other: "Finish",
+  },
+  effects: {
+    promote: "Goes to {{yearGroup}}",
+    repeat: "Stays in {{yearGroup}}",
+    leave: "Activities end; orders and licences are kept",
+    finish: "Leaves the school after {{yearGroup}}",
+  },
+  pupils: {
+    title: "Repeaters and leavers",
+    summary: "Everyone else moves up",
+    search: "Search pupils",
+    filter: "Next year",
+    emptyTitle: "No pupils here",
+    emptyMessage: "Search for a pupil under All, then choose whether they repeat or leave.",
+  },
+  schools: {
+    title: "Final year groups",
+    summary: "Where each school's pupils finish",
+    explanation:
+      "Pupils in a school's final year group leave when the new year starts, unless they repeat.",
+    finisherCount_one: "{{count, number}} pupil finishes",
+    finisherCount_other: "{{count, number}} pupils finish",
+    emptyTitle: "No schools yet",
+    emptyMessage: "Add a school under More first.",
+  },
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  title: "Cambio de curso",
+  current: "Curso actual",
+  next: "Próximo curso",
+  draft: "Borrador",
+  bookListCount_one: "{{count, number}} lista de libros",
+  bookListCount_other: "{{count, number}} listas de libros",
+  activityCount_one: "{{count, number}} actividad",
+  activityCount_other: "{{count, number}} actividades",
+  previewTitle: "Revisa antes de empezar",
+  importSummary: "Añade libros a las listas del borrador",
+  withoutBookList_one: "{{count, number}} alumno estará en un curso sin lista de libros.",
+  withoutBookList_other: "{{count, number}} alumnos estarán en un curso sin lista de libros.",
+  preparation: {
+    title: "1. Preparar",
+    done: "El borrador está listo",
+    summary: "Copia este curso en un borrador que solo ve la administración: {{contents}}.",
+    contents: "{{contents}}. Las familias aún no lo ven.",
+    action: "Preparar {{years}}",
+    question: "¿Preparar el curso {{years}}?",
+    consequence:
+      "Las listas de libros y las actividades se copian tal como están hoy. Para las familias no cambia nada.",
+    confirm: "Crear el borrador",
+    success: "El borrador de {{years}} está listo",
+  },
+  start: {
+    title: "2. Empezar",
+    summary:
+      "Elige quién repite o causa baja. El resto pasa de curso y las familias ven las nuevas listas.",
+    action: "Empezar {{years}}",
+    question: "¿Empezar el curso {{years}}?",
+    consequence:
+      "Pasan de curso: {{promotedCount, number}}. Repiten: {{repeaterCount, number}}. Terminan o causan baja: {{departingCount, number}}, y sus actividades acaban hoy. Las familias verán las nuevas listas al momento. No se puede deshacer.",
+    confirm: "Empezar el nuevo curso",
+    success: "Ha empezado el curso {{years}}",
+  },
+  outcomes: {
+    promote_one: "Pasa",
+    promote_other: "Pasan",
+    repeat_one: "Repite",
+    repeat_other: "Repiten",
+    leave_one: "Baja",
+    leave_other: "Bajas",
+    finish_one: "Termina",
+    finish_other: "Terminan",
+  },
+  effects: {
+    promote: "Pasa a {{yearGroup}}",
+    repeat: "Sigue en {{yearGroup}}",
+    leave: "Sus actividades terminan; se conservan pedidos y licencias",
+    finish: "Deja el colegio al acabar {{yearGroup}}",
+  },
+  pupils: {
+    title: "Repetidores y bajas",
+    summary: "El resto pasa de curso",
+    search: "Buscar alumnos",
+    filter: "Próximo curso",
+    emptyTitle: "Aquí no hay alumnos",
+    emptyMessage: "Busca a un alumno en Todos y elige si repite o causa baja.",
+  },
+  schools: {
+    title: "Último curso de cada colegio",
+    summary: "Dónde terminan sus alumnos",
+    explanation:
+      "Los alumnos del último curso de cada colegio causan baja al empezar el nuevo curso, salvo que repitan.",
+    finisherCount_one: "Termina {{count, number}} alumno",
+    finisherCount_other: "Terminan {{count, number}} alumnos",
+    emptyTitle: "Aún no hay colegios",
+    emptyMessage: "Añade antes un colegio en Más.",
+  },
+};
 
 export const rollover = { en, es };

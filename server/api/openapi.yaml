@@ -1892,12 +1892,10 @@ paths:
           in: query
           schema:
             type: boolean
-          x-go-type-skip-optional-pointer: true
         - name: encoding
           in: query
           schema:
             $ref: "#/components/schemas/TextEncoding"
-          x-go-type-skip-optional-pointer: true
       requestBody:
         required: true
         content:
@@ -1911,6 +1909,133 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/imports/families:
+    post:
+      tags:
+        - imports
+      operationId: importFamilies
+      summary: Adds and updates pupils and their parents, without sending invitations
+      x-roles:
+        - admin
+      parameters:
+        - name: dryRun
+          in: query
+          schema:
+            type: boolean
+        - name: encoding
+          in: query
+          schema:
+            $ref: "#/components/schemas/TextEncoding"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/FileUpload"
+      responses:
+        "200":
+          description: What the import did, or would do with `dryRun`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/imports/products:
+    post:
+      tags:
+        - imports
+      operationId: importProducts
+      summary: Adds and updates products by SKU
+      x-roles:
+        - admin
+      parameters:
+        - name: dryRun
+          in: query
+          schema:
+            type: boolean
+        - name: encoding
+          in: query
+          schema:
+            $ref: "#/components/schemas/TextEncoding"
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/FileUpload"
+      responses:
+        "200":
+          description: What the import did, or would do with `dryRun`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/imports/book-lists:
+    post:
+      tags:
+        - imports
+      operationId: importBookLists
+      summary: Adds books to a school year's lists
+      x-roles:
+        - admin
+      parameters:
+        - name: dryRun
+          in: query
+          schema:
+            type: boolean
+        - name: encoding
+          in: query
+          schema:
+            $ref: "#/components/schemas/TextEncoding"
+        - name: schoolYear
+          in: query
+          description: The current school year (the default) or the draft one.
+          schema:
+            type: integer
+            format: int32
+            minimum: 2000
+            maximum: 3000
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/FileUpload"
+      responses:
+        "200":
+          description: What the import did, or would do with `dryRun`.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ImportResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/import-templates/{kind}:
+    get:
+      tags:
+        - imports
+      operationId: getImportTemplate
+      x-roles:
+        - admin
+      parameters:
+        - name: kind
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/ImportKind"
+      responses:
+        "200":
+          description: An empty workbook with the column titles in the request's language.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /licences:
@@ -2474,6 +2599,147 @@ paths:
       responses:
         "204":
           description: The request is withdrawn.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover:
+    get:
+      tags:
+        - rollover
+      operationId: getRollover
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: Whether the next school year is prepared, and what starting it
+            would do.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Rollover"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover/preparation:
+    post:
+      tags:
+        - rollover
+      operationId: prepareRollover
+      summary: Copies book lists and activities into a draft year; a repeat changes
+        nothing
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RolloverStep"
+      responses:
+        "204":
+          description: The year exists.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover/start:
+    post:
+      tags:
+        - rollover
+      operationId: startRollover
+      summary: Promotes pupils and makes the draft year current; a repeat changes
+        nothing
+      x-roles:
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RolloverStep"
+      responses:
+        "204":
+          description: The year has started.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover/pupils:
+    get:
+      tags:
+        - rollover
+      operationId: listRolloverPupils
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+        - name: outcome
+          in: query
+          schema:
+            $ref: "#/components/schemas/RolloverOutcome"
+      responses:
+        "200":
+          description: The current pupils by name, each with what the next year holds.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/RolloverPupil"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover/pupils/{id}/decision:
+    put:
+      tags:
+        - rollover
+      operationId: setRolloverDecision
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - decision
+              properties:
+                decision:
+                  $ref: "#/components/schemas/RolloverDecision"
+      responses:
+        "204":
+          description: The decision applies when the draft year starts.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/rollover/schools/{id}/final-year-group:
+    put:
+      tags:
+        - rollover
+      operationId: setRolloverFinalYearGroup
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - yearGroup
+              properties:
+                yearGroup:
+                  $ref: "#/components/schemas/Name"
+      responses:
+        "204":
+          description: The school's pupils leave after this year group.
         default:
           $ref: "#/components/responses/Error"
   /schools:
@@ -4255,6 +4521,13 @@ components:
       enum:
         - small
         - large
+    ImportKind:
+      type: string
+      enum:
+        - licence-codes
+        - families
+        - products
+        - book-lists
     TextEncoding:
       type: string
       enum:
@@ -4269,20 +4542,54 @@ components:
           type: string
           format: binary
     ImportResult:
+      description: Each row is counted once, as created, updated, duplicate or problem.
       type: object
       required:
+        - rowCount
         - createdCount
+        - updatedCount
         - duplicateCount
+        - problemCount
+        - warningCount
+        - assignedPupilCount
         - rowErrors
+        - rowNotes
+        - ignoredColumns
+        - ignoredSheets
       properties:
+        rowCount:
+          type: integer
         createdCount:
+          type: integer
+        updatedCount:
           type: integer
         duplicateCount:
           type: integer
+        problemCount:
+          type: integer
+        warningCount:
+          type: integer
+        assignedPupilCount:
+          type: integer
+          description: The waiting pupils who get a licence code.
         rowErrors:
+          description: The first 100 problem rows.
           type: array
           items:
             $ref: "#/components/schemas/RowError"
+        rowNotes:
+          description: The first 3 created rows, and the first 100 notes of each other kind.
+          type: array
+          items:
+            $ref: "#/components/schemas/RowNote"
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        ignoredSheets:
+          type: array
+          items:
+            type: string
     RowError:
       type: object
       required:
@@ -4292,8 +4599,30 @@ components:
       properties:
         row:
           type: integer
+        column:
+          type: string
         code:
           type: string
+        message:
+          type: string
+    RowNoteKind:
+      type: string
+      enum:
+        - created
+        - updated
+        - duplicate
+        - warning
+    RowNote:
+      type: object
+      required:
+        - row
+        - kind
+        - message
+      properties:
+        row:
+          type: integer
+        kind:
+          $ref: "#/components/schemas/RowNoteKind"
         message:
           type: string
     Licence:
@@ -5037,6 +5366,116 @@ components:
           $ref: "#/components/schemas/Instant"
         closedAt:
           $ref: "#/components/schemas/Instant"
+    RolloverOutcome:
+      type: string
+      enum:
+        - promote
+        - repeat
+        - leave
+        - finish
+    RolloverDecision:
+      description: With `none` a pupil moves up, or finishes after the school's final
+        year group.
+      type: string
+      enum:
+        - none
+        - repeat
+        - leave
+    RolloverStep:
+      type: object
+      required:
+        - schoolYear
+      properties:
+        schoolYear:
+          description: The year to prepare or start. Naming it keeps a repeated request
+            from advancing twice.
+          type: integer
+          format: int32
+          minimum: 2000
+          maximum: 3000
+    Rollover:
+      type: object
+      required:
+        - currentYear
+        - nextYear
+        - isPrepared
+        - bookListCount
+        - activityCount
+        - promotedCount
+        - repeaterCount
+        - leaverCount
+        - finisherCount
+        - withoutBookListCount
+        - schools
+      properties:
+        currentYear:
+          type: integer
+        nextYear:
+          type: integer
+        isPrepared:
+          type: boolean
+        bookListCount:
+          type: integer
+          description: In the draft year or else the current one.
+        activityCount:
+          type: integer
+          description: In the draft year or else the current one.
+        promotedCount:
+          type: integer
+        repeaterCount:
+          type: integer
+        leaverCount:
+          type: integer
+        finisherCount:
+          type: integer
+        withoutBookListCount:
+          type: integer
+          description: The pupils whose next year group has no book list.
+        schools:
+          type: array
+          items:
+            $ref: "#/components/schemas/RolloverSchool"
+    RolloverSchool:
+      type: object
+      required:
+        - id
+        - name
+        - finalYearGroup
+        - finisherCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        finalYearGroup:
+          type: string
+        finisherCount:
+          type: integer
+    RolloverPupil:
+      type: object
+      required:
+        - id
+        - fullName
+        - schoolName
+        - yearGroup
+        - decision
+        - outcome
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        fullName:
+          type: string
+        schoolName:
+          type: string
+        yearGroup:
+          type: string
+        decision:
+          $ref: "#/components/schemas/RolloverDecision"
+        outcome:
+          $ref: "#/components/schemas/RolloverOutcome"
+        defaultNextYearGroup:
+          type: string
+          description: Absent in the school's final year group.
     SchoolInput:
       type: object
       required:

@@ -1,0 +1,1 @@
+export { BookListImportScreen as default } from "@/components/screens/admin/imports/BookListImportScreen";

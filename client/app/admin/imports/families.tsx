@@ -1,0 +1,1 @@
+export { FamilyImportScreen as default } from "@/components/screens/admin/imports/FamilyImportScreen";

@@ -1,0 +1,1 @@
+export { ImportsMenuScreen as default } from "@/components/screens/admin/imports/ImportsMenuScreen";

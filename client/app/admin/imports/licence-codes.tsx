@@ -1,0 +1,1 @@
+export { LicenceCodeImportScreen as default } from "@/components/screens/admin/imports/LicenceCodeImportScreen";

@@ -1,0 +1,1 @@
+export { ProductImportScreen as default } from "@/components/screens/admin/imports/ProductImportScreen";

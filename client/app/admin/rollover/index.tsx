@@ -1,0 +1,1 @@
+export { RolloverScreen as default } from "@/components/screens/admin/rollover/RolloverScreen";

@@ -1,0 +1,1 @@
+export { RolloverPupilsScreen as default } from "@/components/screens/admin/rollover/RolloverPupilsScreen";

@@ -1,0 +1,1 @@
+export { RolloverSchoolsScreen as default } from "@/components/screens/admin/rollover/RolloverSchoolsScreen";

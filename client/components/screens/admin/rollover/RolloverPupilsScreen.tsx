@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schema } from "@/api/types";
+import { Badge } from "@/components/ui/Badge";
+import { Chip, ChipRow } from "@/components/ui/Chip";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { ListRow } from "@/components/ui/ListRow";
+import { QueryList } from "@/components/ui/QueryList";
+import { Screen } from "@/components/ui/Screen";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { useRolloverPupilsQuery } from "@/hooks/rollover";
+import { joinDetails } from "@/utils/format";
+
+import { DecisionSheet } from "./DecisionSheet";
+import { OUTCOME_TONES } from "./outcomeTones";
+
+const OUTCOME_FILTERS = [undefined, "repeat", "leave", "finish"] as const;
+
+export function RolloverPupilsScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const [outcome, setOutcome] = useState<Schema<"RolloverOutcome">>();
+  // The pupil outlives isSheetOpen, so that the sheet has content while it closes.
+  const [selectedPupil, setSelectedPupil] = useState<Schema<"RolloverPupil">>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const pupilsQuery = useRolloverPupilsQuery({ search, outcome });
+  return (
+    <Screen title={t("rollover.pupils.title")}>
+      <View className="gap-3 px-4 pb-3">
+        <SearchInput placeholder={t("rollover.pupils.search")} onSearch={setSearch} />
+        <ChipRow accessibilityLabel={t("rollover.pupils.filter")}>
+          {OUTCOME_FILTERS.map((filter) => (
+            <Chip
+              key={filter ?? "all"}
+              label={filter ? t(`rollover.outcomes.${filter}_other`) : t("common.all")}
+              isSelected={filter === outcome}
+              onSelect={() => setOutcome(filter)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      <QueryList
+        isJoined
+        query={pupilsQuery}
+        getKey={(pupil) => pupil.id}
+        renderItem={(pupil) => (
+          <ListRow
+            title={pupil.fullName}
+            subtitle={joinDetails(pupil.schoolName, pupil.yearGroup)}
+            trailing={
+              <Badge
+                label={t(`rollover.outcomes.${pupil.outcome}_one`)}
+                tone={OUTCOME_TONES[pupil.outcome]}
+              />
+            }
+            onPress={() => {
+              setSelectedPupil(pupil);
+              setIsSheetOpen(true);
+            }}
+          />
+        )}
+        empty={
+          <IllustratedMessage
+            illustration="magnifier"
+            title={t("rollover.pupils.emptyTitle")}
+            message={t("rollover.pupils.emptyMessage")}
+          />
+        }
+      />
+      {selectedPupil && (
+        <DecisionSheet
+          pupil={selectedPupil}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
