@@ -4,6 +4,7 @@ import { createApiClient } from "@/api/client";
 import type { TokenStorage } from "@/api/tokens";
 import type { Services } from "@/services/ServicesContext";
 
+import { browserBarcodeScanner } from "./browserBarcodeScanner";
 import { BrowserDateTimeDialog } from "./BrowserDateTimeDialog";
 import { browserFileService } from "./browserFileService";
 
@@ -29,6 +30,7 @@ export function createBrowserServices(baseUrl: string): Omit<Services, "paymentS
   return {
     api: createApiClient({ baseUrl, tokenStorage: localTokenStorage }),
     files: browserFileService,
+    barcodeScanner: browserBarcodeScanner,
     DateTimeDialog: BrowserDateTimeDialog,
   };
 }

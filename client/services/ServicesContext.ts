@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from "react";
 
 import type { ApiClient } from "@/api/client";
 
+import type { BarcodeScanner } from "./barcodeScanner";
 import type { DateTimeDialogProps } from "./dateTimeDialog";
 import type { FileService } from "./files";
 import type { PaymentSheet } from "./paymentSheet";
@@ -11,6 +12,7 @@ export type Services = {
   api: ApiClient;
   paymentSheet: PaymentSheet;
   files: FileService;
+  barcodeScanner: BarcodeScanner;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;
 };
 

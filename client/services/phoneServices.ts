@@ -1,5 +1,6 @@
 import { createApiClient } from "@/api/client";
 
+import { cameraBarcodeScanner } from "./barcodeScanner";
 import { NativeDateTimeDialog } from "./dateTimeDialog";
 import { phoneFileService } from "./files";
 import { keychainTokenStorage } from "./keychainTokenStorage";
@@ -11,6 +12,7 @@ export function createPhoneServices(baseUrl: string): Services {
     api: createApiClient({ baseUrl, tokenStorage: keychainTokenStorage }),
     paymentSheet: bankPaymentSheet,
     files: phoneFileService,
+    barcodeScanner: cameraBarcodeScanner,
     DateTimeDialog: NativeDateTimeDialog,
   };
 }

@@ -7,6 +7,7 @@ import { ServicesContext } from "@/services/ServicesContext";
 import { useAccountStore } from "@/stores/account";
 import { updateCart } from "@/stores/cart";
 
+import { createFakeBarcodeScanner } from "./fakeBarcodeScanner";
 import { PARENT } from "./fixtures";
 
 /** Renders the whole app through its real router. `account: null` starts signed out. */
@@ -17,6 +18,7 @@ export function renderApp(url, { api, account = PARENT, cartLines, services: ser
     api: api.client,
     paymentSheet: { ...bankPaymentSheet, openAuthorization: jest.fn(async () => undefined) },
     files: { shareFile: jest.fn(async () => undefined), toFormPart: (file) => file.name },
+    barcodeScanner: createFakeBarcodeScanner(),
     DateTimeDialog: NativeDateTimeDialog,
     ...serviceOverrides,
   };

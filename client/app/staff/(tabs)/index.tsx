@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
-export { AccountScreen as default } from "@/components/screens/account/AccountScreen";
+export { StockScreen as default } from "@/components/screens/staff/stock/StockScreen";

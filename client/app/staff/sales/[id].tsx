@@ -1,0 +1,1 @@
+export { SaleDetailScreen as default } from "@/components/screens/staff/sales/SaleDetailScreen";

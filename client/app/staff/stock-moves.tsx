@@ -1,0 +1,1 @@
+export { StockMovesScreen as default } from "@/components/screens/staff/stock/StockMovesScreen";

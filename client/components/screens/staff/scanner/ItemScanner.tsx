@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/Banner";
+import { Sheet } from "@/components/ui/Sheet";
+import { useBarcodeLookupMutation, type StockItem } from "@/hooks/stock";
+import { playErrorHaptic, playTapHaptic } from "@/utils/feedback";
+
+import { useSheetSubject } from "../useSheetSubject";
+import { createRepeatFilter } from "./createRepeatFilter";
+import { LinkBarcodeForm } from "./LinkBarcodeForm";
+import { Viewfinder } from "./Viewfinder";
+
+type ItemScannerProps = {
+  /** Labels that come into view meanwhile are ignored. */
+  isPaused: boolean;
+  onItem(item: StockItem): void;
+};
+
+/** Turns each scan into one stock item, and offers to link a barcode that it does not know. */
+export function ItemScanner({ isPaused, onItem }: ItemScannerProps) {
+  const { t } = useTranslation();
+  const [isNewScan] = useState(createRepeatFilter);
+  const [unknownBarcode, setUnknownBarcode] = useState<string>();
+  const linkSheet = useSheetSubject<string>();
+
+  function acceptItem(item: StockItem) {
+    setUnknownBarcode(undefined);
+    playTapHaptic();
+    onItem(item);
+  }
+
+  const lookupMutation = useBarcodeLookupMutation((barcode, item) => {
+    if (item) return acceptItem(item);
+    playErrorHaptic();
+    setUnknownBarcode(barcode);
+  });
+
+  function handleBarcode(barcode: string) {
+    // The filter sees paused frames too, so a label that stays in view is not scanned on resuming.
+    if (isNewScan(barcode) && !isPaused && !linkSheet.isOpen) lookupMutation.mutate(barcode);
+  }
+
+  return (
+    <>
+      <Viewfinder onBarcode={handleBarcode} />
+      {unknownBarcode !== undefined && (
+        <Banner
+          tone="warning"
+          message={t("stock.barcode.unknown", { barcode: unknownBarcode })}
+          action={{ label: t("stock.barcode.link"), onPress: () => linkSheet.open(unknownBarcode) }}
+        />
+      )}
+      <Sheet title={t("stock.barcode.link")} isOpen={linkSheet.isOpen} onClose={linkSheet.close}>
+        {linkSheet.subject !== undefined && (
+          <LinkBarcodeForm
+            barcode={linkSheet.subject}
+            onLinked={(item) => {
+              linkSheet.close();
+              acceptItem(item);
+            }}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
