@@ -1,0 +1,69 @@
+import { test } from "../support/fixtures";
+import { getSizeTile, scanBarcode } from "../support/shopStaff";
+import { getButton, getText } from "../support/steps";
+
+function closeSheet(page, t) {
+  return page
+    .getByRole("dialog")
+    .getByRole("button", { name: t("common.close") })
+    .click();
+}
+
+test("stock", async ({ page, server, openApp, capture, t }) => {
+  await openApp("shop", "/staff");
+  await getSizeTile(page, "Short-sleeve polo · 10").waitFor();
+  await capture("stock");
+  await getSizeTile(page, "Short-sleeve polo · 10").click();
+  await page.getByLabel(t("stock.move.qty")).fill("12");
+  await capture("stock-change");
+  await getButton(page, t("stock.move.submit")).click();
+  await getButton(page, t("stock.history.title")).first().click();
+  await getText(page, "+12").first().waitFor();
+  await capture("stock-history");
+
+  await server.runSql("UPDATE schools SET shop_enabled = false");
+  await page.goto("/staff");
+  await getText(page, t("stock.notEnabled.title")).waitFor();
+  await capture("stock-not-enabled");
+});
+
+test("counter sale", async ({ page, openApp, capture, t }) => {
+  await openApp("shop", "/staff/counter-sale");
+  await getText(page, t("counterSale.empty.title")).waitFor();
+  await capture("counter-sale-empty");
+  await scanBarcode(page, "TN-POLO-10");
+  await getButton(page, t("common.increase", { name: "Short-sleeve polo" })).click();
+  await scanBarcode(page, "TN-TROUSERS-12");
+  await getText(page, "Grey trousers · 12").waitFor();
+  await capture("counter-sale");
+  await getButton(page, t("common.decrease", { name: "Short-sleeve polo" })).click();
+  await getButton(page, t("counterSale.record")).click();
+  await capture("counter-sale-payment");
+  await closeSheet(page, t);
+
+  await scanBarcode(page, "8412345678905");
+  await getButton(page, t("stock.barcode.link")).waitFor();
+  await capture("counter-sale-unknown-code");
+  await getButton(page, t("stock.barcode.link")).click();
+  await capture("counter-sale-link-code");
+
+  await page.evaluate(() => localStorage.setItem("cabas.dev.camera", "denied"));
+  await page.reload();
+  await getText(page, t("stock.camera.denied.title")).waitFor();
+  await capture("counter-sale-camera-denied");
+});
+
+test("past sales", async ({ page, openApp, capture, t }) => {
+  await openApp("shop", "/staff/sales");
+  await getButton(page, "Grey trousers").waitFor();
+  await capture("counter-sales");
+  await getButton(page, "Grey trousers").click();
+  await getButton(page, `${t("counterSale.return.title")}: Short-sleeve polo`).click();
+  await capture("counter-sale-refund");
+  await page.getByRole("tab", { name: t("counterSale.return.swap.label") }).click();
+  await page.getByRole("radio", { name: t("common.size", { variant: "12" }) }).click();
+  await capture("counter-sale-swap");
+  await getButton(page, t("counterSale.return.swap.submit")).click();
+  await getText(page, t("counterSale.detail.returns")).waitFor();
+  await capture("counter-sale-detail");
+});
