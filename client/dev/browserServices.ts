@@ -23,10 +23,18 @@ export function getBrowserApiUrl(defaultPort: number) {
   );
 }
 
+/** The web build compiles Tailwind's grey ::placeholder rule into one that colours an empty input itself. */
+function restoreEmptyInputColor() {
+  const style = document.createElement("style");
+  style.textContent = ":placeholder-shown { color: rgb(var(--color-foreground)) !important }";
+  document.head.append(style);
+}
+
 /** Stand-ins for what a phone has and a browser lacks. */
 export function createBrowserServices(baseUrl: string): Omit<Services, "paymentSheet"> {
   // Inputs inside a bottom sheet call this, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  restoreEmptyInputColor();
   return {
     api: createApiClient({ baseUrl, tokenStorage: localTokenStorage }),
     files: browserFileService,

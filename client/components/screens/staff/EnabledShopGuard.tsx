@@ -15,7 +15,7 @@ export function EnabledShopGuard({ title, children }: PropsWithChildren<{ title:
     <Screen isTab title={title}>
       <ScrollBody>
         <IllustratedMessage
-          illustration="key"
+          illustration="case"
           title={t("stock.notEnabled.title")}
           message={t("stock.notEnabled.message", { school: shop.schoolName })}
           action={{
