@@ -1,9 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { serializeCache } from "@/api/cacheSerializer";
+import { buildCacheStorageKey } from "@/stores/account";
 import { buildList, createFakeApi } from "@/test/fakeApi";
-import { PUPIL } from "@/test/fixtures";
+import { PARENT, PUPIL } from "@/test/fixtures";
 import { buildOrder } from "@/test/orderFixtures";
 import { advanceTimers, renderApp, setOnline } from "@/test/renderApp";
 import { createShopApi } from "@/test/shopFixtures";
@@ -57,6 +59,18 @@ test("reconnecting refreshes data that is not stale yet", async () => {
   await setOnline(true);
 
   expect(await screen.findByText("1 outstanding")).toBeOnTheScreen();
+});
+
+test("an unlinked pupil's list is erased from the device", async () => {
+  const api = await renderCachedHome();
+  await setOnline(false);
+  api.respond("GET /pupils", buildList());
+
+  await setOnline(true);
+  await screen.findByText("No children linked yet");
+  await advanceTimers(3000);
+
+  expect(await AsyncStorage.getItem(buildCacheStorageKey(PARENT.id))).not.toContain("Lengua 4");
 });
 
 test("an oversized cache drops the oldest order details and stays under 2 MB", () => {

@@ -1,6 +1,8 @@
 import { useQueries, useQueryClient } from "@tanstack/react-query";
+import { Image } from "expo-image";
 import { useEffect } from "react";
 
+import { buildImageUrl } from "@/api/images";
 import { buildQueryOptions } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 import { useServices } from "@/services/ServicesContext";
@@ -15,20 +17,43 @@ export function useOfflinePrefetch() {
   useLicenceSync();
   useAddressesQuery();
   usePupilListPrefetch();
+  useUnlinkedPupilEviction();
   useOrderDetailPrefetch();
 }
 
 function usePupilListPrefetch() {
   const { api } = useServices();
   const pupils = usePupilsQuery().data ?? [];
-  useQueries({
+  const imageIds = useQueries({
     queries: pupils.flatMap(({ id }) => [
       buildQueryOptions(api, "/pupils/{id}/book-list", { path: { id } }),
       buildQueryOptions(api, "/pupils/{id}/ordered-items", { path: { id } }),
     ]),
-    // The results are only cached, so a change in them needs no render.
-    combine: () => null,
+    combine: (lists) =>
+      lists.flatMap(({ data }) => data?.items.flatMap((item) => item.imageId ?? []) ?? []),
   });
+  useEffect(() => {
+    if (imageIds.length === 0) return;
+    void Image.prefetch(
+      imageIds.map((imageId) => buildImageUrl(api.baseUrl, imageId, "small")),
+      "disk",
+    );
+  }, [api, imageIds]);
+}
+
+/** Erases the lists of a pupil who was unlinked, so that they do not stay on the device. */
+function useUnlinkedPupilEviction() {
+  const queryClient = useQueryClient();
+  const pupils = usePupilsQuery().data;
+  useEffect(() => {
+    if (!pupils) return;
+    queryClient.removeQueries({
+      type: "inactive",
+      predicate: ({ queryKey: [pathTemplate, options] }) =>
+        String(pathTemplate).startsWith("/pupils/{id}/") &&
+        !pupils.some(({ id }) => id === (options as { path: { id: string } }).path.id),
+    });
+  }, [queryClient, pupils]);
 }
 
 /** Fetches one order at a time, and only if the list shows that it is new or has advanced. */

@@ -21,7 +21,7 @@ const en = {
   lastSizeOwn: "You last bought size {{variant}} for {{name}} on {{date}}",
   lastSize: "The last size bought for {{name}} was {{variant}}",
   alreadyHeld: "{{name}} already has this book, or it's on order",
-  licenceIncluded: "Includes the digital licence for the classroom platform",
+  licenceIncluded: "Includes the digital licence",
   isbn: "ISBN {{sku}}",
   empty: {
     title: "Nothing here yet",
@@ -66,7 +66,7 @@ const es: typeof en = {
   lastSizeOwn: "El {{date}} compraste la talla {{variant}} para {{name}}",
   lastSize: "La última talla comprada para {{name}} fue la {{variant}}",
   alreadyHeld: "{{name}} ya tiene este libro o está pedido",
-  licenceIncluded: "Incluye la licencia digital para el aula virtual",
+  licenceIncluded: "Incluye la licencia digital",
   isbn: "ISBN {{sku}}",
   empty: {
     title: "Aún no hay nada",

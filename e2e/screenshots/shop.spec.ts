@@ -10,6 +10,9 @@ test("shop and product detail", async ({ page, server, openApp, capture, t }) =>
   await server.runSql("UPDATE products SET image_id = NULL WHERE name = 'Geometry set'");
   await openApp("parent", "/shop");
   await getButton(page, t("common.addItem", { name: "Lengua 4" })).click();
+  await capture("shop-added");
+  await page.reload();
+  await getLink(page, "Lengua 4").waitFor();
   await capture("shop-books");
   await getLink(page, "English Explorer 4").click();
   await capture("product-book");
@@ -38,12 +41,14 @@ test("cart problems", async ({ page, server, openApp, capture, t }) => {
   await openApp("parent", "/shop?area=uniform");
   await addUniform(page, t, "Short-sleeve polo", "10");
   await addUniform(page, t, "Grey trousers", "10");
+  await addUniform(page, t, "Grey trousers", "10");
   await page.getByRole("tab", { name: t("shop.areas.supply") }).click();
   await getButton(page, t("common.addItem", { name: "Colouring pencils" })).click();
   await page.getByRole("radio", { name: "Marc" }).click();
   await getButton(page, t("common.addItem", { name: "Primary class pack" })).click();
-  await getButton(page, t("cart.buttonLabel", { count: 5 })).click();
+  await getButton(page, t("cart.buttonLabel", { count: 6 })).click();
   await getButton(page, t("common.decrease", { name: "Primary class pack" })).click();
+  await getButton(page, t("cart.fix.raiseQty", { minQty: 2 })).scrollIntoViewIfNeeded();
   await capture("cart-minimum");
   await server.runSql(`
     UPDATE products SET price_cents = 1750 WHERE name = 'Short-sleeve polo';

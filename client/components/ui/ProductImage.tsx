@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { buildImageUrl } from "@/api/images";
 import type { Schema } from "@/api/types";
 import { useServices } from "@/services/ServicesContext";
 
@@ -21,7 +22,7 @@ type ProductImageProps = {
 
 export function useImageUrl(imageId: string | null | undefined, size: Schema<"ImageSize">) {
   const { api } = useServices();
-  return imageId ? `${api.baseUrl}/images/${imageId}/${size}` : undefined;
+  return imageId ? buildImageUrl(api.baseUrl, imageId, size) : undefined;
 }
 
 type ProductPictureProps = Pick<ProductImageProps, "product"> & { size: Schema<"ImageSize"> };
@@ -30,10 +31,9 @@ type ProductPictureProps = Pick<ProductImageProps, "product"> & { size: Schema<"
 export function ProductPicture({ product: { area, imageId }, size }: ProductPictureProps) {
   const imageUrl = useImageUrl(imageId, size);
   const [failedUrl, setFailedUrl] = useState<string>();
-  const isLarge = size === "large";
   return (
     <View
-      style={{ aspectRatio: isLarge ? 1.2 : 1.1 }}
+      style={{ aspectRatio: 1.1 }}
       className="w-full items-center justify-center overflow-hidden rounded-xl bg-surface-muted"
     >
       {imageUrl && imageUrl !== failedUrl ? (
@@ -47,7 +47,7 @@ export function ProductPicture({ product: { area, imageId }, size }: ProductPict
         />
       ) : (
         <View className="aspect-square h-3/5 items-center justify-center rounded-full bg-brand-subtle">
-          <Icon name={PLACEHOLDER_ICONS[area]} size={isLarge ? 80 : 38} color="brand" />
+          <Icon name={PLACEHOLDER_ICONS[area]} size={size === "large" ? 80 : 38} color="brand" />
         </View>
       )}
     </View>

@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LegalLinks } from "@/components/cards/LegalLinks";
@@ -8,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useCart } from "@/hooks/cart";
 import { useCheckout } from "@/hooks/checkout";
+import { hideSnackbar } from "@/stores/snackbar";
 import { getLineKey, sumLineCents } from "@/utils/cartLines";
 import { groupItems } from "@/utils/collections";
 
@@ -22,6 +24,8 @@ export function CartScreen() {
   const lines = useCart((cart) => cart.lines);
   const isCheckingPayment = useCheckout().phase === "checking";
   const { productsById, getProblem, isOffline, refresh } = useCartValidation(lines);
+  // The shop's "View cart" snackbar would otherwise cover the lines.
+  useEffect(hideSnackbar, []);
   const footer = isCheckingPayment ? (
     <PendingPaymentFooter />
   ) : (

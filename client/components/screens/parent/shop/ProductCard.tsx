@@ -21,6 +21,8 @@ type ProductCardProps = {
   product: Schema<"ShopProductSummary">;
   pupil: Pupil;
   bookStatus: Schema<"BookStatus">;
+  /** Lays the card out as a row, with the picture beside the text. */
+  isWide: boolean;
   onChooseVariant(product: Schema<"ShopProductSummary">): void;
 };
 
@@ -28,6 +30,7 @@ export const ProductCard = memo(function ProductCard({
   product,
   pupil,
   bookStatus,
+  isWide,
   onChooseVariant,
 }: ProductCardProps) {
   const { t } = useTranslation();
@@ -46,15 +49,23 @@ export const ProductCard = memo(function ProductCard({
   }
 
   return (
-    <Card className="grow justify-between gap-1.5 p-1.5 pb-2.5">
+    <Card
+      className={`grow justify-between gap-1.5 p-1.5 ${isWide ? "flex-row items-center pr-3" : "pb-2.5"}`}
+    >
       <Pressable
         role="link"
         onPress={() => router.push(`/products/${product.id}?pupilId=${pupil.id}`)}
-        className="gap-2 active:opacity-70"
+        className={`gap-2 active:opacity-70 ${isWide ? "flex-1 flex-row items-center" : ""}`}
       >
-        <ProductPicture product={product} size="small" />
-        <View className="px-1.5">
-          <AppText variant="label" numberOfLines={3}>
+        <View className={isWide ? "w-28" : ""}>
+          <ProductPicture product={product} size="small" />
+          <View className="absolute bottom-1.5 left-1.5 items-start gap-1">
+            {isAlreadyHeld && <BookStatusBadge status={bookStatus} />}
+            {cartQty > 0 && <Badge tone="info" label={t("shop.inCart", { qty: cartQty })} />}
+          </View>
+        </View>
+        <View className="shrink px-1.5">
+          <AppText variant={isWide ? "strong" : "label"} numberOfLines={3}>
             {name}
           </AppText>
           {minQty > 1 && (
@@ -62,20 +73,18 @@ export const ProductCard = memo(function ProductCard({
           )}
           {product.hasLicence && <AppText variant="caption">{t("cart.withLicence")}</AppText>}
         </View>
-        <View className="absolute left-1.5 top-1.5 items-start gap-1">
-          {isAlreadyHeld && <BookStatusBadge status={bookStatus} />}
-          {cartQty > 0 && <Badge tone="info" label={t("shop.inCart", { qty: cartQty })} />}
-        </View>
       </Pressable>
-      <View className="flex-row flex-wrap items-center justify-between gap-1 pl-1.5 pr-0.5">
+      <View
+        className={`items-center justify-between gap-1 ${isWide ? "" : "flex-row flex-wrap pl-1.5 pr-0.5"}`}
+      >
         <AppText variant="price">{formatPrice(product.priceCents)}</AppText>
         <Button
           isSmall
           variant="tonal"
-          icon="add"
+          icon={hasVariants ? "add" : undefined}
           label={t(hasVariants ? "shop.size" : "common.add")}
           accessibilityLabel={t(hasVariants ? "shop.chooseSizeOf" : "common.addItem", { name })}
-          className="gap-0.5 pl-1.5 pr-2"
+          className={hasVariants ? "gap-0.5 pl-1.5 pr-2" : "min-w-16 px-2.5"}
           onPress={handleAdd}
         />
       </View>

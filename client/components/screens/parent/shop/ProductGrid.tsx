@@ -41,7 +41,7 @@ export function ProductGrid({ pupil, area, search }: ProductGridProps) {
   const rows =
     productsQuery.data && buildGridRows(productsQuery.data, area === "supply" && !search);
 
-  function renderRow({ section, products }: GridRow) {
+  function renderRow({ section, products, columnCount }: GridRow) {
     return (
       <View className="gap-3">
         {section && <SectionHeading title={t(`shop.${section}`)} />}
@@ -52,11 +52,12 @@ export function ProductGrid({ pupil, area, search }: ProductGridProps) {
                 product={product}
                 pupil={pupil}
                 bookStatus={getBookStatus(product.id)}
+                isWide={columnCount === 1}
                 onChooseVariant={openSheet}
               />
             </View>
           ))}
-          {products.length < COLUMN_COUNT && <View className="flex-1" />}
+          {products.length < columnCount && <View className="flex-1" />}
         </View>
       </View>
     );

@@ -1,25 +1,35 @@
 import type { Schema } from "@/api/types";
-import { groupItems } from "@/utils/collections";
 
 type Product = Schema<"ShopProductSummary">;
 
 export const COLUMN_COUNT = 2;
 
-export type GridRow = { key: string; products: Product[]; section?: "packs" | "extras" };
+export type GridRow = {
+  key: string;
+  products: Product[];
+  columnCount: number;
+  /** Set on the first row of a section. */
+  section?: "packs" | "extras";
+};
 
-/** Splits products into rows. With hasSections, the packs and the extras each start a named row. */
+/** Splits products into rows. With hasSections, packs come first and each takes a whole row. */
 export function buildGridRows(products: Product[], hasSections: boolean) {
-  const getSection = (product: Product) => (product.minQty ? "packs" : "extras");
+  if (!hasSections) return splitIntoRows(products, COLUMN_COUNT);
+  const packs = products.filter((product) => product.minQty);
+  const extras = products.filter((product) => !product.minQty);
+  return [...splitIntoRows(packs, 1, "packs"), ...splitIntoRows(extras, COLUMN_COUNT, "extras")];
+}
+
+function splitIntoRows(products: Product[], columnCount: number, section?: GridRow["section"]) {
   const rows: GridRow[] = [];
-  for (const group of groupItems(products, hasSections ? getSection : () => "all")) {
-    group.forEach((product, index) => {
-      if (index % COLUMN_COUNT !== 0) return;
-      rows.push({
-        key: product.id,
-        products: group.slice(index, index + COLUMN_COUNT),
-        section: hasSections && index === 0 ? getSection(product) : undefined,
-      });
+  products.forEach((product, index) => {
+    if (index % columnCount !== 0) return;
+    rows.push({
+      key: product.id,
+      products: products.slice(index, index + columnCount),
+      columnCount,
+      section: index === 0 ? section : undefined,
     });
-  }
+  });
   return rows;
 }
