@@ -56,7 +56,7 @@ function useUnlinkedPupilEviction() {
   }, [queryClient, pupils]);
 }
 
-/** Fetches one order at a time, and only if the list shows that it is new or has advanced. */
+/** Fetches one order at a time, and only if it is not cached or its lines differ from the list's. */
 function useOrderDetailPrefetch() {
   const { api } = useServices();
   const queryClient = useQueryClient();

@@ -11,6 +11,7 @@ import (
 
 	"cabas/api"
 	"cabas/dev/apptest"
+	"cabas/internal/returns"
 )
 
 func getOrderedItems(f *apptest.Fixture, parent *apptest.Parent) apptest.Response {
@@ -44,24 +45,38 @@ func TestOrderedItemsLeaveOutTheBooksOfTheList(t *testing.T) {
 	assert.Equal(t, "Dictionary", items[0].Name)
 }
 
+// requestPoloReturn delivers qty polos in size S and asks to return one, or to exchange it for newVariant.
+func requestPoloReturn(f *apptest.Fixture, qty int, newVariant string) api.ReturnRequest {
+	delivered := f.PlaceDeliveredOrder(f.NewLine(f.CreateUniform("Polo"), qty))
+	input := apptest.NewReturnInput(delivered.Lines[0], api.ReturnMethodShop)
+	if newVariant != "" {
+		input.Kind, input.NewVariant = api.ReturnKindExchange, newVariant
+	}
+	return f.Parent.RequestReturn(input)
+}
+
+func TestOrderedItemsDoNotRevealAnOpenReturn(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	requestPoloReturn(f, 3, "")
+
+	assert.Equal(t, 3, listOrderedItems(f)[0].Qty)
+}
+
 func TestOrderedItemsLeaveOutRefundedUnits(t *testing.T) {
 	f := apptest.NewFixture(t)
-	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 3))
+	request := requestPoloReturn(f, 3, "")
 
-	f.Exec(`UPDATE order_lines SET refunded_qty = 1`)
+	require.NoError(t, returns.Receive(f.DB, f.GetAdminActor(), request.ID))
 
 	assert.Equal(t, 2, listOrderedItems(f)[0].Qty)
 }
 
 func TestExchangedUnitIsListedInItsNewSize(t *testing.T) {
 	f := apptest.NewFixture(t)
-	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+	request := requestPoloReturn(f, 1, "M")
 
-	f.Exec(`
-		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, supplier_id, name,
-			variant, qty, unit_cents, vat_rate, line_status, original_line_id)
-		SELECT order_id, 1, school_year, product_id, pupil_id, supplier_id, name, 'M', 1, 0, vat_rate, 'paid', id
-		FROM order_lines`)
+	require.NoError(t, returns.Receive(f.DB, f.GetAdminActor(), request.ID))
 
 	items := listOrderedItems(f)
 	require.Len(t, items, 1)
