@@ -24,6 +24,31 @@ paths:
         "201":
           description: The new address. A parent's first address is the default.
           content: { application/json: { schema: { $ref: "#/components/schemas/SavedAddress" } } }
+  /me/addresses/{id}:
+    put:
+      operationId: updateAddress
+      summary: Replaces an address; placed orders keep their own copy
+      x-roles: [parent]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/Address" } } }
+      responses:
+        "200":
+          description: The saved address.
+          content: { application/json: { schema: { $ref: "#/components/schemas/SavedAddress" } } }
+    delete:
+      operationId: deleteAddress
+      summary: Deletes an address; if it was the default, the oldest remaining one becomes the default
+      x-roles: [parent]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses: { "204": { description: The address is deleted. } }
+  /me/addresses/{id}/default:
+    put:
+      operationId: setDefaultAddress
+      x-roles: [parent]
+      parameters: [{ $ref: "#/components/parameters/PathId" }]
+      responses: { "204": { description: The address is the default. } }
 components:
   schemas:
     Address:

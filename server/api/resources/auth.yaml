@@ -75,6 +75,26 @@ paths:
         "200":
           description: A new session for the link's account.
           content: { application/json: { schema: { $ref: "#/components/schemas/Session" } } }
+  /auth/password-link:
+    post:
+      operationId: checkPasswordLink
+      summary: Checks an invitation or reset link without consuming it
+      x-roles: [public]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [token]
+              properties:
+                token: { type: string, maxLength: 200 }
+      responses:
+        "200":
+          description: The email of the link's account.
+          content:
+            application/json:
+              schema: { type: object, required: [email], properties: { email: { type: string } } }
 components:
   schemas:
     Role: { type: string, enum: [parent, shop, admin] }

@@ -25,8 +25,23 @@ paths:
         content:
           application/json: { schema: { $ref: "#/components/schemas/MailSettingsInput" } }
       responses: { "204": { description: The settings are saved. } }
+  /me/password:
+    post:
+      operationId: changePassword
+      summary: Replaces the caller's password and ends the account's other sessions
+      x-roles: [parent, shop, admin]
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: "#/components/schemas/PasswordChange" } } }
+      responses: { "204": { description: The password is saved. } }
 components:
   schemas:
+    PasswordChange:
+      type: object
+      required: [currentPassword, password]
+      properties:
+        currentPassword: { type: string, minLength: 1, maxLength: 1000 }
+        password: { type: string, maxLength: 1000 }
     MailLanguage: { type: string, enum: [en, es] }
     NotificationCategory: { type: string, enum: [orders, licences, activities] }
     Profile:

@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -9,12 +8,8 @@ import (
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
 
-	"cabas/internal/apperror"
-	"cabas/internal/database"
-	"cabas/internal/i18n"
 	"cabas/internal/jobs"
 	"cabas/internal/linktoken"
-	"cabas/internal/mail"
 )
 
 // LinkPurpose selects a password link's lifetime and the messages mail.<purpose>.*.
@@ -37,13 +32,6 @@ type mailLinkArgs struct {
 }
 
 func (mailLinkArgs) Kind() string { return "mail_password_link" }
-
-// RegisterJobs adds the package's job handlers.
-func RegisterJobs(registry *jobs.Registry, sender mail.Sender) {
-	jobs.AddHandler(registry, func(db *gorm.DB, args mailLinkArgs) error {
-		return mailPasswordLink(db, sender, args)
-	})
-}
 
 // SendInvitations queues an invitation for each account. Several go on the low-priority queue.
 func SendInvitations(tx *gorm.DB, accountIDs ...uuid.UUID) error {
@@ -84,33 +72,4 @@ func CreatePasswordLink(db *gorm.DB, publicURL string, accountID uuid.UUID, purp
 	err := db.Exec(`INSERT INTO password_links (token_hash, account_id, expires_at) VALUES (?, ?, ?)`,
 		linktoken.Hash(token), accountID, db.NowFunc().Add(linkLifetimes[purpose])).Error
 	return publicURL + "/password/" + token, err
-}
-
-func mailPasswordLink(db *gorm.DB, sender mail.Sender, args mailLinkArgs) error {
-	account, err := database.ScanOne[struct {
-		FullName, Email string
-		Language        i18n.Language
-	}](db.Raw(`SELECT full_name, email, language FROM accounts WHERE id = ? AND deactivated_at IS NULL`, args.AccountID))
-	if errors.Is(err, apperror.ErrNotFound) {
-		return nil
-	}
-	if err != nil {
-		return err
-	}
-	linkURL, err := CreatePasswordLink(db, sender.PublicURL, args.AccountID, args.Purpose)
-	if err != nil {
-		return err
-	}
-	translate := func(part string) string {
-		return account.Language.Translate("mail."+string(args.Purpose)+"."+part, i18n.Params{"FullName": account.FullName})
-	}
-	return sender.Send(db.Statement.Context, mail.Message{
-		To:          account.Email,
-		Language:    account.Language,
-		Subject:     translate("subject"),
-		Paragraphs:  []string{translate("body")},
-		ActionLabel: translate("action"),
-		ActionURL:   linkURL,
-		Footnote:    translate("footnote"),
-	})
 }

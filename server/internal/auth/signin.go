@@ -32,19 +32,33 @@ type accountWithPassword struct {
 	PasswordHash string
 }
 
-// SignIn checks a password and starts a session. The account's mail follows the attempt's language.
+// SignIn checks a password and starts a session.
 func SignIn(db *gorm.DB, key SigningKey, attempt Attempt, password string) (api.Session, error) {
-	if err := failedSignInLimit.checkAttempt(db, attempt); err != nil {
+	account, err := verifyAttempt(db, attempt, password)
+	if err != nil {
 		return api.Session{}, err
 	}
-	account, err := verifyPassword(db, attempt.Email, password)
-	if err != nil {
-		return api.Session{}, cmp.Or(failedSignInLimit.recordAttempt(db, attempt), err)
-	}
-	if err := db.Exec(`UPDATE accounts SET language = ? WHERE id = ?`, attempt.Language, account.ID).Error; err != nil {
+	return StartSessionInLanguage(db, key, account, attempt.Language)
+}
+
+// StartSessionInLanguage is StartSession for a device whose language the account's mail then follows.
+func StartSessionInLanguage(db *gorm.DB, key SigningKey, account api.Account, language i18n.Language) (api.Session, error) {
+	if err := db.Exec(`UPDATE accounts SET language = ? WHERE id = ?`, language, account.ID).Error; err != nil {
 		return api.Session{}, err
 	}
 	return StartSession(db, key, account)
+}
+
+// verifyAttempt is verifyPassword under the rate limit.
+func verifyAttempt(db *gorm.DB, attempt Attempt, password string) (api.Account, error) {
+	if err := failedSignInLimit.checkAttempt(db, attempt); err != nil {
+		return api.Account{}, err
+	}
+	account, err := verifyPassword(db, attempt.Email, password)
+	if err != nil {
+		return api.Account{}, cmp.Or(failedSignInLimit.recordAttempt(db, attempt), err)
+	}
+	return account, nil
 }
 
 func verifyPassword(db *gorm.DB, email, password string) (api.Account, error) {

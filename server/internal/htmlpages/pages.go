@@ -32,6 +32,7 @@ func Register(router *gin.Engine, db *gorm.DB) {
 		c.FileFromFS("assets/"+c.Param("name"), http.FS(brand.Assets))
 	})
 	group := router.Group("", ProtectPage)
+	registerNotificationPage(group, db)
 	registerPasswordPages(group, db)
 	registerSupplierPages(group, db)
 }

@@ -41,14 +41,20 @@ func submitPassword(c *gin.Context, db *gorm.DB) {
 		showPasswordForm(c, db, err)
 		return
 	}
+	appPath := "sign-in?email=" + url.QueryEscape(account.Email)
+	renderAppLink(c, "page.password.saved_title", "page.password.saved_body", appPath)
+}
+
+// renderAppLink sends a page with a sentence and an "Open in the app" button.
+func renderAppLink(c *gin.Context, titleID, bodyID, escapedAppPath string) {
 	language := getLanguage(c)
 	renderPage(c, "message.gohtml", Page{
 		Language: language,
-		Title:    language.Translate("page.password.saved_title", nil),
+		Title:    language.Translate(titleID, nil),
 		Data: message{
-			Body:        language.Translate("page.password.saved_body", nil),
+			Body:        language.Translate(bodyID, nil),
 			ActionLabel: language.Translate("page.open_app", nil),
-			ActionURL:   buildAppURL("sign-in?email=" + url.QueryEscape(account.Email)),
+			ActionURL:   buildAppURL(escapedAppPath),
 		},
 	}, nil)
 }

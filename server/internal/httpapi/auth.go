@@ -30,8 +30,13 @@ func (h *Handler) SetPassword(ctx context.Context, request api.SetPasswordReques
 	if err != nil {
 		return nil, err
 	}
-	session, err := auth.StartSession(h.getDB(ctx), h.SigningKey, account)
+	session, err := auth.StartSessionInLanguage(h.getDB(ctx), h.SigningKey, account, getLanguage(ctx))
 	return api.SetPassword200JSONResponse(session), err
+}
+
+func (h *Handler) CheckPasswordLink(ctx context.Context, request api.CheckPasswordLinkRequestObject) (api.CheckPasswordLinkResponseObject, error) {
+	account, err := auth.FindPasswordLinkAccount(h.getDB(ctx), request.Body.Token)
+	return api.CheckPasswordLink200JSONResponse{Email: account.Email}, err
 }
 
 func newAttempt(ctx context.Context, email string) auth.Attempt {

@@ -19,3 +19,8 @@ func (h *Handler) UpdateProfile(ctx context.Context, request api.UpdateProfileRe
 func (h *Handler) UpdateMailSettings(ctx context.Context, request api.UpdateMailSettingsRequestObject) (api.UpdateMailSettingsResponseObject, error) {
 	return api.UpdateMailSettings204Response{}, auth.UpdateMailSettings(h.getDB(ctx), getCaller(ctx).AccountID, *request.Body)
 }
+
+func (h *Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
+	err := auth.ChangePassword(h.getDB(ctx), getCaller(ctx), getGinContext(ctx).ClientIP(), *request.Body)
+	return api.ChangePassword204Response{}, err
+}

@@ -43,11 +43,14 @@ func sendMail(db *gorm.DB, sender mail.Sender, notificationID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
+	title, body := translateNotification(row.Language, row.Kind, row.Params)
 	return sender.Send(db.Statement.Context, mail.Message{
-		To:         row.Email,
-		Language:   row.Language,
-		Subject:    row.Language.Translate("notification."+row.Kind+".title", row.Params),
-		Paragraphs: []string{row.Language.Translate("notification."+row.Kind+".body", row.Params)},
-		Footnote:   row.Language.Translate("mail.notification_footnote", nil),
+		To:          row.Email,
+		Language:    row.Language,
+		Subject:     title,
+		Paragraphs:  []string{body},
+		ActionLabel: row.Language.Translate("mail.notification_action", nil),
+		ActionURL:   sender.PublicURL + "/open/" + notificationID.String(),
+		Footnote:    row.Language.Translate("mail.notification_footnote", nil),
 	})
 }

@@ -13,6 +13,8 @@ import (
 	"cabas/internal/realtime"
 )
 
+const inboxPath = "/notifications"
+
 // Category is the toggle that decides whether a notification is also mailed.
 type Category string
 
@@ -67,5 +69,5 @@ func Send(tx *gorm.DB, notifications ...Notification) error {
 	if err := jobs.Enqueue(tx, mailJobs...); err != nil {
 		return err
 	}
-	return realtime.Publish(tx, realtime.ToAccounts(accountIDs...), "/notifications")
+	return realtime.Publish(tx, realtime.ToAccounts(accountIDs...), inboxPath)
 }
