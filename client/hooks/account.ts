@@ -1,3 +1,4 @@
+import { useMutation } from "@tanstack/react-query";
 import { createContext, use } from "react";
 
 import { useApiMutation, useApiQuery } from "@/api/queryHooks";
@@ -30,16 +31,18 @@ export function useSignInMutation() {
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 
-export function useSignOut() {
+export async function signOut(api: ApiClient) {
+  // The device signs out even if the server cannot be told.
+  await api
+    .sendRawRequest({ method: "post", url: "/auth/logout", timeout: SIGN_OUT_TIMEOUT_MS })
+    .catch(() => undefined);
+  await api.tokenManager.replaceSession(null);
+  await endSession({ hasExpired: false });
+}
+
+export function useSignOutMutation() {
   const { api } = useServices();
-  return async () => {
-    // The device signs out even if the server cannot be told.
-    await api
-      .sendRawRequest({ method: "post", url: "/auth/logout", timeout: SIGN_OUT_TIMEOUT_MS })
-      .catch(() => undefined);
-    await api.tokenManager.replaceSession(null);
-    await endSession({ hasExpired: false });
-  };
+  return useMutation({ mutationFn: () => signOut(api) });
 }
 
 export function useLegalLinksQuery() {

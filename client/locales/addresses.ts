@@ -12,6 +12,17 @@ const en = {
   recipientName: "Recipient (optional)",
   recipientHint: "Leave it empty to use your own name.",
   phone: "Phone for the courier (optional)",
+  title: "Delivery addresses",
+  editTitle: "Edit address",
+  default: "Default",
+  makeDefault: "Make default",
+  defaultChanged: "Default address changed",
+  deleteTitle: "Delete this address?",
+  deleteMessage: "Orders already placed will still go to {{address}}.",
+  deleted: "Address deleted",
+  emptyTitle: "No addresses yet",
+  emptyMessage:
+    "Add the address where you'd like your orders delivered. The other parent won't see it.",
 };
 
 const es: typeof en = {
@@ -28,6 +39,17 @@ const es: typeof en = {
   recipientName: "Destinatario (opcional)",
   recipientHint: "Déjalo vacío para usar tu nombre.",
   phone: "Teléfono para el repartidor (opcional)",
+  title: "Direcciones de entrega",
+  editTitle: "Editar dirección",
+  default: "Principal",
+  makeDefault: "Usar como principal",
+  defaultChanged: "Dirección principal cambiada",
+  deleteTitle: "¿Eliminar esta dirección?",
+  deleteMessage: "Los pedidos ya hechos seguirán llegando a {{address}}.",
+  deleted: "Dirección eliminada",
+  emptyTitle: "Aún no hay direcciones",
+  emptyMessage:
+    "Añade la dirección en la que quieres recibir tus pedidos. El otro progenitor no la verá.",
 };
 
 export const addresses = { en, es };

@@ -5,6 +5,8 @@ import { getLocales } from "expo-localization";
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { useLanguageStore, type LanguageChoice } from "@/stores/language";
+
 import { resources, type Language, type Messages } from "./resources";
 
 declare module "i18next" {
@@ -13,7 +15,8 @@ declare module "i18next" {
   }
 }
 
-export function getDeviceLanguage(): Language {
+export function resolveLanguage(choice: LanguageChoice): Language {
+  if (choice !== "device") return choice;
   const supported = getLocales().find(
     ({ languageCode }) => languageCode === "en" || languageCode === "es",
   );
@@ -22,9 +25,14 @@ export function getDeviceLanguage(): Language {
 
 void i18next.use(initReactI18next).init({
   resources,
-  lng: getDeviceLanguage(),
+  lng: resolveLanguage(useLanguageStore.getState().choice),
   fallbackLng: "en",
   initAsync: false,
   // React Native renders text as text, so escaping would only corrupt names.
   interpolation: { escapeValue: false },
+});
+
+// This also runs when the stored choice has been read, before the first screen renders.
+useLanguageStore.subscribe(({ choice }, previous) => {
+  if (choice !== previous.choice) void i18next.changeLanguage(resolveLanguage(choice));
 });

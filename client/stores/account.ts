@@ -27,6 +27,11 @@ export function setSignedInAccount(account: Schema<"Account">) {
   useAccountStore.setState({ account, hasExpired: false });
 }
 
+/** Does nothing unless `account` is the one that is signed in. */
+export function updateSignedInAccount(account: Schema<"Account">) {
+  if (useAccountStore.getState().account?.id === account.id) useAccountStore.setState({ account });
+}
+
 /** Leaves the account and erases its cached responses. Its cart and queued licence views stay. */
 export async function endSession({ hasExpired }: { hasExpired: boolean }) {
   const { account } = useAccountStore.getState();

@@ -2,9 +2,10 @@ import { useSyncExternalStore } from "react";
 
 import { useAccountStore } from "./account";
 import { useCartStore } from "./cart";
+import { useLanguageStore } from "./language";
 import { useLicenceViewStore } from "./licenceViews";
 
-const PERSISTED_STORES = [useAccountStore, useCartStore, useLicenceViewStore];
+const PERSISTED_STORES = [useAccountStore, useCartStore, useLanguageStore, useLicenceViewStore];
 
 function subscribeToHydration(onChange: () => void) {
   const unsubscribers = PERSISTED_STORES.map((store) => store.persist.onFinishHydration(onChange));

@@ -8,6 +8,7 @@ import i18next from "i18next";
 import { useAccountStore } from "@/stores/account";
 import { useCartStore } from "@/stores/cart";
 import { useConfirmationStore } from "@/stores/confirmation";
+import { useLanguageStore } from "@/stores/language";
 import { useLicenceViewStore } from "@/stores/licenceViews";
 import { useSnackbarStore } from "@/stores/snackbar";
 
@@ -21,6 +22,7 @@ beforeEach(async () => {
     useAccountStore,
     useCartStore,
     useConfirmationStore,
+    useLanguageStore,
     useLicenceViewStore,
     useSnackbarStore,
   ]) {

@@ -7,6 +7,7 @@ import { createPersistOptions, createQueryClient } from "@/api/queryClient";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { AccountContext } from "@/hooks/account";
 import { useLiveUpdates } from "@/hooks/liveUpdates";
+import { useLanguageSync, useProfileSync } from "@/hooks/profile";
 import { useAccountStore } from "@/stores/account";
 import { useColorResolver } from "@/theme/palette";
 
@@ -41,6 +42,8 @@ export function AccountStack({
 
 function ServerSync() {
   useLiveUpdates();
+  useProfileSync();
+  useLanguageSync();
   return null;
 }
 

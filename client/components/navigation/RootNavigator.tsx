@@ -54,6 +54,8 @@ export function RootNavigator() {
           <Stack.Protected guard={role === "admin"}>
             <Stack.Screen name="admin" />
           </Stack.Protected>
+          {/* A password link opens whether or not an account is signed in. */}
+          <Stack.Screen name="password" />
         </Stack>
       </KeyboardProvider>
     </GestureHandlerRootView>

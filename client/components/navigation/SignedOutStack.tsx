@@ -6,6 +6,7 @@ import { createQueryClient } from "@/api/queryClient";
 
 import { useStackOptions } from "./AccountStack";
 
+/** The screens that need no account. */
 export function SignedOutStack() {
   const [queryClient] = useState(createQueryClient);
   return (

@@ -1,1 +1,1 @@
-export { AddressFormScreen as default } from "@/components/screens/parent/addresses/AddressFormScreen";
+export { NewAddressScreen as default } from "@/components/screens/parent/addresses/NewAddressScreen";

@@ -9,14 +9,20 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { useAccount, useSignOut } from "@/hooks/account";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAccount, useSignOutMutation } from "@/hooks/account";
 import { requestConfirmation } from "@/stores/confirmation";
+import { ROLE_ROUTES } from "@/utils/roleRoutes";
+
+import { LanguageRow } from "./LanguageRow";
+import { ParentSections } from "./ParentSections";
 
 /** The account of any role. The administrator opens it from More, so there it is not a tab. */
 export function AccountScreen() {
   const { t } = useTranslation();
   const account = useAccount();
-  const signOut = useSignOut();
+  const signOut = useSignOutMutation();
+  const routes = ROLE_ROUTES[account.role];
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
@@ -25,7 +31,7 @@ export function AccountScreen() {
       confirmLabel: t("account.signOut"),
       isDestructive: true,
     });
-    if (isConfirmed) await signOut();
+    if (isConfirmed) signOut.mutate();
   }
 
   return (
@@ -36,21 +42,24 @@ export function AccountScreen() {
             leading={<Avatar name={account.fullName} />}
             title={account.fullName}
             subtitle={account.email}
+            onPress={() => router.push(routes.profile)}
           />
         </RowGroup>
-        {account.role === "parent" && (
-          <RowGroup>
-            <ListRow
-              leading={<IconTile icon="key-outline" tone="brand" />}
-              title={t("licences.title")}
-              onPress={() => router.push("/licences")}
-            />
-          </RowGroup>
-        )}
+        {account.role === "parent" && <ParentSections />}
+        <SectionHeading title={t("account.settings")} />
+        <RowGroup>
+          <LanguageRow />
+          <ListRow
+            leading={<IconTile icon="lock-closed-outline" />}
+            title={t("account.password.title")}
+            onPress={() => router.push(routes.changePassword)}
+          />
+        </RowGroup>
         <Button
           variant="outline"
           icon="log-out-outline"
           label={t("account.signOut")}
+          isBusy={signOut.isPending}
           onPress={confirmSignOut}
         />
         <LegalLinks />

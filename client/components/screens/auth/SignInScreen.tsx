@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { Image } from "expo-image";
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,11 +17,12 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useSignInMutation } from "@/hooks/account";
 import { useAccountStore } from "@/stores/account";
 import { ILLUSTRATIONS } from "@/theme/illustrations";
-import { emailSchema, showServerError, translateError } from "@/utils/forms";
+import { emailSchema, showServerError } from "@/utils/forms";
+import { currentPasswordSchema } from "@/utils/passwords";
 
 const signInSchema = z.object({
   email: emailSchema,
-  password: z.string().min(1, translateError("auth.passwordRequired")),
+  password: currentPasswordSchema,
 });
 
 export function SignInScreen() {
@@ -32,7 +33,8 @@ export function SignInScreen() {
   const signIn = useSignInMutation();
   const form = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email, password: "" },
+    // A deep link can supply the email while the screen is already open.
+    values: { email, password: "" },
   });
   const submit = form.handleSubmit((values) =>
     signIn.mutate(values, { onError: (error) => showServerError(form, error) }),
@@ -80,6 +82,16 @@ export function SignInScreen() {
           className="mt-2"
           isBusy={signIn.isPending}
           onPress={submit}
+        />
+        <Button
+          variant="text"
+          label={t("auth.forgotPassword")}
+          onPress={() =>
+            router.push({
+              pathname: "/forgot-password",
+              params: { email: form.getValues("email") },
+            })
+          }
         />
         <View className="grow" />
         <LegalLinks />

@@ -8,6 +8,7 @@ import { useAccount } from "@/hooks/account";
 import { usePupilsQuery } from "@/hooks/pupils";
 import { formatSchoolYear, getFirstName } from "@/utils/format";
 
+import { InboxButton } from "./InboxButton";
 import { NoChildren } from "./NoChildren";
 import { OrderUpdates } from "./OrderUpdates";
 import { PupilCard } from "./PupilCard";
@@ -21,7 +22,12 @@ export function HomeScreen() {
     <Screen
       isTab
       title={t("home.greeting", { name: getFirstName(fullName) })}
-      actions={pupilsQuery.data?.length !== 0 && <CartButton />}
+      actions={
+        <>
+          <InboxButton />
+          {pupilsQuery.data?.length !== 0 && <CartButton />}
+        </>
+      }
     >
       <QueryList
         query={pupilsQuery}

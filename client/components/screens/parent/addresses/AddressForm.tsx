@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { z } from "zod";
 
+import type { Schema } from "@/api/types";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { FormTextInput } from "@/components/ui/FormTextInput";
-import { useCreateAddressMutation } from "@/hooks/addresses";
-import { useCartActions } from "@/hooks/cart";
 import {
   optionalPhoneSchema,
   optionalTextSchema,
@@ -28,10 +27,15 @@ const addressSchema = z.object({
   phone: optionalPhoneSchema,
 });
 
-export function AddressFormScreen() {
+type AddressFormProps = {
+  title: string;
+  /** The initial values; without it the form is blank. */
+  address?: Schema<"Address">;
+  onSubmit(address: Schema<"Address">): Promise<unknown>;
+};
+
+export function AddressForm({ title, address, onSubmit }: AddressFormProps) {
   const { t } = useTranslation();
-  const createAddress = useCreateAddressMutation();
-  const { selectAddress } = useCartActions();
   const form = useForm({
     resolver: zodResolver(addressSchema),
     defaultValues: {
@@ -42,16 +46,17 @@ export function AddressFormScreen() {
       province: "",
       recipientName: "",
       phone: "",
+      ...address,
     },
   });
   const { control } = form;
   return (
     <FormScreen
-      title={t("addresses.newTitle")}
+      title={title}
       form={form}
       submitLabel={t("addresses.save")}
       successMessage={t("addresses.saved")}
-      onSubmit={async (address) => selectAddress((await createAddress.mutateAsync(address)).id)}
+      onSubmit={onSubmit}
     >
       <FormTextInput
         control={control}

@@ -1,0 +1,1 @@
+export { PasswordLinkScreen as default } from "@/components/screens/auth/PasswordLinkScreen";

@@ -1,0 +1,1 @@
+export { SignedOutStack as default } from "@/components/navigation/SignedOutStack";

@@ -1,0 +1,120 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { router, useLocalSearchParams } from "expo-router";
+import { useEffect } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { z } from "zod";
+
+import { AppText } from "@/components/ui/AppText";
+import { Banner, ErrorBanner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { FormTextInput } from "@/components/ui/FormTextInput";
+import { IconButton } from "@/components/ui/IconButton";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { QueryView } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { usePasswordLinkQuery, useSetPasswordMutation } from "@/hooks/passwordLinks";
+import { useAccountStore } from "@/stores/account";
+import { showSnackbar } from "@/stores/snackbar";
+import { showServerError } from "@/utils/forms";
+import { newPasswordSchema } from "@/utils/passwords";
+import { ROLE_ROUTES } from "@/utils/roleRoutes";
+
+const passwordSchema = z.object({ password: newPasswordSchema });
+
+/** A deep link may leave no history, and the start screen depends on who is signed in by now. */
+function leaveScreen() {
+  const { account } = useAccountStore.getState();
+  router.dismissTo(account ? ROLE_ROUTES[account.role].home : "/sign-in");
+}
+
+/** The target of cabas://password/<token>, whether or not an account is signed in. */
+export function PasswordLinkScreen() {
+  const { t } = useTranslation();
+  const { token } = useLocalSearchParams<{ token: string }>();
+  const linkQuery = usePasswordLinkQuery(token);
+  return (
+    <Screen>
+      <View className="mb-3 flex-row items-center gap-2 px-4">
+        <AppText role="heading" variant="title" className="flex-1">
+          {t("auth.link.title")}
+        </AppText>
+        <IconButton icon="close" accessibilityLabel={t("common.close")} onPress={leaveScreen} />
+      </View>
+      {linkQuery.error?.isRefusal ? (
+        <InvalidLink />
+      ) : (
+        <QueryView query={linkQuery} skeleton={<RowsSkeleton count={2} />}>
+          {({ email }) => <PasswordForm key={token} token={token} email={email} />}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function InvalidLink() {
+  const { t } = useTranslation();
+  const isSignedIn = useAccountStore((state) => !!state.account);
+  const requestLink = () => router.replace("/forgot-password", { withAnchor: true });
+  return (
+    <ScrollBody>
+      <IllustratedMessage
+        illustration="key"
+        title={t("auth.link.invalidTitle")}
+        message={t("auth.link.invalidMessage")}
+        action={
+          isSignedIn
+            ? { label: t("auth.link.backToApp"), onPress: leaveScreen }
+            : { label: t("auth.link.requestNew"), onPress: requestLink }
+        }
+      />
+    </ScrollBody>
+  );
+}
+
+function PasswordForm({ token, email }: { token: string; email: string }) {
+  const { t } = useTranslation();
+  const signedInEmail = useAccountStore((state) => state.account?.email);
+  const setPassword = useSetPasswordMutation(token);
+  const form = useForm({ resolver: zodResolver(passwordSchema), defaultValues: { password: "" } });
+  const submit = form.handleSubmit(({ password }) =>
+    setPassword.mutate(password, {
+      onSuccess: () => showSnackbar({ message: t("auth.link.saved") }),
+      onError: (error) => showServerError(form, error),
+    }),
+  );
+
+  // Leaving from an effect lets the root navigator admit the new role first.
+  useEffect(() => {
+    if (setPassword.isSuccess) leaveScreen();
+  }, [setPassword.isSuccess]);
+
+  return (
+    <ScrollBody>
+      <AppText className="text-foreground-muted">{t("auth.link.instructions", { email })}</AppText>
+      {!!signedInEmail && signedInEmail !== email && (
+        <Banner tone="warning" message={t("auth.link.replacesAccount", { email: signedInEmail })} />
+      )}
+      <FormTextInput
+        isPassword
+        control={form.control}
+        name="password"
+        label={t("auth.newPassword")}
+        hint={t("auth.newPasswordHint")}
+        autoComplete="new-password"
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+      <ErrorBanner error={form.formState.errors.root} />
+      <Button
+        label={t("auth.link.save")}
+        className="mt-2"
+        isBusy={setPassword.isPending || setPassword.isSuccess}
+        onPress={submit}
+      />
+    </ScrollBody>
+  );
+}
