@@ -19,13 +19,19 @@ test("acceptance 1: a parent without children is told to contact the school", as
   await expect(getButton(page, "Email Monteverde")).toContainText("office@monteverde.example");
 });
 
-test("acceptance 2: a book marked as owned leaves 4 outstanding for both parents", async ({
+test("acceptance 2: a book marked as owned leaves 4 outstanding for both parents, live", async ({
   page,
   browser,
   openApp,
 }) => {
+  const otherParentPage = await browser.newPage();
+  const readyMessage = otherParentPage
+    .waitForEvent("websocket")
+    .then((socket) => socket.waitForEvent("framereceived"));
+  await openApp("parent2", "/", otherParentPage);
+  await readyMessage;
   await openApp("parent");
-  await expect(getButton(page, "Lucía Ferrer")).toContainText("5 outstanding");
+  await expect(getButton(otherParentPage, "Lucía Ferrer")).toContainText("5 outstanding");
 
   await getButton(page, "Lucía Ferrer").click();
   const markResponse = page.waitForResponse((response) => response.request().method() === "PUT");
@@ -34,8 +40,6 @@ test("acceptance 2: a book marked as owned leaves 4 outstanding for both parents
   await getButton(page, "Back").click();
 
   await expect(getButton(page, "Lucía Ferrer")).toContainText("4 outstanding");
-  const otherParentPage = await browser.newPage();
-  await openApp("parent2", "/", otherParentPage);
   await expect(getButton(otherParentPage, "Lucía Ferrer")).toContainText("4 outstanding");
   await otherParentPage.close();
 });

@@ -1,0 +1,104 @@
+import { expect, test } from "../support/fixtures";
+import { getButton, getText } from "../support/steps";
+
+const EMAIL = "parent@cabas.example";
+const NEW_PASSWORD = "a new long password";
+
+test("a forgotten password is reset on the mailed page, then signs in", async ({
+  page,
+  context,
+  mail,
+  openApp,
+}) => {
+  await openApp(null);
+  await page.getByLabel("Email").fill(EMAIL);
+  await getButton(page, "Forgot your password?").click();
+  await getButton(page, "Send the link").click();
+  await getButton(page, "Back to sign in").click();
+
+  const linkPage = await context.newPage();
+  await linkPage.goto((await mail.waitForMail(EMAIL, /Reset/)).link);
+  await linkPage.getByLabel("New password").fill(NEW_PASSWORD);
+  await getButton(linkPage, "Save password").click();
+  await linkPage.getByRole("heading", { name: "Password saved" }).waitFor();
+  await linkPage.close();
+  await page.getByLabel("Password", { exact: true }).fill(NEW_PASSWORD);
+  await getButton(page, "Sign in").click();
+
+  await expect(getText(page, "Hello, Elena")).toBeVisible();
+});
+
+test("a reset's deep link keeps this device signed in and signs the other out", async ({
+  page,
+  context,
+  browser,
+  mail,
+  openApp,
+}) => {
+  const otherDevicePage = await browser.newPage();
+  await openApp("parent", "/", otherDevicePage);
+  const parentApi = await openApp("parent");
+  await parentApi.post("/auth/reset", { email: EMAIL });
+  const linkPage = await context.newPage();
+  await linkPage.goto((await mail.waitForMail(EMAIL, /Reset/)).link);
+  const deepLink = await linkPage
+    .getByRole("link", { name: "Open in the app" })
+    .getAttribute("href");
+  await linkPage.close();
+
+  await page.goto(deepLink.replace("cabas://", "/"));
+  await page.getByLabel("New password").fill(NEW_PASSWORD);
+  await getButton(page, "Save and sign in").click();
+
+  await expect(getButton(page, "Lucía Ferrer")).toBeVisible();
+  await expect(getText(otherDevicePage, "Your session has ended")).toBeVisible();
+  await otherDevicePage.close();
+});
+
+test("an address is added, made the default, edited and deleted", async ({ page, openApp }) => {
+  const parentApi = await openApp("new-parent", "/account");
+  await parentApi.post("/me/addresses", {
+    line1: "Calle Mayor 1",
+    postcode: "28013",
+    city: "Madrid",
+    province: "Madrid",
+  });
+  await getButton(page, "Delivery addresses").click();
+
+  await getButton(page, "Add an address").click();
+  await page.getByLabel("Street and number").fill("Carrer Major 3");
+  await page.getByLabel("Postcode").fill("17001");
+  await page.getByLabel("Town or city").fill("Girona");
+  await page.getByLabel("Province").fill("Girona");
+  await getButton(page, "Save address").click();
+  await getButton(page, "Make default: Carrer Major 3").click();
+  await getButton(page, "Make default: Calle Mayor 1").waitFor();
+  await getButton(page, "Edit: Carrer Major 3").click();
+  await page.getByLabel("Floor and door").fill("2A");
+  await getButton(page, "Save address").click();
+  await getButton(page, "Delete: Calle Mayor 1").click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+
+  await expect(getText(page, "Address deleted")).toBeVisible();
+  expect(await parentApi.listItems("/me/addresses")).toMatchObject([
+    { line1: "Carrer Major 3", line2: "2A", isDefault: true },
+  ]);
+});
+
+test("profile, toggles and language survive a restart", async ({ page, openApp }) => {
+  const parentApi = await openApp("parent", "/account");
+  await getButton(page, EMAIL).click();
+  await page.getByLabel("Full name").fill("Helena Ferrer");
+  await getButton(page, "Save").click();
+  await page.getByRole("switch", { name: "Orders" }).click();
+  await getButton(page, "Language").click();
+  await page.getByRole("radio", { name: "Español" }).click();
+  await expect
+    .poll(() => parentApi.get("/me"))
+    .toMatchObject({ language: "es", mutedMailCategories: ["orders"] });
+
+  await page.reload();
+
+  await expect(getButton(page, EMAIL)).toContainText("Helena Ferrer");
+  await expect(page.getByRole("switch", { name: "Pedidos" })).not.toBeChecked();
+});
