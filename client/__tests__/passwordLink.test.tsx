@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
@@ -19,6 +20,10 @@ test.each([
   await screen.findByText("This will sign elena@example.com out of this phone.");
 
   await enterText("New password", "a long enough password");
+  // As on a phone, erasing the cache takes long enough for the signed-out state to render.
+  AsyncStorage.removeItem.mockImplementationOnce(
+    () => new Promise((resolve) => setTimeout(resolve, 10)),
+  );
   await pressControl("Save and sign in");
   await advanceTimers(100);
 

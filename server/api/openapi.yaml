@@ -301,6 +301,60 @@ paths:
                 $ref: "#/components/schemas/SavedAddress"
         default:
           $ref: "#/components/responses/Error"
+  /me/addresses/{id}:
+    put:
+      tags:
+        - addresses
+      operationId: updateAddress
+      summary: Replaces an address; placed orders keep their own copy
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Address"
+      responses:
+        "200":
+          description: The saved address.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedAddress"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      tags:
+        - addresses
+      operationId: deleteAddress
+      summary: Deletes an address; if it was the default, the oldest remaining one
+        becomes the default
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The address is deleted.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/addresses/{id}/default:
+    put:
+      tags:
+        - addresses
+      operationId: setDefaultAddress
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The address is the default.
+        default:
+          $ref: "#/components/responses/Error"
   /admin/activities:
     get:
       tags:
@@ -1679,6 +1733,41 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /auth/password-link:
+    post:
+      tags:
+        - auth
+      operationId: checkPasswordLink
+      summary: Checks an invitation or reset link without consuming it
+      x-roles:
+        - public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - token
+              properties:
+                token:
+                  type: string
+                  maxLength: 200
+      responses:
+        "200":
+          description: The email of the link's account.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - email
+                properties:
+                  email:
+                    type: string
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
   /staff/barcodes:
     post:
       tags:
@@ -2097,6 +2186,75 @@ paths:
                 $ref: "#/components/schemas/LicencePool"
         default:
           $ref: "#/components/responses/Error"
+  /notifications:
+    get:
+      tags:
+        - notifications
+      operationId: listNotifications
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The caller's inbox, newest first, in the request's language.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/Notification"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/unread-count:
+    get:
+      tags:
+        - notifications
+      operationId: countUnreadNotifications
+      x-roles:
+        - parent
+      responses:
+        "200":
+          description: The number of unread notifications.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - unreadCount
+                properties:
+                  unreadCount:
+                    type: integer
+        default:
+          $ref: "#/components/responses/Error"
+  /notifications/{id}/read:
+    post:
+      tags:
+        - notifications
+      operationId: markNotificationRead
+      x-roles:
+        - parent
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+        - name: includeOlder
+          in: query
+          description: Also marks every older notification. Newer ones stay unread.
+          schema:
+            type: boolean
+      responses:
+        "204":
+          description: The notification is read.
+        default:
+          $ref: "#/components/responses/Error"
   /orders:
     get:
       tags:
@@ -2394,6 +2552,27 @@ paths:
       responses:
         "204":
           description: The settings are saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/password:
+    post:
+      tags:
+        - profile
+      operationId: changePassword
+      summary: Replaces the caller's password and ends the account's other sessions
+      x-roles:
+        - parent
+        - shop
+        - admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChange"
+      responses:
+        "204":
+          description: The password is saved.
         default:
           $ref: "#/components/responses/Error"
   /pupils:
@@ -4680,6 +4859,32 @@ components:
           type: integer
         pendingCount:
           type: integer
+    Notification:
+      type: object
+      required:
+        - id
+        - category
+        - title
+        - body
+        - appPath
+        - isRead
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        category:
+          $ref: "#/components/schemas/NotificationCategory"
+        title:
+          type: string
+        body:
+          type: string
+        appPath:
+          type: string
+          description: The app route that shows the subject.
+        isRead:
+          type: boolean
+        createdAt:
+          $ref: "#/components/schemas/Instant"
     OrderStatus:
       type: string
       enum:
@@ -5042,6 +5247,19 @@ components:
             buyer.
           type: string
           format: date-time
+    PasswordChange:
+      type: object
+      required:
+        - currentPassword
+        - password
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        password:
+          type: string
+          maxLength: 1000
     MailLanguage:
       type: string
       enum:

@@ -26,9 +26,14 @@ import { ROLE_ROUTES } from "@/utils/roleRoutes";
 const passwordSchema = z.object({ password: newPasswordSchema });
 
 /** A deep link may leave no history, and the start screen depends on who is signed in by now. */
-function leaveScreen() {
+function openStartScreen() {
   const { account } = useAccountStore.getState();
   router.dismissTo(account ? ROLE_ROUTES[account.role].home : "/sign-in");
+}
+
+function closeScreen() {
+  if (router.canGoBack()) router.back();
+  else openStartScreen();
 }
 
 /** The target of cabas://password/<token>, whether or not an account is signed in. */
@@ -42,7 +47,7 @@ export function PasswordLinkScreen() {
         <AppText role="heading" variant="title" className="flex-1">
           {t("auth.link.title")}
         </AppText>
-        <IconButton icon="close" accessibilityLabel={t("common.close")} onPress={leaveScreen} />
+        <IconButton icon="close" accessibilityLabel={t("common.close")} onPress={closeScreen} />
       </View>
       {linkQuery.error?.isRefusal ? (
         <InvalidLink />
@@ -67,7 +72,7 @@ function InvalidLink() {
         message={t("auth.link.invalidMessage")}
         action={
           isSignedIn
-            ? { label: t("auth.link.backToApp"), onPress: leaveScreen }
+            ? { label: t("auth.link.backToApp"), onPress: closeScreen }
             : { label: t("auth.link.requestNew"), onPress: requestLink }
         }
       />
@@ -89,7 +94,7 @@ function PasswordForm({ token, email }: { token: string; email: string }) {
 
   // Leaving from an effect lets the root navigator admit the new role first.
   useEffect(() => {
-    if (setPassword.isSuccess) leaveScreen();
+    if (setPassword.isSuccess) openStartScreen();
   }, [setPassword.isSuccess]);
 
   return (
