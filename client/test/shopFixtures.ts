@@ -33,12 +33,30 @@ export function buildProductLine({ id, area, name, priceCents, hasLicence, minQt
 }
 
 /** A parent's API whose shop sells `products`. */
+export const DROP_OFF = {
+  id: "return-1",
+  number: "R-1001",
+  orderNumber: "27-000012",
+  pupilName: "Lucía Ferrer",
+  name: "Polo",
+  area: "uniform",
+  variant: "M",
+  qty: 1,
+  reason: "Too small",
+  kind: "return",
+  status: "requested",
+  refundCents: 1650,
+  supplierName: "Textil Norte",
+  createdAt: "2027-09-08T08:00:00Z",
+};
+
 export function createShopApi(products = [POLO, PACK]) {
   const api = createParentApi();
   api.respond("GET /pupils/pupil-1/ordered-items", buildList());
   api.respond("GET /products", buildList(products));
   api.respond("POST /cart/products", buildList(products));
   for (const product of products) api.respond(`GET /products/${product.id}`, product);
+  api.respond("GET /staff/returns", buildList([DROP_OFF]));
   return api;
 }
 =======
@@ -72,6 +90,23 @@ export const COUNTER_SALE = {
   returns: [],
 };
 
+export const DROP_OFF = {
+  id: "return-1",
+  number: "R-1001",
+  orderNumber: "27-000012",
+  pupilName: "Lucía Ferrer",
+  name: "Polo",
+  area: "uniform",
+  variant: "M",
+  qty: 1,
+  reason: "Too small",
+  kind: "return",
+  status: "requested",
+  refundCents: 1650,
+  supplierName: "Textil Norte",
+  createdAt: "2027-09-08T08:00:00Z",
+};
+
 export function createShopApi() {
   const api = createFakeApi();
   api.respond("GET /staff/shop", { schoolName: "Monteverde", shopEnabled: true });
@@ -81,6 +116,7 @@ export function createShopApi() {
   });
   api.respond("POST /staff/sales", COUNTER_SALE);
   api.respond("GET /staff/sales/sale-1", COUNTER_SALE);
+  api.respond("GET /staff/returns", buildList([DROP_OFF]));
   return api;
 }
 

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
@@ -32,11 +32,6 @@ export function StockScreen() {
     (sizes) => levelFilter === "all" || sizes.some((item) => item.level === levelFilter),
   );
 
-  function openMoveSheet(item: StockItem) {
-    Keyboard.dismiss();
-    moveSheet.open(item);
-  }
-
   return (
     <EnabledShopGuard title={t("common.tabs.stock")}>
       <Screen
@@ -58,7 +53,7 @@ export function StockScreen() {
         }
       >
         <View className="gap-3 px-4 pb-3">
-          {isScanning && <ItemScanner isPaused={moveSheet.isOpen} onItem={openMoveSheet} />}
+          {isScanning && <ItemScanner isPaused={moveSheet.isOpen} onItem={moveSheet.open} />}
           <SearchInput placeholder={t("stock.search")} onSearch={setSearch} />
           <ChipRow accessibilityLabel={t("stock.filter.label")}>
             {LEVEL_FILTERS.map((filter) => (
@@ -77,7 +72,7 @@ export function StockScreen() {
           renderItem={(sizes) => (
             <StockCard
               sizes={sizes}
-              onSelectSize={openMoveSheet}
+              onSelectSize={moveSheet.open}
               onOpenHistory={() =>
                 router.push({
                   pathname: "/staff/stock-moves",
