@@ -2,7 +2,7 @@ import { screen } from "expo-router/testing-library";
 
 import { useSaleDraftStore } from "@/stores/saleDraft";
 import { advanceTimers, enterText, pressControl } from "@/test/renderApp";
-import { COUNTER_SALE, POLO_BARCODE, renderStaffApp } from "@/test/shopFixtures";
+import { COUNTER_SALE, POLO_BARCODE, renderStaffApp } from "@/test/staffFixtures";
 
 const URL = "/staff/counter-sale";
 

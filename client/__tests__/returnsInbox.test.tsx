@@ -2,12 +2,12 @@ import { screen } from "expo-router/testing-library";
 
 import { buildList } from "@/test/fakeApi";
 import { enterText, pressControl } from "@/test/renderApp";
-import { createShopApi, DROP_OFF, renderStaffApp } from "@/test/shopFixtures";
+import { createStaffApi, DROP_OFF, renderStaffApp } from "@/test/staffFixtures";
 
 const URL = "/staff/returns";
 
 test("an empty inbox says what will appear in it", async () => {
-  const api = createShopApi();
+  const api = createStaffApi();
   api.respond("GET /staff/returns", buildList());
 
   await renderStaffApp(URL, { api });
@@ -16,7 +16,7 @@ test("an empty inbox says what will appear in it", async () => {
 });
 
 test("a book can only be forwarded", async () => {
-  const api = createShopApi();
+  const api = createStaffApi();
   api.respond("GET /staff/returns", buildList([{ ...DROP_OFF, area: "book" }]));
   await renderStaffApp(URL, { api });
 

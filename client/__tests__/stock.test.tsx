@@ -3,14 +3,14 @@ import { screen } from "expo-router/testing-library";
 import { SHOP_STAFF } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
 import { advanceTimers, enterText, pressControl } from "@/test/renderApp";
-import { createShopApi, renderStaffApp } from "@/test/shopFixtures";
+import { createStaffApi, renderStaffApp } from "@/test/staffFixtures";
 
 describeQueryStates("Stock", {
   url: "/staff",
   route: "GET /staff/stock",
   emptyText: "No uniforms yet",
   account: SHOP_STAFF,
-  createApi: createShopApi,
+  createApi: createStaffApi,
 });
 
 test("search sends one request once typing pauses", async () => {
@@ -48,7 +48,7 @@ test("a change saved again after a timeout keeps its idempotency key", async () 
 });
 
 test("a school without a shop is told so", async () => {
-  const api = createShopApi();
+  const api = createStaffApi();
   api.respond("GET /staff/shop", { schoolName: "Valdeluz", shopEnabled: false });
 
   await renderStaffApp("/staff", { api });

@@ -1,4 +1,3 @@
-<<<<<<< HEAD
 import { buildList } from "./fakeApi";
 import { buildCartLine, createParentApi, PUPIL } from "./fixtures";
 
@@ -33,98 +32,11 @@ export function buildProductLine({ id, area, name, priceCents, hasLicence, minQt
 }
 
 /** A parent's API whose shop sells `products`. */
-export const DROP_OFF = {
-  id: "return-1",
-  number: "R-1001",
-  orderNumber: "27-000012",
-  pupilName: "Lucía Ferrer",
-  name: "Polo",
-  area: "uniform",
-  variant: "M",
-  qty: 1,
-  reason: "Too small",
-  kind: "return",
-  status: "requested",
-  refundCents: 1650,
-  supplierName: "Textil Norte",
-  createdAt: "2027-09-08T08:00:00Z",
-};
-
 export function createShopApi(products = [POLO, PACK]) {
   const api = createParentApi();
   api.respond("GET /pupils/pupil-1/ordered-items", buildList());
   api.respond("GET /products", buildList(products));
   api.respond("POST /cart/products", buildList(products));
   for (const product of products) api.respond(`GET /products/${product.id}`, product);
-  api.respond("GET /staff/returns", buildList([DROP_OFF]));
   return api;
 }
-=======
-import { buildList, createFakeApi } from "./fakeApi";
-import { createFakeBarcodeScanner } from "./fakeBarcodeScanner";
-import { SHOP_STAFF } from "./fixtures";
-import { advanceTimers, renderApp } from "./renderApp";
-
-export const POLO_BARCODE = "8412345678905";
-
-export const POLO_M = {
-  productId: "polo-1",
-  name: "Polo",
-  priceCents: 1650,
-  variant: "M",
-  onHand: 5,
-  level: "normal",
-};
-export const POLO_L = { ...POLO_M, variant: "L", onHand: 1, level: "low" };
-
-export const COUNTER_SALE = {
-  id: "sale-1",
-  number: 7,
-  paymentMethod: "cash",
-  totalCents: 1650,
-  staffName: SHOP_STAFF.fullName,
-  createdAt: "2027-09-08T08:00:00Z",
-  lines: [
-    { ...POLO_M, id: "line-1", qty: 1, unitCents: 1650, returnedQty: 0, isReplacement: false },
-  ],
-  returns: [],
-};
-
-export const DROP_OFF = {
-  id: "return-1",
-  number: "R-1001",
-  orderNumber: "27-000012",
-  pupilName: "Lucía Ferrer",
-  name: "Polo",
-  area: "uniform",
-  variant: "M",
-  qty: 1,
-  reason: "Too small",
-  kind: "return",
-  status: "requested",
-  refundCents: 1650,
-  supplierName: "Textil Norte",
-  createdAt: "2027-09-08T08:00:00Z",
-};
-
-export function createShopApi() {
-  const api = createFakeApi();
-  api.respond("GET /staff/shop", { schoolName: "Monteverde", shopEnabled: true });
-  api.respond("GET /staff/stock", ({ query: { barcode } }) => {
-    if (barcode === undefined) return buildList([POLO_M, POLO_L]);
-    return buildList(barcode === POLO_BARCODE ? [POLO_M] : []);
-  });
-  api.respond("POST /staff/sales", COUNTER_SALE);
-  api.respond("GET /staff/sales/sale-1", COUNTER_SALE);
-  api.respond("GET /staff/returns", buildList([DROP_OFF]));
-  return api;
-}
-
-/** Renders a staff route and waits for its first responses. */
-export async function renderStaffApp(url, { api = createShopApi(), permission = "granted" } = {}) {
-  const scanner = createFakeBarcodeScanner(permission);
-  renderApp(url, { api, account: SHOP_STAFF, services: { barcodeScanner: scanner } });
-  await advanceTimers(100);
-  return { api, scanner };
-}
->>>>>>> 80888d6 (Test the Stock and Counter sale screens)
