@@ -22,6 +22,15 @@ export const emailSchema = z
   .trim()
   .pipe(z.email(translateError("common.validation.email")));
 
+export const optionalEmailSchema = z
+  .string()
+  .trim()
+  .transform((value) => value || undefined)
+  .pipe(z.email(translateError("common.validation.email")).optional());
+
+/** The value of a select, which is "" until the user chooses. */
+export const requiredChoiceSchema = z.string().min(1, translateError("common.validation.required"));
+
 /** Blank becomes undefined, which leaves the field out of the request. */
 export const optionalTextSchema = z
   .string()

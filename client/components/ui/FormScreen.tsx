@@ -21,6 +21,8 @@ type FormScreenProps<Values extends FieldValues, Output> = PropsWithChildren<{
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   successMessage: string;
+  /** Shown above the button while a field has an error, for a form too long to show them all. */
+  invalidMessage?: string;
   /** Usually a mutateAsync with isErrorShownInline. A rejection is shown in the form. */
   onSubmit(values: Output): Promise<unknown>;
   /** Runs after a successful submit; by default the screen closes. */
@@ -34,6 +36,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   form,
   submitLabel,
   successMessage,
+  invalidMessage,
   onSubmit,
   onSaved = navigateBack,
   children,
@@ -43,6 +46,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
+  const hasErrors = Object.keys(errors).length > 0;
 
   usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
     const isConfirmed = await requestConfirmation({
@@ -74,7 +78,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       actions={actions}
       footer={
         <>
-          <ErrorBanner error={errors.root} />
+          <ErrorBanner error={errors.root ?? (hasErrors ? { message: invalidMessage } : null)} />
           <Button label={submitLabel} isBusy={isSubmitting} onPress={submit} />
         </>
       }

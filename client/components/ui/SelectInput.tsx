@@ -34,22 +34,50 @@ export function SelectInput<Value extends string | number>({
         placeholder={placeholder ?? t("common.choose")}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={frame.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup role="radiogroup">
-          {options.map((option) => (
-            <RadioRow
-              key={option.value}
-              title={option.label}
-              subtitle={option.subtitle}
-              isSelected={option.value === value}
-              onSelect={() => {
-                onChange(option.value);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionsSheet
+        title={frame.label}
+        options={options}
+        value={value}
+        isOpen={isOpen}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
+  );
+}
+
+type OptionsSheetProps<Value> = {
+  title: string;
+  options: SelectOption<Value>[];
+  value: Value | undefined;
+  isOpen: boolean;
+  onChange(value: NoInfer<Value>): void;
+  onClose(): void;
+};
+
+/** A sheet of radio rows that closes on a choice. */
+export function OptionsSheet<Value extends string | number | undefined>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: OptionsSheetProps<Value>) {
+  return (
+    <Sheet {...sheet}>
+      <RowGroup role="radiogroup">
+        {options.map((option) => (
+          <RadioRow
+            key={String(option.value)}
+            title={option.label}
+            subtitle={option.subtitle}
+            isSelected={option.value === value}
+            onSelect={() => {
+              onChange(option.value);
+              sheet.onClose();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
   );
 }

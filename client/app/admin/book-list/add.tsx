@@ -1,0 +1,1 @@
+export { AddBooksScreen as default } from "@/components/screens/admin/bookLists/AddBooksScreen";

@@ -1,0 +1,1 @@
+export { CopyBookListScreen as default } from "@/components/screens/admin/bookLists/CopyBookListScreen";

@@ -1,0 +1,1 @@
+export { BookListEditorScreen as default } from "@/components/screens/admin/bookLists/BookListEditorScreen";

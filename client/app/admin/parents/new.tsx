@@ -1,0 +1,1 @@
+export { NewParentScreen as default } from "@/components/screens/admin/people/AccountFormScreens";

@@ -1,0 +1,1 @@
+export { EditAccountScreen as default } from "@/components/screens/admin/people/AccountFormScreens";

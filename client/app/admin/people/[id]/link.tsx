@@ -1,0 +1,1 @@
+export { LinkPupilScreen as default } from "@/components/screens/admin/people/LinkScreens";

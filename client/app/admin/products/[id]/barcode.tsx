@@ -1,0 +1,1 @@
+export { BarcodeFormScreen as default } from "@/components/screens/admin/products/BarcodeFormScreen";

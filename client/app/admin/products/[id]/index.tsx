@@ -1,0 +1,1 @@
+export { AdminProductScreen as default } from "@/components/screens/admin/products/AdminProductScreen";

@@ -1,0 +1,1 @@
+export { EditPupilScreen as default } from "@/components/screens/admin/people/PupilFormScreen";

@@ -1,0 +1,1 @@
+export { AdminPupilScreen as default } from "@/components/screens/admin/people/AdminPupilScreen";

@@ -1,0 +1,1 @@
+export { LinkParentScreen as default } from "@/components/screens/admin/people/LinkScreens";

@@ -1,0 +1,1 @@
+export { NewPupilScreen as default } from "@/components/screens/admin/people/PupilFormScreen";

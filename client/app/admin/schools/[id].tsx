@@ -1,0 +1,1 @@
+export { EditSchoolScreen as default } from "@/components/screens/admin/settings/SchoolFormScreen";

@@ -1,0 +1,1 @@
+export { NewSchoolScreen as default } from "@/components/screens/admin/settings/SchoolFormScreen";

@@ -1,0 +1,1 @@
+export { NewStaffUserScreen as default } from "@/components/screens/admin/people/AccountFormScreens";

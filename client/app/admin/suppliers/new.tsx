@@ -1,0 +1,1 @@
+export { NewSupplierScreen as default } from "@/components/screens/admin/settings/SupplierFormScreen";

@@ -1,0 +1,1 @@
+export { YearGroupFormScreen as default } from "@/components/screens/admin/settings/YearGroupFormScreen";

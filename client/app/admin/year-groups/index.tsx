@@ -1,0 +1,1 @@
+export { YearGroupsScreen as default } from "@/components/screens/admin/settings/YearGroupsScreen";

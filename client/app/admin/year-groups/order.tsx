@@ -1,0 +1,1 @@
+export { YearGroupOrderScreen as default } from "@/components/screens/admin/settings/YearGroupOrderScreen";

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+
+import { ListControls } from "../shared/ListControls";
+import { BookListsSection } from "./BookListsSection";
+import { LicencePoolsSection } from "./LicencePoolsSection";
+import { ProductsSection } from "./ProductsSection";
+
+const SECTIONS = ["products", "bookLists", "licences"] as const;
+
+export function CatalogueScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("products");
+  return (
+    <Screen
+      isTab
+      title={t("common.tabs.catalogue")}
+      actions={
+        <IconButton
+          icon="add"
+          accessibilityLabel={t("adminCatalogue.product.new")}
+          onPress={() => router.push("/admin/products/new")}
+        />
+      }
+    >
+      <ListControls>
+        <SegmentedControl
+          options={SECTIONS.map((value) => ({
+            value,
+            label: t(`adminCatalogue.sections.${value}`),
+          }))}
+          value={section}
+          onChange={setSection}
+        />
+      </ListControls>
+      {section === "products" && <ProductsSection />}
+      {section === "bookLists" && <BookListsSection />}
+      {section === "licences" && <LicencePoolsSection />}
+    </Screen>
+  );
+}

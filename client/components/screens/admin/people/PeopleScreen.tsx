@@ -1,0 +1,47 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+
+import { ListControls } from "../shared/ListControls";
+import { ParentsSection } from "./ParentsSection";
+import { PupilsSection } from "./PupilsSection";
+
+const SECTIONS = ["pupils", "parents"] as const;
+
+export function PeopleScreen() {
+  const { t } = useTranslation();
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>("pupils");
+  return (
+    <Screen
+      isTab
+      title={t("common.tabs.pupils")}
+      actions={
+        <>
+          <IconButton
+            icon="mail-outline"
+            accessibilityLabel={t("adminPeople.invitations.title")}
+            onPress={() => router.push("/admin/invitations")}
+          />
+          <IconButton
+            icon="add"
+            accessibilityLabel={t(`adminPeople.${section}.new`)}
+            onPress={() => router.push(`/admin/${section}/new`)}
+          />
+        </>
+      }
+    >
+      <ListControls>
+        <SegmentedControl
+          options={SECTIONS.map((value) => ({ value, label: t(`adminPeople.${value}.title`) }))}
+          value={section}
+          onChange={setSection}
+        />
+      </ListControls>
+      {section === "pupils" ? <PupilsSection /> : <ParentsSection />}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Banner } from "@/components/ui/Banner";
+import { useSchoolsQuery } from "@/hooks/schools";
+
+/** Explains, in a form, why there is no school to choose, and offers the next step. */
+export function MissingSchoolsBanner() {
+  const { t } = useTranslation();
+  const { data: schools, error, refetch } = useSchoolsQuery();
+  if (!schools && error) {
+    const retry = { label: t("common.retry"), onPress: refetch };
+    return <Banner tone="warning" message={error.message} action={retry} />;
+  }
+  if (schools?.length !== 0) return null;
+  return (
+    <Banner
+      tone="info"
+      message={t("adminSettings.schools.needed")}
+      action={{
+        label: t("adminSettings.schools.add"),
+        onPress: () => router.push("/admin/schools/new"),
+      }}
+    />
+  );
+}

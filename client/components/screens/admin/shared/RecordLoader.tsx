@@ -1,0 +1,35 @@
+import { useState, type ReactNode } from "react";
+
+import { QueryView, type QueryState } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { SkeletonBlock } from "@/components/ui/Skeleton";
+
+const SKELETON_INPUT_COUNT = 4;
+
+type RecordLoaderProps<Data> = {
+  title: string;
+  query: QueryState<Data>;
+  /** Renders the whole form screen. */
+  children(record: Data): ReactNode;
+};
+
+/**
+ * Loads the record that a form edits. It waits for a refetch in progress, so that the form never
+ * starts from stale values, and ignores later ones, so that typed text is never replaced.
+ */
+export function RecordLoader<Data>({ title, query, children }: RecordLoaderProps<Data>) {
+  const [record, setRecord] = useState<Data>();
+  if (record !== undefined) return children(record);
+  if (query.data !== undefined && !query.isFetching && !query.error) setRecord(query.data);
+
+  const skeleton = Array.from({ length: SKELETON_INPUT_COUNT }, (_, index) => (
+    <SkeletonBlock key={index} className="mt-6 h-[50px]" />
+  ));
+  return (
+    <Screen title={title}>
+      <QueryView query={{ ...query, data: undefined }} skeleton={skeleton}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
