@@ -49,9 +49,14 @@ func UpdateProduct(db *gorm.DB, productID uuid.UUID, input api.ProductInput) (ap
 		if err := publishProductChange(tx, productID); err != nil {
 			return err
 		}
+		// A removed size keeps its barcodes only while a shop still has stock of it.
 		return tx.Exec(`
 			WITH removed AS (
 				DELETE FROM product_schools WHERE product_id = @id AND school_id <> ALL(@schoolIDs)
+			), freed AS (
+				DELETE FROM barcodes
+				WHERE product_id = @id AND variant <> ALL(@variants) AND (variant <> '' OR CAST(@variants AS text[]) <> '{}')
+					AND variant NOT IN (SELECT variant FROM shop_stock WHERE product_id = @id AND on_hand > 0)
 			)
 			UPDATE products SET area = @area, name = @name, description = @description, sku = btrim(@sku),
 				price_cents = @priceCents, vat_rate = @vatRate, supplier_id = @supplierID,

@@ -1,6 +1,8 @@
 package people
 
 import (
+	"slices"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -30,10 +32,17 @@ var parentErasures = []string{
 	`DELETE FROM removed_parent_links WHERE parent_id = @id`,
 	`UPDATE orders SET address_snapshot = @erasedAddress WHERE parent_id = @id`,
 	`UPDATE order_lines SET tracking = NULL WHERE id IN (` + parentLineIDs + `)`,
+	`UPDATE return_requests SET pickup_address = @erasedAddress
+	WHERE method = 'pickup' AND order_line_id IN (` + parentLineIDs + `)`,
 }
 
 // A table that gains a pupil's personal data needs a statement here.
 var pupilErasures = []string{
+	// A reply about an order may name the pupil.
+	`UPDATE notifications SET params = jsonb_set(params, '{Reply}', '"-"')
+	WHERE params ->> 'Reply' <> '' AND account_id IN (
+		SELECT parent_id FROM orders JOIN order_lines ON order_lines.order_id = orders.id WHERE pupil_id = @id
+	)`,
 	// A notification may hold an earlier spelling of the name, so only those that name a sibling stay.
 	`DELETE FROM notifications
 	WHERE account_id IN (
@@ -98,9 +107,22 @@ func eraseData(tx *gorm.DB, subjectID uuid.UUID, lineIDsQuery string, statements
 		"id": subjectID, "placeholder": placeholder, "now": tx.NowFunc(),
 		"emailSuffix": anonymisedEmailSuffix, "erasedAddress": erasedAddress,
 	}
+	// Returns and problems are opened under their order's lock.
+	err := tx.Exec(`
+		SELECT FROM orders WHERE id IN (SELECT order_id FROM order_lines WHERE id IN (`+lineIDsQuery+`))
+		ORDER BY id FOR NO KEY UPDATE`, args).Error
+	if err != nil {
+		return err
+	}
 	hasOpenLines, err := database.ScanOne[bool](tx.Raw(`
+		WITH lines AS (`+lineIDsQuery+`)
 		SELECT EXISTS (
-			SELECT FROM order_lines WHERE id IN (`+lineIDsQuery+`) AND line_status NOT IN ('delivered', 'cancelled')
+			SELECT FROM order_lines JOIN lines USING (id) WHERE line_status NOT IN ('delivered', 'cancelled')
+			UNION ALL
+			SELECT FROM return_requests JOIN lines ON lines.id = order_line_id
+			WHERE status IN ('requested', 'approved', 'received')
+			UNION ALL
+			SELECT FROM order_problems JOIN lines ON lines.id = order_line_id WHERE status = 'open'
 		)`, args))
 	if err != nil {
 		return err
@@ -108,7 +130,12 @@ func eraseData(tx *gorm.DB, subjectID uuid.UUID, lineIDsQuery string, statements
 	if hasOpenLines {
 		return apperror.Conflict("open_orders_remain")
 	}
-	for _, statement := range statements {
+	// Free text may mention either the parent or the pupil.
+	freeTextErasures := []string{
+		`UPDATE return_requests SET reason = '-', reply = NULL WHERE order_line_id IN (` + lineIDsQuery + `)`,
+		`UPDATE order_problems SET description = '', reply = NULL WHERE order_line_id IN (` + lineIDsQuery + `)`,
+	}
+	for _, statement := range slices.Concat(statements, freeTextErasures) {
 		if err := tx.Exec(statement, args).Error; err != nil {
 			return err
 		}

@@ -5,6 +5,7 @@ import (
 	"gorm.io/gorm"
 
 	"cabas/api"
+	"cabas/internal/activity"
 	"cabas/internal/database"
 	"cabas/internal/family"
 )
@@ -15,7 +16,7 @@ func UpdatePupil(db *gorm.DB, pupilID uuid.UUID, input api.PupilChange) (api.Adm
 		if err := family.UpdatePupil(tx, pupilID, input); err != nil || pupil.SchoolID == input.SchoolID {
 			return err
 		}
-		return nil
+		return activity.EndPupilEnrolments(tx, []uuid.UUID{pupilID})
 	})
 	if err != nil {
 		return api.AdminPupil{}, err
@@ -39,7 +40,7 @@ func archivePupil(tx *gorm.DB, pupilID uuid.UUID) error {
 	if err := tx.Exec(`UPDATE pupils SET archived = true WHERE id = ?`, pupilID).Error; err != nil {
 		return err
 	}
-	return nil
+	return activity.EndPupilEnrolments(tx, []uuid.UUID{pupilID})
 }
 
 // changePupil runs change under the pupil's lock, and tells the parents who were linked before it.

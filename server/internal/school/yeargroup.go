@@ -15,7 +15,7 @@ import (
 )
 
 // yearGroupArrayTables store names in a year_groups array, which no foreign key covers.
-var yearGroupArrayTables = []string{"products"}
+var yearGroupArrayTables = []string{"activities", "products"}
 
 var (
 	errYearGroupTaken = apperror.Conflict("year_group_taken").WithField("name", "taken")

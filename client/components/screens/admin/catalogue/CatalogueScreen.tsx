@@ -13,9 +13,11 @@ import { ProductsSection } from "./ProductsSection";
 
 const SECTIONS = ["products", "bookLists", "licences"] as const;
 
+type Section = (typeof SECTIONS)[number];
+
 export function CatalogueScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("products");
+  const [section, setSection] = useState<Section>("products");
   return (
     <Screen
       isTab
@@ -29,7 +31,7 @@ export function CatalogueScreen() {
       }
     >
       <ListControls>
-        <SegmentedControl
+        <SegmentedControl<Section>
           options={SECTIONS.map((value) => ({
             value,
             label: t(`adminCatalogue.sections.${value}`),

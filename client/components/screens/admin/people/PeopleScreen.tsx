@@ -12,9 +12,11 @@ import { PupilsSection } from "./PupilsSection";
 
 const SECTIONS = ["pupils", "parents"] as const;
 
+type Section = (typeof SECTIONS)[number];
+
 export function PeopleScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>("pupils");
+  const [section, setSection] = useState<Section>("pupils");
   return (
     <Screen
       isTab
@@ -35,7 +37,7 @@ export function PeopleScreen() {
       }
     >
       <ListControls>
-        <SegmentedControl
+        <SegmentedControl<Section>
           options={SECTIONS.map((value) => ({ value, label: t(`adminPeople.${value}.title`) }))}
           value={section}
           onChange={setSection}

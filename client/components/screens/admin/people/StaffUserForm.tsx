@@ -35,12 +35,13 @@ export function StaffUserForm({ staffUser }: { staffUser?: Schema<"AdminAccount"
   const { t } = useTranslation();
   const saveStaffUser = useSaveStaffUserMutation(staffUser?.id);
   const schoolOptions = useSchoolOptions();
+  const initialRole: Schema<"StaffRole"> = staffUser?.role === "admin" ? "admin" : "shop";
   const form = useForm({
     resolver: zodResolver(staffUserSchema),
     defaultValues: {
       fullName: staffUser?.fullName ?? "",
       email: staffUser?.email ?? "",
-      role: staffUser?.role === "admin" ? "admin" : "shop",
+      role: initialRole,
       schoolId: staffUser?.schoolId ?? "",
     },
   });

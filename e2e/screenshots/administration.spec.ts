@@ -1,0 +1,67 @@
+import { confirmAction, navigateBack, openTab } from "../support/adminSteps";
+import { test } from "../support/fixtures";
+import { getButton } from "../support/steps";
+
+test("catalogue", async ({ page, openApp, capture, t }) => {
+  await openApp("admin", "/admin/catalogue");
+  await getButton(page, "English Explorer 1").waitFor();
+  await capture("admin-products");
+  await page.getByRole("searchbox").fill("polo");
+  await getButton(page, "Short-sleeve polo").click();
+  await capture("admin-product");
+  await getButton(page, t("adminCatalogue.product.edit")).click();
+  await capture("admin-product-form");
+  await navigateBack(page, t);
+  await navigateBack(page, t);
+
+  await openTab(page, t("adminCatalogue.sections.licences"));
+  await capture("admin-licence-pools");
+  await getButton(page, "English Explorer 1").click();
+  await capture("admin-licence-pool");
+  await navigateBack(page, t);
+
+  await openTab(page, t("adminCatalogue.sections.bookLists"));
+  await capture("admin-book-lists");
+  await getButton(page, "Primary 4").click();
+  await capture("admin-book-list");
+  await getButton(page, t("adminCatalogue.bookList.addBooks")).click();
+  await capture("admin-book-list-add");
+  await navigateBack(page, t);
+  await getButton(page, t("adminCatalogue.copy.title")).click();
+  await capture("admin-book-list-copy");
+});
+
+test("people and settings", async ({ page, openApp, capture, t }) => {
+  await openApp("admin", "/admin/pupils");
+  await page.getByRole("searchbox").waitFor();
+  await capture("admin-pupils");
+  await page.getByRole("searchbox").fill("lucia");
+  await getButton(page, "Lucía Ferrer").click();
+  await capture("admin-pupil");
+  await getButton(page, "parent@cabas.example").click();
+  await capture("admin-parent");
+  await getButton(page, t("adminPeople.anonymise.action")).click();
+  await capture("admin-anonymise");
+  await confirmAction(page, t("common.cancel"));
+  await navigateBack(page, t);
+  await navigateBack(page, t);
+  await openTab(page, t("adminPeople.parents.title"));
+  await capture("admin-parents");
+  await getButton(page, t("adminPeople.invitations.title")).click();
+  await capture("admin-invitations");
+  await navigateBack(page, t);
+
+  await openTab(page, t("common.tabs.more"));
+  await capture("admin-more");
+  await getButton(page, t("adminSettings.more.rows.suppliers.subtitle")).click();
+  await getButton(page, "Textil Norte").click();
+  await capture("admin-supplier-form");
+  await navigateBack(page, t);
+  await navigateBack(page, t);
+  await getButton(page, t("adminSettings.more.rows.staff.subtitle")).click();
+  await capture("admin-staff");
+  await navigateBack(page, t);
+  await getButton(page, t("adminSettings.more.rows.yearGroups.subtitle")).click();
+  await getButton(page, t("adminSettings.yearGroups.reorder")).click();
+  await capture("admin-year-group-order");
+});
