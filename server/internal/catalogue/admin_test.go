@@ -163,3 +163,19 @@ func TestOnlyUnusedSupplierCanBeDeleted(t *testing.T) {
 	f.Admin.Delete("/admin/suppliers/"+f.Supplier.ID.String()).RequireError(http.StatusConflict, "supplier_in_use")
 	f.Admin.Delete("/admin/suppliers/" + f.CreateSupplier("Norte").ID.String()).RequireSuccess()
 }
+
+func TestRemovedSizeKeepsItsBarcodeOnlyWhileInStock(t *testing.T) {
+	f := apptest.NewFixture(t)
+	polo := f.CreateUniform("Polo")
+	barcodesPath := getAdminPath(polo) + "/barcodes"
+	for _, variant := range polo.Variants {
+		f.Admin.Post(barcodesPath, apptest.JSON{"barcode": "POLO-" + variant, "variant": variant}).RequireSuccess()
+	}
+	f.CreateShopStaff(f.School).AddStock(polo, "M", 1)
+
+	editProduct(f, polo, apptest.JSON{"variants": []string{"S"}}).RequireSuccess()
+
+	assert.Equal(t, []api.Barcode{
+		{Barcode: "POLO-S", ProductID: polo.ID, Variant: "S"}, {Barcode: "POLO-M", ProductID: polo.ID, Variant: "M"},
+	}, apptest.DecodeItems[api.Barcode](f.Admin.Get(barcodesPath)))
+}

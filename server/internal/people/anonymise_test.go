@@ -25,13 +25,18 @@ func listTablesContaining(f *apptest.Fixture, text string) []string {
 	return matchingTables
 }
 
-// placeDeliveredOrder buys a book whose code arrives late, so that both parents are notified.
+// placeDeliveredOrder leaves personal data in as many tables as a finished order can: a late licence, an
+// enrolment, tracking text and a withdrawn pickup.
 func placeDeliveredOrder(f *apptest.Fixture) api.Order {
+	enrolPupil(f)
 	book := f.CreateBook("Mathematics 4", 0)
-	order := f.Parent.PlaceOrder(f.NewLine(book, 1), f.NewLine(f.CreateUniform("Polo"), 1))
+	order := f.PlaceDeliveredOrder(f.NewLine(book, 1), f.NewLine(f.CreateUniform("Polo"), 1))
 	f.ImportCodes(book, "CODE-1").RequireSuccess()
+	f.Exec(`UPDATE order_lines SET tracking = 'TRACK-77'`)
+	input := apptest.NewReturnInput(order.Lines[1], api.ReturnMethodPickup)
+	input.Reason = "Too small for Lucía. Ask for Elena."
+	f.Parent.Post("/returns/"+f.Parent.RequestReturn(input).ID.String()+"/withdrawal", nil).RequireSuccess()
 	f.WaitForJobs()
-	f.Exec(`UPDATE order_lines SET line_status = 'delivered', delivered_at = now(), tracking = 'TRACK-77'`)
 	return order
 }
 
@@ -47,7 +52,7 @@ func TestAnonymiseParentErasesPersonalDataFromEveryTable(t *testing.T) {
 
 	anonymiseParent(f).RequireSuccess()
 
-	for _, text := range []string{"Elena", f.Parent.Email, "611 222 333", "Calle del Olmo", "TRACK-77"} {
+	for _, text := range []string{"Elena", f.Parent.Email, "611 222 333", "Calle del Olmo", "Calle del Pino", "TRACK-77"} {
 		assert.Empty(t, listTablesContaining(f, text), text)
 	}
 }
@@ -104,4 +109,12 @@ func TestOrderOfAnonymisedPupilStaysReadable(t *testing.T) {
 	storedOrder := f.Parent.GetOrder(order.ID)
 	assert.Equal(t, order.TotalCents, storedOrder.TotalCents)
 	assert.Equal(t, "Anonymised pupil", storedOrder.Lines[0].PupilName)
+}
+
+func TestAnonymiseRefusesWhileAReturnIsOpen(t *testing.T) {
+	f := apptest.NewFixture(t)
+	order := f.PlaceDeliveredOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+	f.Parent.RequestReturn(apptest.NewReturnInput(order.Lines[0], api.ReturnMethodPickup))
+
+	anonymiseParent(f).RequireError(http.StatusConflict, "open_orders_remain")
 }

@@ -132,3 +132,12 @@ func TestReadmittedPupilReturnsToTheParent(t *testing.T) {
 
 	assert.Len(t, apptest.DecodeItems[api.PupilSummary](f.Parent.Get("/pupils")), 1)
 }
+
+func TestUnlinkTellsTheParentsOpenApp(t *testing.T) {
+	f := apptest.NewFixture(t)
+	socket := f.Parent.OpenSocket()
+
+	f.Admin.Delete(getLinkPath(f, f.Parent.ID)).RequireSuccess()
+
+	assert.Subset(t, socket.DrainPaths(), []string{"/pupils", "/licences", "/enrolments"})
+}
