@@ -1,0 +1,1 @@
+export { SchoolActivitiesScreen as default } from "@/components/screens/parent/activities/SchoolActivitiesScreen";

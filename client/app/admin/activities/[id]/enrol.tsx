@@ -1,0 +1,1 @@
+export { EnrolPupilScreen as default } from "@/components/screens/admin/activities/EnrolPupilScreen";

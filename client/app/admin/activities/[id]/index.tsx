@@ -1,0 +1,1 @@
+export { AdminActivityScreen as default } from "@/components/screens/admin/activities/AdminActivityScreen";

@@ -1,0 +1,100 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schema } from "@/api/types";
+import { ActivityHeader } from "@/components/cards/ActivityHeader";
+import { ActivitySchoolChips } from "@/components/selectors/ActivitySchoolChips";
+import { Card } from "@/components/ui/Card";
+import { IconButton } from "@/components/ui/IconButton";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { QueryList } from "@/components/ui/QueryList";
+import { Screen } from "@/components/ui/Screen";
+import { SearchInput } from "@/components/ui/SearchInput";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useAdminActivitiesQuery } from "@/hooks/adminActivities";
+
+import { SlotOccupancy } from "./SlotOccupancy";
+
+const STATUSES = ["published", "draft", "ended", "archived"] as const;
+
+export function AdminActivitiesScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const [schoolId, setSchoolId] = useState<string>();
+  const [status, setStatus] = useState<Schema<"ActivityStatus">>("published");
+  const activitiesQuery = useAdminActivitiesQuery({ schoolId, status, search });
+  const openForm = () =>
+    router.push({ pathname: "/admin/activities/new", params: schoolId ? { schoolId } : {} });
+  return (
+    <Screen
+      isTab
+      title={t("common.tabs.activities")}
+      actions={
+        <>
+          <IconButton
+            icon="receipt-outline"
+            accessibilityLabel={t("adminActivities.statement.title")}
+            onPress={() => router.push("/admin/activities/statement")}
+          />
+          <IconButton icon="add" accessibilityLabel={t("adminActivities.new")} onPress={openForm} />
+        </>
+      }
+    >
+      <View className="gap-3 px-4 pb-3">
+        <SearchInput placeholder={t("adminActivities.search")} onSearch={setSearch} />
+        <SegmentedControl
+          options={STATUSES.map((value) => ({
+            value,
+            label: t(`adminActivities.filter.${value}`),
+          }))}
+          value={status}
+          onChange={setStatus}
+        />
+        <ActivitySchoolChips selectedId={schoolId} onSelect={setSchoolId} />
+      </View>
+      <QueryList
+        query={activitiesQuery}
+        getKey={(activity) => activity.id}
+        renderItem={(activity) => <AdminActivityCard activity={activity} />}
+        empty={
+          search ? (
+            <IllustratedMessage
+              illustration="magnifier"
+              title={t("adminActivities.noMatch.title")}
+              message={t("adminActivities.noMatch.message")}
+            />
+          ) : (
+            <IllustratedMessage
+              illustration="ball"
+              title={t("adminActivities.empty.title")}
+              message={t(`adminActivities.empty.${status}`)}
+              action={
+                status === "published"
+                  ? { label: t("adminActivities.new"), onPress: openForm }
+                  : undefined
+              }
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function AdminActivityCard({ activity }: { activity: Schema<"AdminActivity"> }) {
+  return (
+    <Card onPress={() => router.push(`/admin/activities/${activity.id}`)}>
+      <ActivityHeader
+        name={activity.name}
+        category={activity.category}
+        subtitle={activity.schoolName}
+        monthlyCents={activity.monthlyCents}
+      />
+      {activity.slots.map((slot) => (
+        <SlotOccupancy key={slot.id} slot={slot} />
+      ))}
+    </Card>
+  );
+}

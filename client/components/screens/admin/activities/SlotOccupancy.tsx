@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schema } from "@/api/types";
+import { AppText } from "@/components/ui/AppText";
+import { formatSlot } from "@/utils/activities";
+import { joinDetails } from "@/utils/format";
+
+export function SlotOccupancy({ slot }: { slot: Schema<"ActivitySlot"> }) {
+  const { t } = useTranslation();
+  const { capacity, remainingCapacity, waitingCount } = slot;
+  const heldCount = capacity - remainingCapacity;
+  const isFull = remainingCapacity <= 0;
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="label">{formatSlot(slot)}</AppText>
+        <AppText variant="secondary" className={isFull ? "text-warning" : ""}>
+          {joinDetails(
+            t("adminActivities.occupancy", { heldCount, capacity }),
+            waitingCount > 0 && t("adminActivities.waitingCount", { waitingCount }),
+          )}
+        </AppText>
+      </View>
+      <View aria-hidden className="h-2 overflow-hidden rounded-full bg-surface-muted">
+        <View
+          className={`h-2 rounded-full ${isFull ? "bg-warning" : "bg-brand"}`}
+          style={{ width: `${(heldCount / capacity) * 100}%` }}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { PupilChips } from "@/components/selectors/PupilChips";
+import { Button } from "@/components/ui/Button";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { QueryView } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { usePupilsQuery, type Pupil } from "@/hooks/pupils";
+
+import { BrowseView } from "./BrowseView";
+import { EnrolmentsView } from "./EnrolmentsView";
+
+function openAllSchools() {
+  router.push("/school-activities");
+}
+
+export function ActivitiesScreen() {
+  const { t } = useTranslation();
+  const pupilsQuery = usePupilsQuery();
+  return (
+    <Screen
+      isTab
+      title={t("common.tabs.activities")}
+      actions={
+        <Button
+          isSmall
+          variant="outline"
+          icon="school-outline"
+          label={t("activities.schools")}
+          onPress={openAllSchools}
+        />
+      }
+    >
+      <QueryView query={pupilsQuery}>{(pupils) => <PupilActivities pupils={pupils} />}</QueryView>
+    </Screen>
+  );
+}
+
+/** The view and the pupil are route parameters, so that a notification can open them. */
+function PupilActivities({ pupils }: { pupils: Pupil[] }) {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ view?: string; pupilId?: string }>();
+  const view = params.view === "enrolments" ? "enrolments" : "browse";
+  const pupil = pupils.find(({ id }) => id === params.pupilId) ?? pupils[0];
+  if (!pupil) {
+    return (
+      <IllustratedMessage
+        illustration="ball"
+        title={t("activities.noChildren.title")}
+        message={t("activities.noChildren.message")}
+        action={{ label: t("activities.seeAllSchools"), onPress: openAllSchools }}
+      />
+    );
+  }
+  return (
+    <>
+      <View className="gap-3 px-4 pb-3">
+        <SegmentedControl
+          options={[
+            { value: "browse", label: t("activities.browse") },
+            { value: "enrolments", label: t("activities.myEnrolments") },
+          ]}
+          value={view}
+          onChange={(nextView) => router.setParams({ view: nextView })}
+        />
+        <PupilChips
+          pupils={pupils}
+          selectedId={pupil.id}
+          onSelect={(pupilId) => router.setParams({ pupilId })}
+        />
+      </View>
+      {view === "browse" ? (
+        <BrowseView key={pupil.id} pupil={pupil} onOpenAllSchools={openAllSchools} />
+      ) : (
+        <EnrolmentsView key={pupil.id} pupil={pupil} />
+      )}
+    </>
+  );
+}
