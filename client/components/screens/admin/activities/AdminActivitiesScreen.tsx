@@ -44,7 +44,7 @@ export function AdminActivitiesScreen() {
     >
       <View className="gap-3 px-4 pb-3">
         <SearchInput placeholder={t("adminActivities.search")} onSearch={setSearch} />
-        <SegmentedControl
+        <SegmentedControl<Schema<"ActivityStatus">>
           options={STATUSES.map((value) => ({
             value,
             label: t(`adminActivities.filter.${value}`),
