@@ -5,6 +5,12 @@ paths:
       summary: Answers while the process is up; the app's reachability probe
       x-roles: [public]
       responses: { "204": { description: The server is up. } }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Answers 204 while this replica can reach the database, and 503 otherwise
+      x-roles: [public]
+      responses: { "204": { description: The replica can serve requests. } }
   /legal-links:
     get:
       operationId: getLegalLinks

@@ -7,6 +7,7 @@ import (
 	"cabas/internal/alert"
 	"cabas/internal/auth"
 	"cabas/internal/checkout"
+	"cabas/internal/cleanup"
 	"cabas/internal/config"
 	"cabas/internal/fulfilment"
 	"cabas/internal/jobs"
@@ -24,6 +25,7 @@ func newJobRegistry(db *gorm.DB, settings config.Config, dependencies Dependenci
 	alert.RegisterJobs(registry, sender)
 	auth.RegisterJobs(registry, sender)
 	checkout.RegisterJobs(registry, dependencies.Gateway)
+	cleanup.RegisterJobs(registry)
 	fulfilment.RegisterJobs(registry, sender)
 	licence.RegisterJobs(registry)
 	notification.RegisterJobs(registry, sender)

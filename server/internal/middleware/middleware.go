@@ -8,17 +8,20 @@ import (
 	"time"
 
 	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
 
 	"cabas/internal/apperror"
 	"cabas/internal/database"
 )
 
-// LogRequest logs each request by its route pattern, because paths hold link tokens.
+// LogRequest logs each request under a new id, which the response carries in X-Request-Id. It logs the route
+// pattern, because paths hold link tokens.
 func LogRequest(c *gin.Context) {
-	startedAt := time.Now()
+	startedAt, requestID := time.Now(), uuid.NewString()
+	c.Header("X-Request-Id", requestID)
 	c.Next()
 	attributes := []any{
-		"method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(),
+		"request_id", requestID, "method", c.Request.Method, "route", c.FullPath(), "status", c.Writer.Status(),
 		"duration_ms", time.Since(startedAt).Milliseconds(),
 	}
 	if failure := c.Errors.Last(); failure != nil {
