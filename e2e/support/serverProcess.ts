@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import path from "node:path";
+import { createInterface } from "node:readline";
 
 import { expect } from "@playwright/test";
 
@@ -29,7 +30,7 @@ export async function startServerProcess({
   const address = `127.0.0.1:${await findFreePort()}`;
   const url = `http://${address}`;
   const child = spawn(path.join(BINARY_DIRECTORY, binary), args, {
-    stdio: ["ignore", "ignore", "inherit"],
+    stdio: ["ignore", "ignore", "pipe"],
     env: {
       ...process.env,
       DATABASE_URL: buildDatabaseUrl(databaseName),
@@ -38,6 +39,9 @@ export async function startServerProcess({
       PUBLIC_URL: url,
       ...env,
     },
+  });
+  createInterface({ input: child.stderr }).on("line", (line) => {
+    if (!line.includes('"level":"INFO"')) console.error(line);
   });
   const exit = once(child, "exit");
   const hasStarted = async () =>
