@@ -3515,6 +3515,20 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /readyz:
+    get:
+      tags:
+        - system
+      operationId: getReadiness
+      summary: Answers 204 while this replica can reach the database, and 503 otherwise
+      x-roles:
+        - public
+      responses:
+        "204":
+          description: The replica can serve requests.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
   /legal-links:
     get:
       tags:
