@@ -66,3 +66,9 @@ test("a licence without a code is pending", async () => {
 
   expect(await screen.findByText("Licence pending")).toBeOnTheScreen();
 });
+
+test("the licence of a book that is being returned is on hold", async () => {
+  renderLicence({ code: undefined, isOnHold: true });
+
+  expect(await screen.findByText("Licence on hold")).toBeOnTheScreen();
+});

@@ -4,7 +4,7 @@ import { buildList } from "@/test/fakeApi";
 import { buildLicence, createParentApi } from "@/test/fixtures";
 import { buildOrder, buildOrderLine } from "@/test/orderFixtures";
 import { describeQueryStates } from "@/test/queryStates";
-import { pressControl, renderApp } from "@/test/renderApp";
+import { enterText, pressControl, renderApp } from "@/test/renderApp";
 
 describeQueryStates("Orders", { url: "/orders", route: "GET /orders", emptyText: "No orders yet" });
 describeQueryStates("Order detail", { url: "/orders/order-1", route: "GET /orders/order-1" });
@@ -43,4 +43,62 @@ test("an order shows the code of its book", async () => {
   await pressControl(/Show code/);
 
   expect(await screen.findByText("MT4K-92QX")).toBeOnTheScreen();
+});
+
+function renderOrder(overrides = {}) {
+  const api = createParentApi();
+  api.respond("GET /orders/order-1", buildOrder(overrides));
+  return { api, services: renderApp("/orders/order-1", { api }) };
+}
+
+test("confirming a partial shipment sends only its lines", async () => {
+  const shippedLine = buildOrderLine({ id: "line-2", name: "Lengua 4", lineStatus: "shipped" });
+  const { api } = renderOrder({ lines: [buildOrderLine(), shippedLine] });
+  api.respond("POST /orders/order-1/delivery");
+
+  await pressControl(/I've received it/);
+
+  expect(api.listRequests("POST /orders/order-1/delivery")[0].body).toEqual({
+    lineIds: ["line-2"],
+  });
+});
+
+test("an order with nothing to return disables the button and says why", async () => {
+  renderOrder();
+
+  expect(await screen.findByRole("button", { name: "Return/exchange" })).toBeDisabled();
+  expect(screen.getByText("Available for 30 days once your order is delivered")).toBeOnTheScreen();
+});
+
+test("a refund that the bank has not confirmed is not shown as refunded", async () => {
+  const refund = { id: "refund-1", qty: 1, amountCents: 3850, createdAt: "2027-07-12T10:00:00Z" };
+  renderOrder({ refunds: [{ ...refund, isConfirmed: false }] });
+
+  expect(await screen.findByText("Refund on its way")).toBeOnTheScreen();
+});
+
+test("the receipt opens in the share sheet", async () => {
+  const { api, services } = renderOrder();
+  api.respond("GET /orders/order-1/receipt", new ArrayBuffer(4));
+
+  await pressControl("Share the receipt");
+
+  expect(services.files.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ name: "Receipt-27-004790.pdf" }),
+  );
+});
+
+test("a problem is reported with its kind and description", async () => {
+  const { api } = renderOrder({ lines: [buildOrderLine({ problemKinds: ["cancel", "faulty"] })] });
+  api.respond("POST /order-lines/line-1/problems", {});
+
+  await pressControl(/Report a problem/);
+  await pressControl(/It's faulty/, "radio");
+  await enterText("Tell us more (optional)", "The code is refused");
+  await pressControl("Send report");
+
+  expect(api.listRequests("POST /order-lines/line-1/problems")[0].body).toMatchObject({
+    kind: "faulty",
+    description: "The code is refused",
+  });
 });

@@ -1,4 +1,4 @@
-import { useApiQuery, usePagedQuery } from "@/api/queryHooks";
+import { useApiMutation, useApiQuery, usePagedQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 
 const ORDER_PAGE_SIZE = 20;
@@ -9,4 +9,32 @@ export function useOrdersQuery(status?: Schema<"OrderStatus">) {
 
 export function useOrderQuery(orderId: string) {
   return useApiQuery("/orders/{id}", { path: { id: orderId } });
+}
+
+export function useConfirmDeliveryMutation(orderId: string) {
+  return useApiMutation({
+    send: (api, lineIds: string[]) =>
+      api.sendRequest("post", "/orders/{id}/delivery", {
+        path: { id: orderId },
+        body: { lineIds },
+      }),
+    invalidates: ["/orders", "/pupils", "/licences"],
+  });
+}
+
+export function useReportProblemMutation(lineId: string) {
+  return useApiMutation({
+    send: (api, body: Schema<"OrderProblemInput">) =>
+      api.sendRequest("post", "/order-lines/{id}/problems", { path: { id: lineId }, body }),
+    invalidates: ["/orders"],
+    isErrorShownInline: true,
+  });
+}
+
+export function useWithdrawProblemMutation(problemId: string) {
+  return useApiMutation({
+    send: (api) =>
+      api.sendRequest("post", "/order-problems/{id}/withdrawal", { path: { id: problemId } }),
+    invalidates: ["/orders"],
+  });
 }

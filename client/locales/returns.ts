@@ -1,5 +1,217 @@
-const en = {};
+const en = {
+  start: "Return/exchange",
+  title: "Return or exchange",
+  sectionTitle: "Returns and exchanges",
+  unavailableTitle: "This can't be returned",
+  until: "until {{date}}",
+  kind: { return: "Return", exchange: "Exchange" },
+  numbered: { return: "Return {{number}}", exchange: "Exchange {{number}}" },
+  submit: { return: "Request return", exchange: "Request exchange" },
+  sent: "Request sent",
+  refundHint: "{{amount}} goes back to your card once we have the item.",
+  exchangeHint: "The replacement ships at no charge once we have the item.",
+  exchangeUnavailable: "This item is no longer sold, so it can't be exchanged.",
+  newSize: "New size",
+  newSizeValue: "New size {{variant}}",
+  reason: "Reason",
+  reasonRequired: "Choose a reason.",
+  reasons: {
+    tooSmall: "Too small",
+    tooBig: "Too big",
+    damaged: "Damaged or faulty",
+    wrongItem: "Not what I ordered",
+    notNeeded: "No longer needed",
+    other: "Something else",
+  },
+  details: "Tell us more",
+  detailsOptional: "Tell us more (optional)",
+  methodQuestion: "How will you send it back?",
+  methodRequired: "Choose how you'll send it back.",
+  method: {
+    shop: "School shop drop-off",
+    parcel: "Parcel to the supplier",
+    parcelToSchool: "Parcel to the school",
+    pickup: "Home pickup",
+  },
+  noShop: "This school has no shop.",
+  pickupAddress: "Pickup address",
+  chooseAddress: "Choose an address",
+  addressRequired: "We need an address to collect it.",
+  reference: "Reference",
+  copyReference: "Copy the reference",
+  sendTo: "Send to",
+  copyAddress: "Copy the address",
+  schoolPhone: "School phone",
+  copyPhone: "Copy the phone number",
+  instructions: "Instructions: {{text}}",
+  rejectionReason: "Reason: {{text}}",
+  viewOrder: "See the order",
+  withdraw: "Withdraw request",
+  withdrawTitle: "Withdraw this request?",
+  withdrawMessage: "You keep the item. You can ask again while its 30 days last.",
+  withdrawConfirm: "Withdraw",
+  keep: "Keep the request",
+  withdrawn: "Request withdrawn",
+  status: {
+    requested: "Requested",
+    approved: "Approved",
+    received: "Received",
+    refunded: "Refunded",
+    exchanged: "Exchanged",
+    rejected: "Rejected",
+    withdrawn: "Withdrawn",
+  },
+  nextStep: {
+    dropOff: {
+      title: "Take it to the school shop",
+      message: "Hand it in at the {{schoolName}} shop and give this reference.",
+    },
+    awaitApproval: {
+      title: "Waiting for approval",
+      message:
+        "{{handlerName}} is reviewing your request. Keep the item for now, and we'll tell you what to do next.",
+    },
+    sendParcel: {
+      title: "Send the parcel",
+      message: "Pack the item with a note of this reference, and send it to {{handlerName}}.",
+    },
+    awaitPickup: {
+      title: "Have it ready for pickup",
+      message:
+        "Pack the item with a note of this reference. {{handlerName}} will arrange the pickup with you.",
+    },
+    held: {
+      title: "The school is reviewing it",
+      message:
+        "We have the book, but its licence code was viewed. The school will decide about the refund.",
+    },
+    received: {
+      title: "Your refund is on its way",
+      message: "We have the item, and have asked the bank to refund {{amount}} to your card.",
+    },
+    refunded: {
+      title: "{{amount}} refunded",
+      message: "The bank has confirmed it. It can take a few days to show on your card.",
+    },
+    exchanged: {
+      title: "Replacement ordered",
+      message: "{{supplierName}} ships it at no charge. You can follow it in your order.",
+    },
+    rejected: {
+      title: "It wasn't accepted",
+      message: "If you think this is a mistake, report a problem from your order.",
+    },
+    withdrawn: { title: "You withdrew this request", message: "There's nothing else to do." },
+  },
+};
 
-const es: typeof en = {};
+const es: typeof en = {
+  start: "Devolver o cambiar",
+  title: "Devolución o cambio",
+  sectionTitle: "Devoluciones y cambios",
+  unavailableTitle: "No se puede devolver",
+  until: "hasta el {{date}}",
+  kind: { return: "Devolución", exchange: "Cambio" },
+  numbered: { return: "Devolución {{number}}", exchange: "Cambio {{number}}" },
+  submit: { return: "Solicitar devolución", exchange: "Solicitar cambio" },
+  sent: "Solicitud enviada",
+  refundHint: "Te devolvemos {{amount}} a tu tarjeta cuando recibamos el artículo.",
+  exchangeHint: "El nuevo se envía sin coste cuando recibamos el artículo.",
+  exchangeUnavailable: "Este artículo ya no se vende, así que no se puede cambiar.",
+  newSize: "Nueva talla",
+  newSizeValue: "Nueva talla {{variant}}",
+  reason: "Motivo",
+  reasonRequired: "Elige un motivo.",
+  reasons: {
+    tooSmall: "Le queda pequeño",
+    tooBig: "Le queda grande",
+    damaged: "Dañado o defectuoso",
+    wrongItem: "No es lo que pedí",
+    notNeeded: "Ya no lo necesito",
+    other: "Otro motivo",
+  },
+  details: "Cuéntanos más",
+  detailsOptional: "Cuéntanos más (opcional)",
+  methodQuestion: "¿Cómo lo vas a devolver?",
+  methodRequired: "Elige cómo lo vas a devolver.",
+  method: {
+    shop: "En la tienda del colegio",
+    parcel: "Paquete al proveedor",
+    parcelToSchool: "Paquete al colegio",
+    pickup: "Recogida a domicilio",
+  },
+  noShop: "Este colegio no tiene tienda.",
+  pickupAddress: "Dirección de recogida",
+  chooseAddress: "Elige una dirección",
+  addressRequired: "Necesitamos una dirección para recogerlo.",
+  reference: "Referencia",
+  copyReference: "Copiar la referencia",
+  sendTo: "Enviar a",
+  copyAddress: "Copiar la dirección",
+  schoolPhone: "Tel. del colegio",
+  copyPhone: "Copiar el teléfono",
+  instructions: "Instrucciones: {{text}}",
+  rejectionReason: "Motivo: {{text}}",
+  viewOrder: "Ver el pedido",
+  withdraw: "Retirar la solicitud",
+  withdrawTitle: "¿Retirar esta solicitud?",
+  withdrawMessage: "Te quedas con el artículo. Puedes volver a pedirlo dentro de sus 30 días.",
+  withdrawConfirm: "Retirar",
+  keep: "Mantener la solicitud",
+  withdrawn: "Solicitud retirada",
+  status: {
+    requested: "Solicitado",
+    approved: "Aprobado",
+    received: "Recibido",
+    refunded: "Reembolsado",
+    exchanged: "Cambiado",
+    rejected: "Rechazado",
+    withdrawn: "Retirado",
+  },
+  nextStep: {
+    dropOff: {
+      title: "Llévalo a la tienda del colegio",
+      message: "Entrégalo en la tienda de {{schoolName}} e indica esta referencia.",
+    },
+    awaitApproval: {
+      title: "Pendiente de aprobación",
+      message:
+        "{{handlerName}} está revisando tu solicitud. Guarda el artículo; te diremos cuál es el siguiente paso.",
+    },
+    sendParcel: {
+      title: "Envía el paquete",
+      message:
+        "Empaqueta el artículo con una nota con esta referencia y envíalo a {{handlerName}}.",
+    },
+    awaitPickup: {
+      title: "Prepáralo para la recogida",
+      message:
+        "Empaqueta el artículo con una nota con esta referencia. {{handlerName}} acordará contigo la recogida.",
+    },
+    held: {
+      title: "El colegio lo está revisando",
+      message:
+        "Hemos recibido el libro, pero el código de su licencia se ha visto. El colegio decidirá sobre el reembolso.",
+    },
+    received: {
+      title: "Tu reembolso está en camino",
+      message:
+        "Hemos recibido el artículo y hemos pedido al banco que devuelva {{amount}} a tu tarjeta.",
+    },
+    refunded: {
+      title: "Reembolso de {{amount}}",
+      message: "El banco lo ha confirmado. Puede tardar unos días en aparecer en tu tarjeta.",
+    },
+    exchanged: {
+      title: "Cambio en marcha",
+      message: "{{supplierName}} te envía el nuevo sin coste. Puedes seguirlo en tu pedido.",
+    },
+    rejected: {
+      title: "No se ha aceptado",
+      message: "Si crees que es un error, comunica un problema desde tu pedido.",
+    },
+    withdrawn: { title: "Has retirado esta solicitud", message: "No tienes que hacer nada más." },
+  },
+};
 
 export const returns = { en, es };

@@ -1,4 +1,10 @@
 import { test } from "../support/fixtures";
+import {
+  fillReturnForm,
+  findPoloOrder,
+  placeUniformOrder,
+  TEXTILE_SUPPLIER_EMAIL,
+} from "../support/orders";
 import { getButton, getText } from "../support/steps";
 
 test("orders", async ({ page, openApp, capture, t }) => {
@@ -7,10 +13,79 @@ test("orders", async ({ page, openApp, capture, t }) => {
   await capture("orders");
   await getButton(page, t("orders.status.shipped")).click();
   await capture("order-shipped");
+
+  await getButton(page, t("orders.problem.title")).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Mathematics 1" }).click();
+  await page.getByRole("radio", { name: t("orders.problem.kind.not_arrived") }).click();
+  await capture("problem-report");
+  await getButton(page, t("orders.problem.submit")).click();
+  await getText(page, t("orders.problem.status.open")).scrollIntoViewIfNeeded();
+  await capture("order-problem");
 });
 
 test("no orders", async ({ page, openApp, capture, t }) => {
   await openApp("parent2", "/orders");
   await getText(page, t("orders.empty.title")).waitFor();
   await capture("orders-empty");
+});
+
+test("an exchange", async ({ page, server, openApp, mail, capture, t }) => {
+  const order = await findPoloOrder(await server.signIn("parent"));
+  await openApp("parent", `/orders/${order.id}`);
+  const answerSupplierMail = async (subjectPattern, form) => {
+    const { link } = await mail.waitForMail(TEXTILE_SUPPLIER_EMAIL, subjectPattern);
+    await page.request.post(link, { form });
+  };
+  await getButton(page, t("returns.start")).waitFor();
+  await capture("order-delivered");
+  await getButton(page, t("returns.start")).click();
+  await capture("return-item-picker");
+  await page.getByRole("dialog").getByRole("button", { name: "Short-sleeve polo" }).click();
+  await page.getByRole("tab", { name: t("returns.kind.exchange") }).click();
+  await page.getByRole("radio", { name: t("common.size", { variant: "10" }) }).click();
+  await fillReturnForm(page, t, "tooSmall", "pickup");
+  await getButton(page, t("returns.submit.exchange")).click();
+  await capture("return-request");
+
+  await page.getByRole("radio", { name: t("returns.method.parcel") }).click();
+  await getButton(page, t("returns.submit.exchange")).click();
+  await answerSupplierMail(/to review/, { action: "approve", instructions: "Leave the tags on." });
+  await getText(page, t("returns.nextStep.sendParcel.title")).waitFor();
+  await capture("return-approved");
+
+  await answerSupplierMail(/confirm when it arrives/, { action: "receive" });
+  await getText(page, t("returns.nextStep.exchanged.title")).waitFor();
+  await getButton(page, t("returns.viewOrder")).click();
+  await getText(page, t("orders.replacementOrdered")).waitFor();
+  await capture("order-replacement");
+  await getText(page, t("orders.refundConfirmed")).scrollIntoViewIfNeeded();
+  await capture("order-refund");
+});
+
+test("supplier pages", async ({ page, server, mail, capture }) => {
+  const parent = await server.signIn("parent");
+  const poloOrder = await findPoloOrder(parent);
+  await parent.post("/returns", {
+    orderLineId: poloOrder.lines[0].id,
+    qty: 1,
+    reason: "Too small",
+    kind: "exchange",
+    newVariant: "10",
+    method: "pickup",
+    pickupAddress: (await parent.listItems("/me/addresses"))[0],
+  });
+  await placeUniformOrder(parent, ["V-neck jumper", "Grey trousers", "Track jacket"]);
+  const shipmentMail = await mail.waitForMail(TEXTILE_SUPPLIER_EMAIL, /to ship/);
+  const returnMail = await mail.waitForMail(TEXTILE_SUPPLIER_EMAIL, /to review/);
+
+  await page.goto(returnMail.link);
+  await capture("supplier-return");
+  await page.goto(shipmentMail.link);
+  await capture("supplier-shipment");
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.getByText("Is something unavailable?").click();
+  await capture("supplier-shipment-desktop");
+  await page.getByRole("link", { name: "Packing list" }).click();
+  await page.emulateMedia({ media: "print" });
+  await capture("supplier-packing-list");
 });

@@ -11,17 +11,18 @@ import { copyToClipboard } from "@/utils/feedback";
 
 import { CopyableValue } from "./CopyableValue";
 
-/** A licence's code: pending, behind "Show code", or in clear. Every screen shows codes through this. */
+/** A licence's code: on hold, pending, behind "Show code", or in clear. Every screen shows codes through this. */
 export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
   const { t } = useTranslation();
   const { isCodeVisible, recordView } = useLicenceView(licence);
   const { code, classroomUrl, productName: name } = licence;
 
   if (!code) {
+    const state = licence.isOnHold ? "onHold" : "pending";
     return (
       <View className="items-start gap-1.5">
-        <Badge tone="warning" icon="time-outline" label={t("licences.pending")} />
-        <AppText variant="secondary">{t("licences.pendingMessage")}</AppText>
+        <Badge tone="warning" icon="time-outline" label={t(`licences.${state}`)} />
+        <AppText variant="secondary">{t(`licences.${state}Message`)}</AppText>
       </View>
     );
   }

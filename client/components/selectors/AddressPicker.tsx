@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
@@ -13,6 +13,8 @@ type AddressPickerProps = {
   isOpen: boolean;
   addresses: Schema<"SavedAddress">[];
   selectedId: string | undefined;
+  /** By default, the form that also chooses the new address for the cart. */
+  newAddressHref?: Href;
   onSelect(addressId: string): void;
   onClose(): void;
 };
@@ -22,6 +24,7 @@ export function AddressPicker({
   isOpen,
   addresses,
   selectedId,
+  newAddressHref = "/addresses/new",
   onSelect,
   onClose,
 }: AddressPickerProps) {
@@ -49,7 +52,7 @@ export function AddressPicker({
         label={t("addresses.add")}
         onPress={() => {
           onClose();
-          router.push("/addresses/new");
+          router.push(newAddressHref);
         }}
       />
     </Sheet>

@@ -3,31 +3,36 @@ import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
 import { PupilSection } from "@/components/cards/PupilSection";
-import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
+import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useShareDownloadMutation } from "@/hooks/files";
 import { useLicencesQuery } from "@/hooks/licences";
 import { useOrderQuery } from "@/hooks/orders";
-import { describeAddress } from "@/utils/address";
+import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 import { groupItems, sumValues } from "@/utils/collections";
-import { formatPrice } from "@/utils/format";
 
+import { ReportProblemRow, ReturnFooter } from "./OrderActions";
 import { OrderLineRow } from "./OrderLineRow";
-import { ShipmentCard } from "./ShipmentCard";
+import { OrderPayment } from "./OrderPayment";
+import { OrderReturns } from "./OrderReturns";
+import { groupShipments, ShipmentCard } from "./ShipmentCard";
 
 export function OrderDetailScreen() {
   const { t } = useTranslation();
   const { id: orderId, isJustPaid } = useLocalSearchParams<{ id: string; isJustPaid?: string }>();
   const orderQuery = useOrderQuery(orderId);
   const licencesQuery = useLicencesQuery();
+  const loadedOrder = orderQuery.error?.status === 404 ? undefined : orderQuery.data;
+  const isPaid = loadedOrder !== undefined && loadedOrder.status !== "pending_payment";
   return (
-    <Screen title={orderQuery.data ? t("orders.number", { number: orderQuery.data.number }) : ""}>
+    <Screen
+      title={loadedOrder ? t("orders.number", { number: loadedOrder.number }) : ""}
+      actions={isPaid && <ReceiptButton order={loadedOrder} />}
+      footer={isPaid && loadedOrder.status !== "cancelled" && <ReturnFooter order={loadedOrder} />}
+    >
       <QueryView query={orderQuery}>
         {(order) => (
           <ScrollBody
@@ -36,9 +41,10 @@ export function OrderDetailScreen() {
             {isJustPaid && (
               <Banner tone="brand" icon="checkmark-circle" message={t("checkout.paid")} />
             )}
-            {groupItems(order.lines, (line) => line.supplierId).map((lines) => (
-              <ShipmentCard key={lines[0].supplierId} lines={lines} events={order.events} />
+            {groupShipments(order.lines).map((lines) => (
+              <ShipmentCard key={lines[0].id} order={order} lines={lines} />
             ))}
+            <OrderReturns requests={order.returns} />
             {groupItems(order.lines, (line) => line.pupilId).map((lines) => (
               <PupilSection
                 key={lines[0].pupilId}
@@ -50,14 +56,14 @@ export function OrderDetailScreen() {
                   <OrderLineRow
                     key={line.id}
                     line={line}
-                    licences={
-                      licencesQuery.data?.filter(({ orderLineId }) => orderLineId === line.id) ?? []
-                    }
+                    licences={licencesQuery.data?.filter(isForLine(line)) ?? []}
+                    problems={order.problems.filter(isForLine(line))}
                   />
                 ))}
               </PupilSection>
             ))}
-            <OrderSummary order={order} />
+            <ReportProblemRow order={order} />
+            <OrderPayment order={order} />
           </ScrollBody>
         )}
       </QueryView>
@@ -65,23 +71,32 @@ export function OrderDetailScreen() {
   );
 }
 
-function OrderSummary({ order }: { order: Schema<"Order"> }) {
+function isForLine(line: Schema<"OrderLine">) {
+  return ({ orderLineId }: { orderLineId: string }) => orderLineId === line.id;
+}
+
+function ReceiptButton({ order }: { order: Schema<"Order"> }) {
   const { t } = useTranslation();
+  const shareDownload = useShareDownloadMutation();
+
+  function shareReceipt() {
+    if (shareDownload.isPending) return;
+    showSnackbar({ message: t("orders.preparingReceipt") });
+    shareDownload.mutate(
+      {
+        url: `/orders/${order.id}/receipt`,
+        baseName: t("orders.receiptName", { number: order.number }),
+        extension: "pdf",
+      },
+      { onSuccess: hideSnackbar },
+    );
+  }
+
   return (
-    <>
-      <SectionHeading title={t("orders.deliveryAndPayment")} />
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon="location-outline" />}
-          {...describeAddress(order.addressSnapshot)}
-        />
-        <ListRow
-          leading={<IconTile icon="card-outline" />}
-          title={t("common.total")}
-          subtitle={t("cart.included")}
-          trailing={<AppText variant="price">{formatPrice(order.totalCents)}</AppText>}
-        />
-      </RowGroup>
-    </>
+    <IconButton
+      icon="receipt-outline"
+      accessibilityLabel={t("orders.shareReceipt")}
+      onPress={shareReceipt}
+    />
   );
 }

@@ -2,37 +2,59 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
+import { OrderStatusBadge } from "@/components/badges/OrderStatusBadge";
 import { LicenceCode } from "@/components/cards/LicenceCode";
 import { AppText } from "@/components/ui/AppText";
-import { RowContent } from "@/components/ui/ListRow";
+import { Badge } from "@/components/ui/Badge";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { formatPrice, joinDetails } from "@/utils/format";
 
-export function OrderLineRow({
-  line,
-  licences,
-}: {
+import { ProblemNote } from "./ProblemNote";
+
+type OrderLineRowProps = {
   line: Schema<"OrderLine">;
   licences: Schema<"Licence">[];
-}) {
+  problems: Schema<"OrderProblem">[];
+};
+
+export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
   const { t } = useTranslation();
   const { variant, qty, unitCents } = line;
+  const isReplacement = !!line.originalLineId;
+  const isCancelled = line.lineStatus === "cancelled";
   return (
     <View className="gap-3 px-3.5 py-3">
       <View className="flex-row items-center gap-3">
-        <RowContent
-          leading={<ProductImage product={line} />}
-          title={line.name}
-          subtitle={joinDetails(
-            variant && t("common.size", { variant }),
-            `${qty} × ${formatPrice(unitCents)}`,
+        <ProductImage product={line} />
+        <View className="flex-1">
+          <AppText variant="strong">{line.name}</AppText>
+          <AppText variant="secondary">
+            {joinDetails(
+              variant && t("common.size", { variant }),
+              isReplacement
+                ? t("common.itemCount", { count: qty })
+                : `${qty} × ${formatPrice(unitCents)}`,
+            )}
+          </AppText>
+          {(isReplacement || isCancelled) && (
+            <View className="mt-1 flex-row flex-wrap gap-1">
+              {isReplacement && <Badge tone="info" label={t("orders.replacement")} />}
+              {isCancelled && <OrderStatusBadge status="cancelled" />}
+            </View>
           )}
-          trailing={<AppText variant="price">{formatPrice(qty * unitCents)}</AppText>}
-        />
+        </View>
+        <AppText variant={isReplacement ? "secondary" : "price"}>
+          {isReplacement ? t("orders.noCharge") : formatPrice(qty * unitCents)}
+        </AppText>
       </View>
       {licences.map((licence) => (
         <LicenceCode key={licence.id} licence={licence} />
       ))}
+      {problems
+        .filter((problem) => problem.status !== "withdrawn")
+        .map((problem) => (
+          <ProblemNote key={problem.id} problem={problem} itemName={line.name} />
+        ))}
     </View>
   );
 }

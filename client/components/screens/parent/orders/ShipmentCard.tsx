@@ -6,35 +6,47 @@ import { ORDER_STATUS_TONES, OrderStatusBadge } from "@/components/badges/OrderS
 import { CopyableValue } from "@/components/cards/CopyableValue";
 import { Timeline } from "@/components/cards/Timeline";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
-import { sumValues } from "@/utils/collections";
-import { copyToClipboard } from "@/utils/feedback";
-import { joinDetails } from "@/utils/format";
+import { useConfirmDeliveryMutation } from "@/hooks/orders";
+import { showSnackbar } from "@/stores/snackbar";
+import { groupItems, sumValues } from "@/utils/collections";
+import { copyToClipboard, playSuccessHaptic } from "@/utils/feedback";
+import { formatList, joinDetails } from "@/utils/format";
 
 const TIMELINE_STATUSES = ["paid", "sent_to_supplier", "shipped", "delivered"] as const;
-const STATUSES_BY_PROGRESS = ["pending_payment", ...TIMELINE_STATUSES] as const;
 
-type ShipmentCardProps = {
-  lines: [Schema<"OrderLine">, ...Schema<"OrderLine">[]];
-  events: Schema<"OrderEvent">[];
-};
+type OrderLine = Schema<"OrderLine">;
+type ShipmentCardProps = { order: Schema<"Order">; lines: [OrderLine, ...OrderLine[]] };
 
-/** The progress of one supplier's lines, which is that of the least advanced one. */
-export function ShipmentCard({ lines, events }: ShipmentCardProps) {
+/** Groups the lines that travel together. Replacements come first, as the latest thing to follow. */
+export function groupShipments(lines: OrderLine[]) {
+  const replacements = lines.filter((line) => line.originalLineId).reverse();
+  const paidLines = lines.filter((line) => !line.originalLineId);
+  return [
+    ...groupItems(replacements, (line) => line.id),
+    ...groupItems(paidLines, (line) => [line.supplierId, line.lineStatus, line.tracking].join()),
+  ];
+}
+
+/** The progress of one group of groupShipments. */
+export function ShipmentCard({ order, lines }: ShipmentCardProps) {
   const { t } = useTranslation();
-  const { supplierId, supplierName } = lines[0];
-  const statusIndex = STATUSES_BY_PROGRESS.findIndex((candidate) =>
-    lines.some((line) => line.lineStatus === candidate),
+  const { id: firstLineId, supplierId, supplierName, lineStatus: status, tracking } = lines[0];
+  const isPartial = order.lines.some(
+    (line) => line.supplierId === supplierId && !lines.includes(line),
   );
-  const status = STATUSES_BY_PROGRESS[statusIndex] ?? "cancelled";
-  const trackingTexts = [...new Set(lines.flatMap((line) => line.tracking ?? []))];
+  const statusIndex = TIMELINE_STATUSES.findIndex((step) => step === status);
+  const events = order.events.filter((event) => event.lineIds.includes(firstLineId));
   const steps = TIMELINE_STATUSES.map((step, index) => ({
-    label: t(`orders.status.${step}`),
-    isComplete: index < statusIndex,
-    instant: events
-      .filter((event) => event.supplierId === supplierId && event.status === step)
-      .at(-1)?.createdAt,
+    label: t(
+      step === "paid" && lines[0].originalLineId
+        ? "orders.replacementOrdered"
+        : `orders.status.${step}`,
+    ),
+    isComplete: index <= statusIndex,
+    instant: events.filter((event) => event.status === step).at(-1)?.createdAt,
   }));
   return (
     <Card>
@@ -48,21 +60,51 @@ export function ShipmentCard({ lines, events }: ShipmentCardProps) {
           <AppText variant="secondary">
             {joinDetails(
               supplierName,
-              t("common.itemCount", { count: sumValues(lines, (line) => line.qty) }),
+              isPartial
+                ? formatList([...new Set(lines.map((line) => line.name))])
+                : t("common.itemCount", { count: sumValues(lines, (line) => line.qty) }),
             )}
           </AppText>
         </View>
       </View>
       {status !== "cancelled" && <Timeline steps={steps} />}
-      {trackingTexts.map((tracking) => (
+      {!!tracking && status !== "cancelled" && (
         <CopyableValue
-          key={tracking}
           label={t("orders.tracking")}
           value={tracking}
           copyLabel={t("orders.copyTracking")}
           onCopy={() => copyToClipboard(tracking, t("common.copied"))}
         />
-      ))}
+      )}
+      {status === "shipped" && <ConfirmDeliveryButton order={order} lines={lines} />}
+      {lines.some((line) => line.isDeliveryAssumed) && (
+        <AppText variant="secondary">{t("orders.deliveryAssumed")}</AppText>
+      )}
     </Card>
+  );
+}
+
+function ConfirmDeliveryButton({ order, lines }: ShipmentCardProps) {
+  const { t } = useTranslation();
+  const confirmDelivery = useConfirmDeliveryMutation(order.id);
+
+  function acknowledgeDelivery() {
+    playSuccessHaptic();
+    showSnackbar({ message: t("orders.deliveryConfirmed") });
+  }
+
+  return (
+    <Button
+      variant="tonal"
+      label={t("orders.confirmDelivery")}
+      accessibilityLabel={t("orders.confirmDeliveryFrom", { supplierName: lines[0].supplierName })}
+      isBusy={confirmDelivery.isPending}
+      onPress={() =>
+        confirmDelivery.mutate(
+          lines.map((line) => line.id),
+          { onSuccess: acknowledgeDelivery },
+        )
+      }
+    />
   );
 }

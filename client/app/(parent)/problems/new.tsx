@@ -1,0 +1,1 @@
+export { ReportProblemScreen as default } from "@/components/screens/parent/orders/ReportProblemScreen";

@@ -1,0 +1,1 @@
+export { ReturnDetailScreen as default } from "@/components/screens/parent/returns/ReturnDetailScreen";

@@ -1,0 +1,1 @@
+export { ReturnRequestScreen as default } from "@/components/screens/parent/returns/ReturnRequestScreen";

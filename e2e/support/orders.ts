@@ -1,0 +1,36 @@
+import { randomUUID } from "node:crypto";
+
+import { findPupil, getButton } from "./steps";
+
+export const TEXTILE_SUPPLIER_EMAIL = "orders@textil-norte.example";
+
+/** Resolves to the seeded order in which Lucía's polo is delivered. */
+export async function findPoloOrder(parentApi) {
+  return (await parentApi.listItems("/orders")).find((order) =>
+    order.lines.some((line) => line.name === "Short-sleeve polo"),
+  );
+}
+
+/** Pays for one of each named garment for Lucía, in size 10, and resolves to the order. */
+export async function placeUniformOrder(parentApi, productNames) {
+  const pupil = await findPupil(parentApi, "Lucía");
+  const products = (await parentApi.listItems(`/products?area=uniform&pupilId=${pupil.id}`)).filter(
+    (product) => productNames.includes(product.name),
+  );
+  const [address] = await parentApi.listItems("/me/addresses");
+  const { orderId } = await parentApi.post("/checkout", {
+    idempotencyKey: randomUUID(),
+    addressId: address.id,
+    paymentToken: "test_approved",
+    expectedTotalCents: products.reduce((total, product) => total + product.priceCents, 0),
+    lines: products.map(({ id }) => ({ productId: id, pupilId: pupil.id, variant: "10", qty: 1 })),
+  });
+  return parentApi.get(`/orders/${orderId}`);
+}
+
+/** In the return form, chooses a reason and a method by their translation keys. */
+export async function fillReturnForm(page, t, reason, method) {
+  await getButton(page, t("returns.reason")).click();
+  await page.getByRole("radio", { name: t(`returns.reasons.${reason}`) }).click();
+  await page.getByRole("radio", { name: t(`returns.method.${method}`) }).click();
+}
