@@ -45,7 +45,7 @@ function ProblemForm({ line }: { line: Schema<"OrderLine"> }) {
   const reportProblem = useReportProblemMutation(line.id);
   // Before delivery a problem always concerns the whole line.
   const maxQty = line.lineStatus === "delivered" ? line.unclaimedQty : 1;
-  const form = useForm({
+  const form = useForm<z.infer<typeof problemSchema>>({
     resolver: zodResolver(problemSchema),
     defaultValues: {
       kind: line.problemKinds.length === 1 ? line.problemKinds[0] : undefined,
