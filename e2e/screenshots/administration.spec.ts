@@ -1,8 +1,18 @@
-import { confirmAction, navigateBack, openTab } from "../support/adminSteps";
+import { clearSeed, confirmAction, navigateBack, openTab } from "../support/adminSteps";
 import { test } from "../support/fixtures";
 import { getButton } from "../support/steps";
 
+/** capture waits for every image, and the browser defers those far down a long list. */
+function loadImagesEagerly(page) {
+  return page.addInitScript(() =>
+    new MutationObserver(() => {
+      for (const image of document.images) image.loading = "eager";
+    }).observe(document, { childList: true, subtree: true }),
+  );
+}
+
 test("catalogue", async ({ page, openApp, capture, t }) => {
+  await loadImagesEagerly(page);
   await openApp("admin", "/admin/catalogue");
   await getButton(page, "English Explorer 1").waitFor();
   await capture("admin-products");
@@ -64,4 +74,17 @@ test("people and settings", async ({ page, openApp, capture, t }) => {
   await getButton(page, t("adminSettings.more.rows.yearGroups.subtitle")).click();
   await getButton(page, t("adminSettings.yearGroups.reorder")).click();
   await capture("admin-year-group-order");
+});
+
+test("empty database", async ({ page, openApp, server, capture, t }) => {
+  await clearSeed(server);
+  await openApp("admin", "/admin/pupils");
+  await getButton(page, t("adminPeople.importFamilies")).waitFor();
+  await capture("admin-pupils-empty");
+  await openTab(page, t("common.tabs.catalogue"));
+  await getButton(page, t("adminCatalogue.product.add")).click();
+  await getButton(page, t("adminCatalogue.product.save")).click();
+  await capture("admin-product-form-invalid");
+  await getButton(page, `${t("adminCatalogue.product.supplier")}:`).click();
+  await capture("admin-supplier-picker-empty");
 });

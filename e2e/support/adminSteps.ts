@@ -5,6 +5,15 @@ import { getButton, getText } from "./steps";
 // Each exported create or add step starts and ends on one of the administrator's tabs, and works on an
 // empty database.
 
+/** Leaves the seeded administrator as the only record. Call it before signing in. */
+export function clearSeed(server) {
+  return server.runSql(`
+    CREATE TEMP TABLE admins AS
+      SELECT id, role, full_name, email, language, password_hash FROM accounts WHERE role = 'admin';
+    TRUNCATE schools, suppliers, alerts CASCADE;
+    INSERT INTO accounts (id, role, full_name, email, language, password_hash) SELECT * FROM admins`);
+}
+
 export function openTab(page, name) {
   return page.getByRole("tab", { name, exact: true }).click();
 }

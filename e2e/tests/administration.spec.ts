@@ -3,6 +3,7 @@ import path from "node:path";
 import {
   addBookListEntry,
   chooseOption,
+  clearSeed,
   confirmAction,
   createBook,
   createSchool,
@@ -14,11 +15,13 @@ import { getButton, getText } from "../support/steps";
 
 const IMAGE_PATH = path.join(__dirname, "../../server/dev/seed/images/jumper.png");
 
-test("an administrator sets up a school, supplier, book and book list", async ({
+test("a school, supplier, book and book list are set up from an empty database", async ({
   page,
   openApp,
+  server,
   t,
 }) => {
+  await clearSeed(server);
   const admin = await openApp("admin", "/admin/more");
   const [schoolName, supplierName, bookName] = ["Las Encinas", "Libros del Sur", "Robotics 3"];
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from "react";
 import { useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +15,7 @@ import { Button } from "./Button";
 import { Screen } from "./Screen";
 import { ScrollBody } from "./ScrollBody";
 
-type FormScreenProps<Values extends FieldValues, Output> = PropsWithChildren<{
+type FormScreenProps<Values extends FieldValues, Output, Result> = PropsWithChildren<{
   title: string;
   actions?: ReactNode;
   form: UseFormReturn<Values, unknown, Output>;
@@ -24,13 +24,13 @@ type FormScreenProps<Values extends FieldValues, Output> = PropsWithChildren<{
   /** Shown above the button while a field has an error, for a form too long to show them all. */
   invalidMessage?: string;
   /** Usually a mutateAsync with isErrorShownInline. A rejection is shown in the form. */
-  onSubmit(values: Output): Promise<unknown>;
-  /** Runs after a successful submit; by default the screen closes. */
-  onSaved?(): void;
+  onSubmit(values: Output): Promise<Result>;
+  /** Runs with onSubmit's result after a successful submit; by default the screen closes. */
+  onSaved?(result: Result): void;
 }>;
 
 /** A form with its pinned submit button. It asks before unsaved changes are lost. */
-export function FormScreen<Values extends FieldValues, Output>({
+export function FormScreen<Values extends FieldValues, Output, Result>({
   title,
   actions,
   form,
@@ -40,12 +40,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   onSaved = navigateBack,
   children,
-}: FormScreenProps<Values, Output>) {
+}: FormScreenProps<Values, Output, Result>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = useFormState({
     control: form.control,
   });
+  const [saved, setSaved] = useState<{ result: Result }>();
   const hasErrors = Object.keys(errors).length > 0;
 
   usePreventRemove(isDirty && !isSubmitSuccessful, async ({ data }) => {
@@ -60,16 +61,19 @@ export function FormScreen<Values extends FieldValues, Output>({
   });
 
   // Leaving from an effect lets usePreventRemove see the successful submit first.
-  const handleSaved = useEffectEvent(() => {
+  const handleSaved = useEffectEvent((result: Result) => {
     showSnackbar({ message: successMessage });
-    onSaved();
+    onSaved(result);
   });
   useEffect(() => {
-    if (isSubmitSuccessful) handleSaved();
-  }, [isSubmitSuccessful]);
+    if (isSubmitSuccessful && saved) handleSaved(saved.result);
+  }, [isSubmitSuccessful, saved]);
 
   const submit = form.handleSubmit((values) =>
-    onSubmit(values).catch((error: unknown) => showServerError(form, toRequestError(error))),
+    onSubmit(values).then(
+      (result) => setSaved({ result }),
+      (error: unknown) => showServerError(form, toRequestError(error)),
+    ),
   );
 
   return (

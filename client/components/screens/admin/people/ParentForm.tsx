@@ -31,7 +31,6 @@ export function ParentForm({ parent, pupilId }: ParentFormProps) {
       phone: parent?.phone ?? "",
     },
   });
-  const openCreatedParent = () => router.replace(`/admin/people/${saveParent.data?.id}`);
   return (
     <FormScreen
       title={t(parent ? "adminPeople.editAccount" : "adminPeople.parents.new")}
@@ -39,7 +38,7 @@ export function ParentForm({ parent, pupilId }: ParentFormProps) {
       submitLabel={t(parent ? "common.save" : "adminPeople.saveAndInvite")}
       successMessage={t(parent ? "common.saved" : "adminPeople.savedAndInvited")}
       onSubmit={saveParent.mutateAsync}
-      onSaved={parent || pupilId ? undefined : openCreatedParent}
+      onSaved={parent || pupilId ? undefined : ({ id }) => router.replace(`/admin/people/${id}`)}
     >
       <IdentityInputs control={form.control} isNew={!parent} />
       <FormTextInput

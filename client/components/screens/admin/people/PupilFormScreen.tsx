@@ -53,7 +53,6 @@ function PupilForm({ pupil, parentId }: { pupil?: Schema<"AdminPupil">; parentId
   });
   const { control } = form;
   const schoolId = useWatch({ control, name: "schoolId" });
-  const openCreatedPupil = () => router.replace(`/admin/pupils/${savePupil.data?.id}`);
   return (
     <FormScreen
       title={t(pupil ? "adminPeople.pupils.edit" : "adminPeople.pupils.new")}
@@ -61,7 +60,7 @@ function PupilForm({ pupil, parentId }: { pupil?: Schema<"AdminPupil">; parentId
       submitLabel={t("adminPeople.pupils.save")}
       successMessage={t("adminPeople.pupils.saved")}
       onSubmit={savePupil.mutateAsync}
-      onSaved={pupil || parentId ? undefined : openCreatedPupil}
+      onSaved={pupil || parentId ? undefined : ({ id }) => router.replace(`/admin/pupils/${id}`)}
     >
       <MissingSchoolsBanner />
       <FormTextInput

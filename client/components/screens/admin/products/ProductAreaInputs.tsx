@@ -16,52 +16,52 @@ type ProductAreaInputsProps = {
 export function ProductAreaInputs({ control, area }: ProductAreaInputsProps) {
   const { t } = useTranslation();
   const [hasLicence, isPack] = useWatch({ control, name: ["hasLicence", "isPack"] });
-  return (
-    <>
-      {area === "book" && (
+  if (area === "book") {
+    return (
+      <>
         <FormSwitchInput
           control={control}
           name="hasLicence"
           label={t("adminCatalogue.product.licence")}
           hint={t("adminCatalogue.product.licenceHint")}
         />
-      )}
-      {area === "book" && hasLicence && (
-        <FormTextInput
-          control={control}
-          name="classroomUrl"
-          label={t("adminCatalogue.product.classroomUrl")}
-          placeholder="https://"
-          inputMode="url"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-      )}
-      {area === "supply" && (
-        <FormSwitchInput
-          control={control}
-          name="isPack"
-          label={t("adminCatalogue.product.pack")}
-          hint={t("adminCatalogue.product.packHint")}
-        />
-      )}
-      {area === "supply" && isPack && (
+        {hasLicence && (
+          <FormTextInput
+            control={control}
+            name="classroomUrl"
+            label={t("adminCatalogue.product.classroomUrl")}
+            placeholder="https://"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <>
+      <FormTextInput
+        control={control}
+        name="variants"
+        label={t("adminCatalogue.product.sizesOptional")}
+        hint={t("adminCatalogue.product.sizesHint")}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormSwitchInput
+        control={control}
+        name="isPack"
+        label={t("adminCatalogue.product.pack")}
+        hint={t("adminCatalogue.product.packHint")}
+      />
+      {isPack && (
         <FormTextInput
           control={control}
           name="minQty"
           label={t("adminCatalogue.product.minQty")}
           inputMode="numeric"
           maxLength={2}
-        />
-      )}
-      {area !== "book" && (
-        <FormTextInput
-          control={control}
-          name="variants"
-          label={t("adminCatalogue.product.sizesOptional")}
-          hint={t("adminCatalogue.product.sizesHint")}
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       )}
     </>

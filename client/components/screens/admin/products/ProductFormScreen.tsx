@@ -56,9 +56,7 @@ function ProductForm({ product }: { product?: Schema<"AdminProduct"> }) {
       successMessage={t("adminCatalogue.product.saved")}
       invalidMessage={t("adminCatalogue.product.invalid")}
       onSubmit={(input) => saveProduct.mutateAsync({ ...input, archived: product?.archived })}
-      onSaved={
-        product ? undefined : () => router.replace(`/admin/products/${saveProduct.data?.id}`)
-      }
+      onSaved={product ? undefined : ({ id }) => router.replace(`/admin/products/${id}`)}
     >
       <MissingSchoolsBanner />
       <Controller

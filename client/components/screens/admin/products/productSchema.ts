@@ -56,7 +56,7 @@ export const productSchema = fieldsSchema
     { path: ["classroomUrl"], ...translateError("adminCatalogue.product.classroomUrlInvalid") },
   )
   .refine(
-    ({ area, isPack, minQty }) => area !== "supply" || !isPack || MIN_QTY_PATTERN.test(minQty),
+    ({ area, isPack, minQty }) => area === "book" || !isPack || MIN_QTY_PATTERN.test(minQty),
     {
       path: ["minQty"],
       ...translateError("adminCatalogue.product.minQtyInvalid"),
@@ -70,7 +70,7 @@ export const productSchema = fieldsSchema
       hasLicence,
       classroomUrl: hasLicence ? values.classroomUrl : undefined,
       variants: isBook ? [] : values.variants,
-      minQty: values.area === "supply" && isPack ? Number(values.minQty) : undefined,
+      minQty: !isBook && isPack ? Number(values.minQty) : undefined,
     };
   });
 
