@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { screen } from "expo-router/testing-library";
 
 import { buildList } from "@/test/fakeApi";
@@ -11,14 +12,17 @@ describeQueryStates("Notifications", {
   emptyText: "No notifications yet",
 });
 
-test("a row opens its subject and marks itself read", async () => {
+test.each([
+  ["/licences?pupilId=pupil-1", true],
+  ["/orders?status=paid", false],
+])("a row opens appPath=%s and marks itself read", async (appPath, isStacked) => {
   const api = createParentApi();
   const notification = {
     id: "notification-1",
     category: "licences",
     title: "The licence is ready",
     body: "The code is in the app.",
-    appPath: "/licences?pupilId=pupil-1",
+    appPath,
     isRead: false,
     createdAt: "2027-07-06T10:00:00Z",
   };
@@ -27,6 +31,7 @@ test("a row opens its subject and marks itself read", async () => {
 
   await pressControl(/The licence is ready/);
 
-  expect(screen).toHavePathnameWithParams(notification.appPath);
+  expect(screen).toHavePathnameWithParams(appPath);
+  expect(router.canDismiss()).toBe(isStacked);
   expect(api.listRequests("POST /notifications/notification-1/read")).toHaveLength(1);
 });

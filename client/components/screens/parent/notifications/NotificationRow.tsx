@@ -14,6 +14,8 @@ const CATEGORY_ICONS = {
   activities: "basketball-outline",
 } as const;
 
+const TAB_PATH_PATTERN = /^\/(shop|activities|orders|account)?(\?|$)/;
+
 export function NotificationRow({ notification }: { notification: Schema<"Notification"> }) {
   const { t } = useTranslation();
   const markRead = useMarkReadMutation({ isSilent: true });
@@ -22,8 +24,9 @@ export function NotificationRow({ notification }: { notification: Schema<"Notifi
 
   function openSubject() {
     if (!isRead) markRead.mutate({ id });
-    // navigate, unlike push, reuses the tab bar when the subject is on a tab.
-    router.navigate(appPath as Href);
+    // Pushing a tab's route would stack a second tab navigator above the inbox.
+    if (TAB_PATH_PATTERN.test(appPath)) router.dismissTo(appPath as Href);
+    else router.push(appPath as Href);
   }
 
   return (
