@@ -119,6 +119,14 @@ func (p *rowParser) findRecord(column *spreadsheet.Column, source directory, nam
 	return namedRecord{}
 }
 
+func (d directory) listNames() []string {
+	names := make([]string, len(d.records))
+	for index, record := range d.records {
+		names[index] = record.Name
+	}
+	return names
+}
+
 // joinNames returns the names of the records with the given ids, in the directory's order.
 func (d directory) joinNames(ids ...uuid.UUID) string {
 	var names []string

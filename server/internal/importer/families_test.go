@@ -147,3 +147,15 @@ func TestConcurrentImportsOfOneFileCreateEachPupilOnce(t *testing.T) {
 
 	assert.ElementsMatch(t, []int{1, 0, 0}, createdCounts)
 }
+
+func TestImportedSchoolChangeEndsEnrolments(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.CreateSchool("Miramar")
+	f.EnrolInRunningActivity()
+	f.Exec(`UPDATE pupils SET external_id = '001'`)
+	require.Equal(t, 1, f.CountRows("enrolments WHERE status = 'active'"))
+
+	importFile(f, "families", familyHeader+"001;Lucía Ferrer;Miramar;Primary 4\n")
+
+	assert.Zero(t, f.CountRows("enrolments WHERE status = 'active'"))
+}

@@ -73,10 +73,8 @@ func (p *familyPlan) store(tx *gorm.DB) error {
 			"pupils_year_group_fkey": errConcurrentChange,
 		})
 	}
-	if len(p.transferredPupilIDs) > 0 {
-		if err := activity.EndPupilEnrolments(tx, p.transferredPupilIDs); err != nil {
-			return err
-		}
+	if err := activity.EndPupilEnrolments(tx, p.transferredPupilIDs); err != nil {
+		return err
 	}
 	if err := p.storeParents(tx); err != nil {
 		return err
@@ -115,7 +113,7 @@ func (p *familyPlan) publishChanges(tx *gorm.DB) error {
 	if err := family.PublishToParents(tx, pupilIDs, "/pupils"); err != nil {
 		return err
 	}
-	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin")
+	return realtime.PublishToAdmins(tx, "/admin")
 }
 
 func indexBy[Key comparable, Record any](records []Record, getKey func(Record) Key) map[Key]Record {

@@ -114,7 +114,7 @@ func (p *licenceCodePlan) store(tx *gorm.DB) error {
 	if _, err := licence.AddCodes(tx, p.productID, p.newCodes); err != nil {
 		return err
 	}
-	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin")
+	return realtime.PublishToAdmins(tx, "/admin")
 }
 
 // listCells returns a column's values, without those that are damaged.

@@ -105,7 +105,9 @@ func (p *productPlan) readProduct(row *rowParser, stored productRecord) productR
 		row.reject(classroomURLColumn, "cell_not_https", nil)
 	}
 	product.ClassroomURL = cmp.Or(classroomURL, stored.ClassroomURL)
-	product.HasLicence = *cmp.Or(row.readBoolean(hasLicenceColumn), new(stored.HasLicence || classroomURL != stored.ClassroomURL && classroomURL != ""))
+	// Unless the row says otherwise, a new classroom URL gives a book a licence.
+	isURLChanged := product.ClassroomURL != stored.ClassroomURL
+	product.HasLicence = *cmp.Or(row.readBoolean(hasLicenceColumn), new(stored.HasLicence || isURLChanged))
 
 	schools, _ := row.readRecords(schoolsColumn, p.schools)
 	for _, school := range schools {

@@ -19,7 +19,7 @@ import (
 )
 
 var (
-	isbnPunctuation = strings.NewReplacer("-", "", " ", "")
+	isbnPunctuation = regexp.MustCompile(`[\pP\p{Zs}]`)
 	isbnPattern     = regexp.MustCompile(`^(97[89]\d{10}|\d{9}[\dX])$`)
 )
 
@@ -55,10 +55,10 @@ func ImportProducts(db *gorm.DB, file File) (api.ImportResult, error) {
 	return runImport(db, file, productLayout, &productPlan{rowNumbers: map[string]int{}})
 }
 
-// buildSKUKey ignores case, and the hyphens and spaces of an ISBN.
+// buildSKUKey ignores case, and the hyphens, spaces and thousands separators in an ISBN.
 func buildSKUKey(sku string) string {
 	key := strings.ToUpper(sku)
-	if digits := isbnPunctuation.Replace(key); isbnPattern.MatchString(digits) {
+	if digits := isbnPunctuation.ReplaceAllString(key, ""); isbnPattern.MatchString(digits) {
 		return digits
 	}
 	return key
@@ -140,6 +140,10 @@ func (p *productPlan) describeChanges(row *rowParser, before, after productRecor
 }
 
 func (p *productPlan) store(tx *gorm.DB) error {
+	// products.year_groups has no foreign key to stop a concurrent rename.
+	if err := school.LockYearGroups(tx, p.yearGroups.listNames()); err != nil {
+		return err
+	}
 	err := execWithRows(tx, `
 		WITH input AS (
 			SELECT * FROM json_to_recordset(CAST(? AS json)) AS input (

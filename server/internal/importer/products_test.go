@@ -65,6 +65,15 @@ func TestPriceListUpdatesOnlyPrices(t *testing.T) {
 	assert.Equal(t, 1, f.CountRows("products WHERE price_cents = 0 AND has_licence AND year_groups = '{Primary 4}'"))
 }
 
+func TestISBNMatchesHoweverItIsPunctuated(t *testing.T) {
+	f := apptest.NewFixture(t)
+	importFile(f, "products", productHeader+bookRow)
+
+	result := importFile(f, "products", "ISBN;PVP\n978 84 1234 567 8\n9.788.412.345.678\n978–8412345678\n")
+
+	assert.Equal(t, 3, result.DuplicateCount)
+}
+
 func TestImportAddsSizesAndRemovesNone(t *testing.T) {
 	f := apptest.NewFixture(t)
 	importFile(f, "products", productHeader+poloRow)
@@ -88,6 +97,7 @@ func TestInvalidProductRowIsReported(t *testing.T) {
 		"A;Pen;Supply;1;Atlas;All;;;;https://a.example":   "product_row_licence_not_book",
 		"A;Atlas;Book;1;Atlas;All;;;;javascript:alert(1)": "cell_not_https",
 		"9,78841E+12;Atlas;Book;1;Atlas;All":              "code_shortened",
+		"7412.0;Atlas;Book;1;Atlas;All":                   "code_has_decimals",
 		"POLO;Polo;Uniform;17;Atlas;All":                  "row_conflict",
 	} {
 		result := importFile(f, "products?dryRun=true", productHeader+poloRow+row)

@@ -24,7 +24,9 @@ const (
 
 var (
 	listSeparator = regexp.MustCompile(`[,;|\n]`)
-	wholeNumber   = regexp.MustCompile(`^(\d{1,9})([.,]0{1,2})?\s*%?$`)
+	// decimalIdentifier is an identifier that an exporter wrote as a number: 7412.0.
+	decimalIdentifier = regexp.MustCompile(`^\d+[.,]0{1,2}$`)
+	wholeNumber       = regexp.MustCompile(`^(\d{1,9})([.,]0{1,2})?\s*%?$`)
 
 	trueWords  = []string{"yes", "y", "true", "1", "x", "required", "si", "s", "verdadero", "obligatorio"}
 	falseWords = []string{"no", "n", "false", "0", "optional", "falso", "opcional"}
@@ -91,6 +93,8 @@ func (p *rowParser) readIdentifier(column *spreadsheet.Column, maxLength int) st
 	switch {
 	case spreadsheet.IsShortenedNumber(value):
 		p.reject(column, "code_shortened", nil)
+	case decimalIdentifier.MatchString(value):
+		p.reject(column, "code_has_decimals", nil)
 	case strings.ContainsAny(value, "\n\t"):
 		p.reject(column, "cell_multiline", nil)
 	}

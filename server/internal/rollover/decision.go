@@ -53,5 +53,5 @@ func SetFinalYearGroup(db *gorm.DB, schoolID uuid.UUID, yearGroup string) error 
 }
 
 func publishPreviewChange(tx *gorm.DB) error {
-	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin/rollover")
+	return realtime.PublishToAdmins(tx, "/admin/rollover")
 }

@@ -57,7 +57,7 @@ func Prepare(db *gorm.DB, startYear int) error {
 		if _, err := activity.CopyToSchoolYear(tx, years.CurrentYear, startYear); err != nil {
 			return err
 		}
-		return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin")
+		return realtime.PublishToAdmins(tx, "/admin")
 	})
 }
 

@@ -196,3 +196,28 @@ func TestDecisionForAnUnknownPupilIsNotFound(t *testing.T) {
 
 	setDecision(f, api.Pupil{ID: uuid.New()}, "repeat").RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestPrepareCopiesActivitiesWithoutEnrolments(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.EnrolInRunningActivity()
+
+	prepareNextYear(f)
+
+	assert.Equal(t, 1, getPreview(f).ActivityCount)
+	assert.Equal(t, 1, f.CountRows("enrolments"))
+}
+
+func TestStartEndsTheEnrolmentsOfLeaversOnly(t *testing.T) {
+	for decision, expectedActiveCount := range map[string]int{"none": 1, "leave": 0} {
+		t.Run(decision, func(t *testing.T) {
+			f := apptest.NewFixture(t)
+			f.EnrolInRunningActivity()
+			step := prepareNextYear(f)
+			setDecision(f, f.Pupil, decision).RequireSuccess()
+
+			startYear(f, step)
+
+			assert.Equal(t, expectedActiveCount, f.CountRows("enrolments WHERE status = 'active'"))
+		})
+	}
+}

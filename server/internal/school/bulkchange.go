@@ -14,20 +14,11 @@ func LockBulkChanges(tx *gorm.DB) error {
 	return tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('bulk_changes'))`).Error
 }
 
-// PublishBulkChange tells the parents and staff of every school that apiPaths are stale, and administrators
-// that all of their screens are.
+// PublishBulkChange tells every open app that apiPaths and all of the administrator's screens are stale.
 func PublishBulkChange(tx *gorm.DB, apiPaths ...string) error {
 	schoolIDs, err := database.ScanAll[uuid.UUID](tx.Raw(`SELECT id FROM schools`))
 	if err != nil {
 		return err
 	}
-	var audiences []realtime.Audience
-	for _, schoolID := range schoolIDs {
-		audiences = append(audiences, realtime.ToSchoolParents(schoolID)...)
-		audiences = append(audiences, realtime.ToSchoolStaff(schoolID)...)
-	}
-	if err := realtime.Publish(tx, audiences, apiPaths...); err != nil {
-		return err
-	}
-	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin")
+	return realtime.PublishToSchools(tx, schoolIDs, append(apiPaths, "/admin")...)
 }

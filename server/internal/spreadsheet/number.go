@@ -16,7 +16,7 @@ var (
 	displayedDate    = regexp.MustCompile(`\d[-/:][\d\pL]|\pL{3}[-/]\d|\d[ .,]+\d{4}$|\pL{3} \d{4}$`)
 	nonDigits        = regexp.MustCompile(`\D`)
 	// A spreadsheet that took an identifier for a number writes it like 9,78841E+12.
-	scientificNotation = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
+	scientificNotation = regexp.MustCompile(`^\d([.,]\d+[eE]\+?|[eE]\+)\d+$`)
 )
 
 // IsShortenedNumber reports whether value is a long number of which a spreadsheet has dropped digits.

@@ -94,7 +94,8 @@ func Read(file File, layout Layout) (Table, error) {
 	return table, nil
 }
 
-// appendRecord trims the cells, drops the trailing empty ones, and skips the record if none is left.
+// appendRecord trims the cells, drops the trailing empty ones, and skips a record without a letter or a
+// digit, such as an empty row or a line of dashes.
 func appendRecord(records []record, next record) ([]record, error) {
 	cellCount := 0
 	for index, cell := range next.cells {
@@ -103,7 +104,7 @@ func appendRecord(records []record, next record) ([]record, error) {
 		}
 	}
 	switch {
-	case cellCount == 0:
+	case !slices.ContainsFunc(next.cells, hasLetterOrDigit):
 		return records, nil
 	case cellCount > maxColumnCount:
 		return nil, apperror.Invalid("too_many_columns").
@@ -113,6 +114,10 @@ func appendRecord(records []record, next record) ([]record, error) {
 	}
 	next.cells = slices.Clone(next.cells[:cellCount])
 	return append(records, next), nil
+}
+
+func hasLetterOrDigit(cell string) bool {
+	return strings.ContainsFunc(cell, func(character rune) bool { return unicode.In(character, unicode.Letter, unicode.Digit) })
 }
 
 // isInvisible covers spaces, zero-width characters, a stray byte order mark and DOS's end-of-file mark.

@@ -58,6 +58,7 @@ func TestWaysOfSavingGiveTheSameRows(t *testing.T) {
 		"padding and quotes":        "Name, Price\n \"Lápiz\", 2\u00a0\n\u200bGoma , \"1\"\n",
 		"empty and unknown columns": ",Name,Notes,Price,\n,Lápiz,\"a,\nb\",2,\n,Goma,,1,\n",
 		"trailing separators":       "Name,Price\nLápiz,2,\nGoma,1,\n",
+		"lines of punctuation":      "```\nName,Price\n----,-----\nLápiz,2\nGoma,1\n```\n",
 		"joined files":              "Name,Price\nLápiz,2\nName,Price\nGoma,1\n",
 		"text formulas":             "Name,Price\n=\"Lápiz\",2\nGoma,=\"1\"\n",
 	} {
