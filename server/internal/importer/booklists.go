@@ -60,7 +60,7 @@ func ImportBookLists(db *gorm.DB, schoolYear *int, file File) (api.ImportResult,
 	return runImport(db, file, bookListLayout, &bookListPlan{requestedYear: schoolYear, rowNumbers: map[entryKey]int{}})
 }
 
-func (p *bookListPlan) load(tx *gorm.DB, _ []spreadsheet.Row) (err error) {
+func (p *bookListPlan) load(tx *gorm.DB) (err error) {
 	if p.schoolYear, err = school.ResolveOpenYear(tx, p.requestedYear); err != nil {
 		return err
 	}

@@ -14,13 +14,16 @@ const shapeSampleSize = 200
 // findLastHeadingNumber returns the number of the last of the leading rows that read as words and not as
 // the codes below them, or 0. Without it, a title or an unknown header would reach a pupil as a code.
 func findLastHeadingNumber(rows []spreadsheet.Row) int {
-	sample := listCells(rows[:min(len(rows), shapeSampleSize)], codeColumn)
+	sample := make([]string, min(len(rows), shapeSampleSize))
+	for index := range sample {
+		sample[index], _ = rows[index].GetCell(codeColumn)
+	}
 	lastNumber := 0
-	for _, row := range rows[:min(len(rows), shapeSampleSize)] {
-		if value, _ := row.GetCell(codeColumn); value != "" && !isHeading(value, sample) {
+	for index, value := range sample {
+		if value != "" && !isHeading(value, sample) {
 			break
 		}
-		lastNumber = row.Number
+		lastNumber = rows[index].Number
 	}
 	return lastNumber
 }

@@ -22,6 +22,7 @@ type pupilRecord struct {
 }
 
 type accountRecord struct {
+	ID                     uuid.UUID
 	Email, FullName, Phone string
 	Role                   api.Role
 	// HasPassword means that the parent maintains their own name and phone.
@@ -29,8 +30,8 @@ type accountRecord struct {
 }
 
 type parentLink struct {
-	PupilID uuid.UUID `json:"pupil_id"`
-	Email   string    `json:"email"`
+	PupilID  uuid.UUID `json:"pupil_id"`
+	ParentID uuid.UUID `json:"parent_id"`
 }
 
 // familyPlan's maps hold the stored records with the changes of the rows added so far.
@@ -134,8 +135,9 @@ func (p *familyPlan) addParent(row *rowParser, parent parentRow) []string {
 	}
 	p.isParentSeen[parent.Email] = true
 	parent.FullName, parent.Phone = cmp.Or(parent.FullName, stored.FullName), cmp.Or(parent.Phone, stored.Phone)
-	if !isKnown {
-		p.accounts[parent.Email] = accountRecord{Role: api.RoleParent}
+	if parent.ID = stored.ID; !isKnown {
+		parent.ID = uuid.New()
+		p.accounts[parent.Email] = accountRecord{ID: parent.ID, Role: api.RoleParent}
 		p.changedParents = append(p.changedParents, parent)
 		return nil
 	}
@@ -150,7 +152,7 @@ func (p *familyPlan) addParent(row *rowParser, parent parentRow) []string {
 
 // addLink links a parent unless an administrator removed that link, and returns what it changes.
 func (p *familyPlan) addLink(row *rowParser, pupilID uuid.UUID, parent parentRow) []string {
-	link := parentLink{PupilID: pupilID, Email: parent.Email}
+	link := parentLink{PupilID: pupilID, ParentID: p.accounts[parent.Email].ID}
 	switch {
 	case p.isLinked[link]:
 		return nil

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/google/uuid"
+
 	"cabas/api"
 	"cabas/internal/auth"
 	"cabas/internal/i18n"
@@ -85,6 +87,7 @@ func formatTitles(formats, roles []string) []string {
 
 // parentRow is a parent as a row describes them. The JSON names are the accounts table's columns.
 type parentRow struct {
+	ID       uuid.UUID     `json:"id"`
 	Email    string        `json:"email"`
 	FullName string        `json:"full_name"`
 	Phone    string        `json:"phone"`

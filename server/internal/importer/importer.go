@@ -23,7 +23,7 @@ type File struct {
 // plan collects the changes that a file asks for.
 type plan interface {
 	// load reads the records that rows are matched with.
-	load(tx *gorm.DB, rows []spreadsheet.Row) error
+	load(tx *gorm.DB) error
 	// addRow classifies a row and, if it is valid, adds its changes to the plan.
 	addRow(row *rowParser) outcome
 	store(tx *gorm.DB) error
@@ -62,7 +62,7 @@ func runImport(db *gorm.DB, file File, layout spreadsheet.Layout, changes plan) 
 }
 
 func classifyRows(tx *gorm.DB, table spreadsheet.Table, language i18n.Language, changes plan) (api.ImportResult, error) {
-	if err := changes.load(tx, table.Rows); err != nil {
+	if err := changes.load(tx); err != nil {
 		return api.ImportResult{}, err
 	}
 	summary := newReport(table, language)
@@ -83,4 +83,12 @@ func execWithRows[Row any](tx *gorm.DB, statement string, rows []Row) error {
 		return err
 	}
 	return tx.Exec(statement, string(encoded)).Error
+}
+
+func indexBy[Key comparable, Record any](records []Record, getKey func(Record) Key) map[Key]Record {
+	recordsByKey := make(map[Key]Record, len(records))
+	for _, record := range records {
+		recordsByKey[getKey(record)] = record
+	}
+	return recordsByKey
 }

@@ -82,8 +82,8 @@ func ImportLicenceCodes(db *gorm.DB, productID uuid.UUID, file File) (result api
 	return result, err
 }
 
-func (p *licenceCodePlan) load(tx *gorm.DB, rows []spreadsheet.Row) (err error) {
-	p.importTimes, err = licence.GetImportTimes(tx, p.productID, listCells(rows, codeColumn))
+func (p *licenceCodePlan) load(tx *gorm.DB) (err error) {
+	p.importTimes, err = licence.GetImportTimes(tx, p.productID)
 	return err
 }
 
@@ -115,15 +115,4 @@ func (p *licenceCodePlan) store(tx *gorm.DB) error {
 		return err
 	}
 	return realtime.PublishToAdmins(tx, "/admin")
-}
-
-// listCells returns a column's values, without those that are damaged.
-func listCells(rows []spreadsheet.Row, column *spreadsheet.Column) []string {
-	cells := make([]string, 0, len(rows))
-	for _, row := range rows {
-		if cell, problem := row.GetCell(column); problem == nil && cell != "" {
-			cells = append(cells, cell)
-		}
-	}
-	return cells
 }

@@ -15,7 +15,6 @@ import (
 	"cabas/internal/database"
 	"cabas/internal/i18n"
 	"cabas/internal/school"
-	"cabas/internal/spreadsheet"
 )
 
 var (
@@ -74,7 +73,7 @@ func loadProducts(tx *gorm.DB) (map[string]productRecord, error) {
 	return indexBy(products, func(product productRecord) string { return buildSKUKey(product.SKU) }), err
 }
 
-func (p *productPlan) load(tx *gorm.DB, _ []spreadsheet.Row) error {
+func (p *productPlan) load(tx *gorm.DB) error {
 	var schoolsErr, suppliersErr, yearGroupsErr, productsErr error
 	p.schools, schoolsErr = loadSchools(tx)
 	p.suppliers, suppliersErr = loadSuppliers(tx)

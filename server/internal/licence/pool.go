@@ -37,14 +37,15 @@ func AddCodes(tx *gorm.DB, productID uuid.UUID, codes []string) (int, error) {
 	return int(result.RowsAffected), FillPending(tx, productID)
 }
 
-// GetImportTimes returns when each of codes was added to a product's pool; a new code has no entry.
-func GetImportTimes(db *gorm.DB, productID uuid.UUID, codes []string) (map[string]time.Time, error) {
+// GetImportTimes returns when each of a product's codes was added. Matching a file's codes in SQL instead
+// risks a quadratic plan when the statistics predate the product's first import.
+func GetImportTimes(db *gorm.DB, productID uuid.UUID) (map[string]time.Time, error) {
 	type storedCode struct {
 		Code      string
 		CreatedAt time.Time
 	}
-	storedCodes, err := database.ScanAll[storedCode](db.Raw(`
-		SELECT code, created_at FROM licence_codes WHERE product_id = ? AND code = ANY(?)`, productID, pq.Array(codes)))
+	storedCodes, err := database.ScanAll[storedCode](db.Raw(
+		`SELECT code, created_at FROM licence_codes WHERE product_id = ?`, productID))
 	importTimes := make(map[string]time.Time, len(storedCodes))
 	for _, stored := range storedCodes {
 		importTimes[stored.Code] = stored.CreatedAt

@@ -92,12 +92,12 @@ func chooseSeparator(text string, layout Layout) rune {
 	return chosen
 }
 
-// parseCSV returns up to maxRecordCount records; on a quoting error, those before it.
-func parseCSV(text string, separator rune, maxRecordCount int) ([]record, error) {
+// parseCSV returns up to recordLimit records; on a quoting error, those before it.
+func parseCSV(text string, separator rune, recordLimit int) ([]record, error) {
 	reader := newCSVReader(text, separator)
 	var records []record
 	expectedCellCount := 0
-	for len(records) < maxRecordCount {
+	for len(records) < recordLimit {
 		startOffset := reader.InputOffset()
 		cells, err := reader.Read()
 		if errors.Is(err, io.EOF) {

@@ -16,6 +16,7 @@ const (
 	maxColumnCount = 200
 	// maxTitleRowCount is the number of non-empty rows that may stand above the header.
 	maxTitleRowCount = 10
+	maxRecordCount   = maxTitleRowCount + 1 + maxRowCount
 )
 
 var (
@@ -109,7 +110,7 @@ func appendRecord(records []record, next record) ([]record, error) {
 	case cellCount > maxColumnCount:
 		return nil, apperror.Invalid("too_many_columns").
 			WithParams(i18n.Params{"Row": next.number, "MaxColumnCount": maxColumnCount})
-	case len(records) > maxRowCount+maxTitleRowCount:
+	case len(records) == maxRecordCount:
 		return nil, errTooManyRows
 	}
 	next.cells = slices.Clone(next.cells[:cellCount])

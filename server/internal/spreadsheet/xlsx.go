@@ -31,6 +31,9 @@ func readXLSX(data []byte, layout Layout) (records []record, ignoredSheets []str
 	if len(sheets) == 0 || len(sheets) > maxSheetCount {
 		return nil, nil, errWorkbookUnreadable
 	}
+	if err := checkWorkbookRowCount(data); err != nil {
+		return nil, nil, err
+	}
 
 	chosenSheet, bestScore := "", -1
 	for _, sheet := range sheets {
@@ -61,7 +64,7 @@ func readXLSX(data []byte, layout Layout) (records []record, ignoredSheets []str
 
 // readSheet streams each row twice: stored values keep their precision, and displayed values keep what a
 // number format adds.
-func readSheet(workbook *excelize.File, sheet string, maxRecordCount int) ([]record, error) {
+func readSheet(workbook *excelize.File, sheet string, recordLimit int) ([]record, error) {
 	storedRows, err := workbook.Rows(sheet)
 	if err != nil {
 		return nil, errWorkbookUnreadable
@@ -74,7 +77,7 @@ func readSheet(workbook *excelize.File, sheet string, maxRecordCount int) ([]rec
 	defer displayedRows.Close()
 
 	var records []record
-	for rowNumber := 1; len(records) < maxRecordCount && storedRows.Next() && displayedRows.Next(); rowNumber++ {
+	for rowNumber := 1; len(records) < recordLimit && storedRows.Next() && displayedRows.Next(); rowNumber++ {
 		storedCells, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
 		displayedCells, displayedErr := displayedRows.Columns()
 		if cmp.Or(storedErr, displayedErr) != nil {

@@ -1,6 +1,9 @@
 package spreadsheet
 
 import (
+	"archive/zip"
+	"bytes"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -69,4 +72,21 @@ func TestVisibleSheetWithTheHeaderIsRead(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, []string{"Lápiz"}, readValues(t, data, nameLayout))
 	assert.Equal(t, []string{"Notes"}, table.IgnoredSheets)
+}
+
+func TestWorkbookRowLimitCountsOnlyRowsWithValues(t *testing.T) {
+	for row, expectedErr := range map[string]error{
+		`<row><c><v>1</v></c></row>`: errTooManyRows,
+		`<row><c s="1"/></row>`:      nil,
+	} {
+		var data bytes.Buffer
+		archive := zip.NewWriter(&data)
+		sheet, err := archive.Create("xl/worksheets/sheet1.xml")
+		require.NoError(t, err)
+		_, err = sheet.Write([]byte(strings.Repeat(row, maxRecordCount+1)))
+		require.NoError(t, err)
+		require.NoError(t, archive.Close())
+
+		assert.Equal(t, expectedErr, checkWorkbookRowCount(data.Bytes()), row)
+	}
 }
