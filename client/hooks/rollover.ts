@@ -12,9 +12,11 @@ export function useRolloverPupilsQuery(query: {
   return usePagedQuery("/admin/rollover/pupils", { query });
 }
 
-export function useRolloverStepMutation(step: "preparation" | "start") {
+type RolloverStep = { step: "preparation" | "start"; schoolYear: number };
+
+export function useRolloverStepMutation() {
   return useApiMutation({
-    send: (api, schoolYear: number) =>
+    send: (api, { step, schoolYear }: RolloverStep) =>
       api.sendRequest("post", `/admin/rollover/${step}`, { body: { schoolYear } }),
     invalidates: ["/admin"],
   });

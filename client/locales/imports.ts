@@ -35,7 +35,8 @@ const en = {
   pupilsAssigned_other: "{{count, number}} pupils who were waiting now have their code.",
   poolCounts:
     "{{freeCount, number}} free · {{assignedCount, number}} assigned · {{pendingCount, number}} pending",
-  invitationsNotSent: "No invitations were sent. Invite each school's parents when you're ready.",
+  invitationsNotSent: "No invitations were sent.",
+  invite: "Invite parents",
   currentYear: "Parents see these lists now",
   draftYear: "Draft: only administrators see it",
   tiles: {
@@ -136,7 +137,7 @@ const en = {
     },
     "book-lists": {
       name: "Book lists",
-      summary: "The books of each school and year group",
+      summary: "The books of each year group",
       title: "Import book lists",
       rule: "One row per book and year group. Books are added to the lists, and none is removed.",
       commit_one: "Import {{count, number}} book",
@@ -196,9 +197,9 @@ const es: typeof en = {
   pupilsAssigned_one: "{{count, number}} alumno en espera ya tiene su código.",
   pupilsAssigned_other: "{{count, number}} alumnos en espera ya tienen su código.",
   poolCounts:
-    "Libres: {{freeCount, number}} · Asignados: {{assignedCount, number}} · Pendientes: {{pendingCount, number}}",
-  invitationsNotSent:
-    "No se ha enviado ninguna invitación. Invita a las familias de cada colegio cuando quieras.",
+    "Libres:\u00a0{{freeCount, number}} · Asignados:\u00a0{{assignedCount, number}} · Pendientes:\u00a0{{pendingCount, number}}",
+  invitationsNotSent: "No se ha enviado ninguna invitación.",
+  invite: "Invitar",
   currentYear: "Las familias ya ven estas listas",
   draftYear: "Borrador: solo lo ve la administración",
   tiles: {
@@ -228,7 +229,7 @@ const es: typeof en = {
     "licence-codes": {
       name: "Códigos de licencia",
       summary: "Los códigos de la editorial para un libro",
-      title: "Importar códigos de licencia",
+      title: "Importar códigos",
       rule: "Usa el archivo de la editorial tal cual. Los alumnos en espera reciben su código primero.",
       commit_one: "Importar {{count, number}} código",
       commit_other: "Importar {{count, number}} códigos",

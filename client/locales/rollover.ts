@@ -71,9 +71,9 @@ const en = {
 };
 
 const es: typeof en = {
-  title: "Cambio de curso",
+  title: "Próximo curso",
   current: "Curso actual",
-  next: "Próximo curso",
+  next: "Curso siguiente",
   draft: "Borrador",
   bookListCount_one: "{{count, number}} lista de libros",
   bookListCount_other: "{{count, number}} listas de libros",

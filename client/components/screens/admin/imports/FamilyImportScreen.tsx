@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
@@ -10,7 +11,14 @@ export function FamilyImportScreen() {
     <ImportScreen
       kind="families"
       target={{ url: "/admin/imports/families" }}
-      nextStep={<Banner tone="info" icon="mail" message={t("imports.invitationsNotSent")} />}
+      nextStep={
+        <Banner
+          tone="info"
+          icon="mail"
+          message={t("imports.invitationsNotSent")}
+          action={{ label: t("imports.invite"), onPress: () => router.push("/admin/invitations") }}
+        />
+      }
     />
   );
 }

@@ -1,16 +1,20 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { useApiQuery, usePagedQuery } from "@/api/queryHooks";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { ListRow } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
+import {
+  useAdminProductQuery,
+  useLicencePoolQuery,
+  useLicencePoolsQuery,
+} from "@/hooks/adminProducts";
 
+import { ListControls } from "../shared/ListControls";
 import { ImportScreen } from "./ImportScreen";
 import { PendingImportScreen } from "./PendingImportScreen";
 
@@ -21,8 +25,8 @@ export function LicenceCodeImportScreen() {
 
 function PoolImportScreen({ productId }: { productId: string }) {
   const { t } = useTranslation();
-  const productQuery = useApiQuery("/admin/products/{id}", { path: { id: productId } });
-  const pool = useApiQuery("/admin/products/{id}/licence-pool", { path: { id: productId } }).data;
+  const productQuery = useAdminProductQuery(productId);
+  const pool = useLicencePoolQuery(productId).data;
   const product = productQuery.data;
   if (!product) return <PendingImportScreen kind="licence-codes" query={productQuery} />;
   return (
@@ -43,12 +47,12 @@ function PoolImportScreen({ productId }: { productId: string }) {
 function BookChoiceScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const poolsQuery = usePagedQuery("/admin/licence-pools", { query: { search } });
+  const poolsQuery = useLicencePoolsQuery({ search, isEmpty: false });
   return (
     <Screen title={t("imports.chooseBook.title")}>
-      <View className="px-4 pb-3">
+      <ListControls>
         <SearchInput placeholder={t("imports.chooseBook.search")} onSearch={setSearch} />
-      </View>
+      </ListControls>
       <QueryList
         isJoined
         query={poolsQuery}

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { Badge } from "@/components/ui/Badge";
@@ -13,6 +12,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useRolloverPupilsQuery } from "@/hooks/rollover";
 import { joinDetails } from "@/utils/format";
 
+import { ListControls } from "../shared/ListControls";
 import { DecisionSheet } from "./DecisionSheet";
 import { OUTCOME_TONES } from "./outcomeTones";
 
@@ -28,7 +28,7 @@ export function RolloverPupilsScreen() {
   const pupilsQuery = useRolloverPupilsQuery({ search, outcome });
   return (
     <Screen title={t("rollover.pupils.title")}>
-      <View className="gap-3 px-4 pb-3">
+      <ListControls>
         <SearchInput placeholder={t("rollover.pupils.search")} onSearch={setSearch} />
         <ChipRow accessibilityLabel={t("rollover.pupils.filter")}>
           {OUTCOME_FILTERS.map((filter) => (
@@ -40,7 +40,7 @@ export function RolloverPupilsScreen() {
             />
           ))}
         </ChipRow>
-      </View>
+      </ListControls>
       <QueryList
         isJoined
         query={pupilsQuery}

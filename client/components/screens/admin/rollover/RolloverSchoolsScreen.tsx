@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
@@ -17,7 +18,11 @@ export function RolloverSchoolsScreen() {
       <QueryList
         query={{ ...rolloverQuery, data: rolloverQuery.data?.schools }}
         getKey={(school) => school.id}
-        renderItem={(school) => <FinalYearGroupInput school={school} />}
+        renderItem={(school) => (
+          <Card>
+            <FinalYearGroupInput school={school} />
+          </Card>
+        )}
         header={<AppText variant="secondary">{t("rollover.schools.explanation")}</AppText>}
         empty={
           <IllustratedMessage

@@ -37,7 +37,7 @@ export function RolloverScreen() {
 function RolloverButton({ rollover }: { rollover: Schema<"Rollover"> }) {
   const { t } = useTranslation();
   const step = rollover.isPrepared ? "start" : "preparation";
-  const stepMutation = useRolloverStepMutation(step);
+  const stepMutation = useRolloverStepMutation();
   const years = formatSchoolYear(rollover.nextYear);
 
   async function runStep() {
@@ -52,12 +52,15 @@ function RolloverButton({ rollover }: { rollover: Schema<"Rollover"> }) {
       isDestructive: step === "start",
     });
     if (!isConfirmed) return;
-    stepMutation.mutate(rollover.nextYear, {
-      onSuccess: () => {
-        playSuccessHaptic();
-        showSnackbar({ message: t(`rollover.${step}.success`, { years }) });
+    stepMutation.mutate(
+      { step, schoolYear: rollover.nextYear },
+      {
+        onSuccess: () => {
+          playSuccessHaptic();
+          showSnackbar({ message: t(`rollover.${step}.success`, { years }) });
+        },
       },
-    });
+    );
   }
 
   return (
