@@ -13,11 +13,12 @@ export function useAdminActivityQuery(id: string) {
   return useApiQuery("/admin/activities/{id}", { path: { id } });
 }
 
-export function useRosterQuery(id: string, slotId: string) {
+/** The roster of one slot or, without slotId, of the whole activity. */
+export function useRosterQuery(id: string, slotId?: string) {
   return useApiQuery(
     "/admin/activities/{id}/roster",
     { path: { id } },
-    { select: ({ items }) => items.filter((entry) => entry.slotId === slotId) },
+    { select: ({ items }) => items.filter((entry) => !slotId || entry.slotId === slotId) },
   );
 }
 

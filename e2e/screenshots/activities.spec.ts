@@ -55,6 +55,7 @@ test("closed changes and an offer", async ({ page, server, openApp, capture, t }
 
 test("an administrator's activities", async ({ page, openApp, capture, t }) => {
   await openApp("admin", "/admin/activities");
+  await getButton(page, `${t("activities.school")}:`).click();
   await page.getByRole("radio", { name: "La Ribera" }).click();
   await capture("admin-activities");
   await getButton(page, t("adminActivities.statement.title")).click();
@@ -64,7 +65,7 @@ test("an administrator's activities", async ({ page, openApp, capture, t }) => {
   await capture("admin-activity");
   await getButton(page, "16:30").click();
   await capture("admin-activity-roster");
-  await getButton(page, t("common.removeItem", { name: "" }))
+  await getButton(page, t("adminActivities.remove.title", { name: "" }))
     .first()
     .click();
   await capture("admin-activity-remove");

@@ -74,6 +74,7 @@ test("an administrator creates an activity, fills its roster and exports it", as
   openApp,
 }) => {
   await openApp("admin", "/admin/activities");
+  await getButton(page, "School:").click();
   await page.getByRole("radio", { name: "Monteverde" }).click();
   await getButton(page, "New activity").click();
   await page.getByLabel("Name", { exact: true }).fill("Aikido");

@@ -67,3 +67,21 @@ func TestPupilsSwappingSlotsDoNotDeadlock(t *testing.T) {
 		assert.Equal(t, map[int]int{http.StatusOK: 2}, countStatuses(responses))
 	}
 }
+
+func TestRescheduleDuringAnEnrolmentNeverOverlaps(t *testing.T) {
+	f := newFixture(t)
+	choirSlot := f.createSlot("Choir", 20)
+
+	for _, pupilID := range f.createPupils(10) {
+		robotics := f.createActivity("Robotics", newSlot(tuesday, 1))
+		f.Parent.Post("/enrolments", api.EnrolmentInput{PupilID: pupilID, SlotID: robotics.Slots[0].ID}).RequireSuccess()
+
+		responses := apptest.RunConcurrently(2, func(index int) apptest.Response {
+			if index == 0 {
+				return f.editActivity(robotics, func(input *api.ActivityInput) { input.Slots[0].Weekdays = []int{monday} })
+			}
+			return f.Parent.Post("/enrolments", api.EnrolmentInput{PupilID: pupilID, SlotID: choirSlot.ID})
+		})
+		assert.Equal(t, 1, countStatuses(responses)[http.StatusConflict])
+	}
+}

@@ -1,15 +1,22 @@
 package activity
 
 import (
+	"errors"
+
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
+	"cabas/internal/apperror"
 	"cabas/internal/database"
 )
 
 // Two locks protect the rules, always taken in this order. A pupil's lock covers the pupil's timetable,
 // so that no two slots overlap. A slot's lock covers its enrolments and waiting list, so that capacity holds.
+
+// lockNotAvailableCode is the SQLSTATE of a failed NOWAIT lock.
+const lockNotAvailableCode = "55P03"
 
 // Actor is who acts on a pupil: one of the pupil's parents, or an administrator.
 type Actor struct {
@@ -63,4 +70,23 @@ func lockPupilSlots(tx *gorm.DB, pupilIDs []uuid.UUID) (slotLock, error) {
 		SELECT slot_id FROM slot_holdings WHERE pupil_id = ANY(@pupilIDs)
 		UNION SELECT slot_id FROM waiting_list_entries WHERE pupil_id = ANY(@pupilIDs)`,
 		database.Args{"pupilIDs": pq.Array(pupilIDs)})
+}
+
+// lockEnrolledPupilsAndSlots locks and returns an activity's pupils, and locks its slots.
+func lockEnrolledPupilsAndSlots(tx *gorm.DB, activityID uuid.UUID) ([]uuid.UUID, slotLock, error) {
+	const idQuery = `SELECT pupil_id FROM enrolments WHERE activity_id = ? AND status = 'active'`
+	if _, err := lockPupils(tx, idQuery, activityID); err != nil {
+		return nil, slotLock{}, err
+	}
+	lock, err := lockActivitySlots(tx, activityID)
+	if err != nil {
+		return nil, lock, err
+	}
+	// A pupil may have enrolled between the two locks. Waiting for that pupil now would break the lock order.
+	pupilIDs, err := database.ScanAll[uuid.UUID](tx.Raw(
+		`SELECT id FROM pupils WHERE id IN (`+idQuery+`) FOR NO KEY UPDATE NOWAIT`, activityID))
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok && pgError.Code == lockNotAvailableCode {
+		err = apperror.Conflict("activity_busy")
+	}
+	return pupilIDs, lock, err
 }

@@ -55,11 +55,7 @@ func Update(db *gorm.DB, activityID uuid.UUID, input api.ActivityInput) (api.Adm
 		if err != nil {
 			return err
 		}
-		pupilIDs, err := lockPupils(tx, `SELECT pupil_id FROM enrolments WHERE activity_id = ? AND status = 'active'`, activityID)
-		if err != nil {
-			return err
-		}
-		lock, err := lockActivitySlots(tx, activityID)
+		pupilIDs, lock, err := lockEnrolledPupilsAndSlots(tx, activityID)
 		if err != nil {
 			return err
 		}

@@ -1,11 +1,9 @@
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
+import { FormMultiSelectInput, FormSelectInput } from "@/components/ui/FormChoiceInputs";
 import { FormTextInput } from "@/components/ui/FormTextInput";
-import { MultiSelectInput } from "@/components/ui/MultiSelectInput";
-import { SelectInput } from "@/components/ui/SelectInput";
-import { useSchoolsQuery, useYearGroupsQuery } from "@/hooks/schools";
+import { useSchoolOptions, useYearGroupOptions } from "@/hooks/schools";
 import { ACTIVITY_CATEGORIES } from "@/theme/activityCategories";
 
 import type { ActivityFormControl } from "./activitySchema";
@@ -20,40 +18,27 @@ export function ActivityDetailFields({
   isNew: boolean;
 }) {
   const { t } = useTranslation();
-  const schools = useSchoolsQuery().data ?? [];
-  const yearGroups = useYearGroupsQuery().data ?? [];
+  const schoolOptions = useSchoolOptions();
+  const yearGroupOptions = useYearGroupOptions();
   return (
     <>
       <FormTextInput control={control} name="name" label={t("adminActivities.form.name")} />
       {isNew && (
-        <Controller
+        <FormSelectInput
           control={control}
           name="schoolId"
-          render={({ field, fieldState }) => (
-            <SelectInput
-              label={t("activities.school")}
-              options={schools.map(({ id, name }) => ({ value: id, label: name }))}
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+          label={t("activities.school")}
+          options={schoolOptions}
         />
       )}
-      <Controller
+      <FormSelectInput
         control={control}
         name="category"
-        render={({ field }) => (
-          <SelectInput
-            label={t("adminActivities.form.category")}
-            options={CATEGORIES.map((value) => ({
-              value,
-              label: t(`adminActivities.categories.${value}`),
-            }))}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label={t("adminActivities.form.category")}
+        options={CATEGORIES.map((value) => ({
+          value,
+          label: t(`adminActivities.categories.${value}`),
+        }))}
       />
       <FormTextInput
         control={control}
@@ -68,19 +53,12 @@ export function ActivityDetailFields({
         hint={isNew ? undefined : t("adminActivities.form.priceHint")}
         inputMode="decimal"
       />
-      <Controller
+      <FormMultiSelectInput
         control={control}
         name="yearGroups"
-        render={({ field, fieldState }) => (
-          <MultiSelectInput
-            label={t("adminActivities.form.yearGroups")}
-            placeholder={t("activities.allYearGroups")}
-            options={yearGroups.map(({ name }) => ({ value: name, label: name }))}
-            values={field.value}
-            errorMessage={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
+        label={t("adminActivities.form.yearGroups")}
+        placeholder={t("activities.allYearGroups")}
+        options={yearGroupOptions}
       />
     </>
   );

@@ -3,15 +3,15 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { FormSwitchInput } from "@/components/ui/FormChoiceInputs";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { FormTextInput } from "@/components/ui/FormTextInput";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSaveActivityMutation } from "@/hooks/adminActivities";
 
 import { ActivityDetailFields } from "./ActivityDetailFields";
 import { activitySchema, type ActivityFormValues } from "./activitySchema";
-import { DateTimeField, SwitchField } from "./fields";
+import { DateTimeField } from "./DateTimeField";
 import { SlotFields } from "./SlotFields";
 
 type ActivityFormProps = {
@@ -51,14 +51,12 @@ export function ActivityForm({ activityId, defaultValues }: ActivityFormProps) {
           label={t("adminActivities.form.endsOn")}
         />
       </View>
-      <RowGroup>
-        <SwitchField
-          control={control}
-          name="hasOpeningTime"
-          title={t("adminActivities.form.hasOpeningTime")}
-          subtitle={t("adminActivities.form.hasOpeningTimeHint")}
-        />
-      </RowGroup>
+      <FormSwitchInput
+        control={control}
+        name="hasOpeningTime"
+        label={t("adminActivities.form.hasOpeningTime")}
+        hint={t("adminActivities.form.hasOpeningTimeHint")}
+      />
       {hasOpeningTime && (
         <View className="flex-row gap-3">
           <DateTimeField
@@ -80,18 +78,16 @@ export function ActivityForm({ activityId, defaultValues }: ActivityFormProps) {
       <SlotFields control={control} />
 
       <SectionHeading title={t("adminActivities.form.changeRules")} />
-      <RowGroup>
-        <SwitchField
-          control={control}
-          name="allowSlotChange"
-          title={t("adminActivities.form.allowSlotChange")}
-        />
-        <SwitchField
-          control={control}
-          name="allowCancel"
-          title={t("adminActivities.form.allowCancel")}
-        />
-      </RowGroup>
+      <FormSwitchInput
+        control={control}
+        name="allowSlotChange"
+        label={t("adminActivities.form.allowSlotChange")}
+      />
+      <FormSwitchInput
+        control={control}
+        name="allowCancel"
+        label={t("adminActivities.form.allowCancel")}
+      />
       <FormTextInput
         control={control}
         name="changeDeadlineDays"

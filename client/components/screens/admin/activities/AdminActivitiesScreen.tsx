@@ -5,15 +5,15 @@ import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { ActivityHeader } from "@/components/cards/ActivityHeader";
-import { ActivitySchoolChips } from "@/components/selectors/ActivitySchoolChips";
 import { Card } from "@/components/ui/Card";
+import { FilterChipRow, SelectChip } from "@/components/ui/FilterChips";
 import { IconButton } from "@/components/ui/IconButton";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useAdminActivitiesQuery } from "@/hooks/adminActivities";
+import { useSchoolOptions } from "@/hooks/schools";
 
 import { SlotOccupancy } from "./SlotOccupancy";
 
@@ -24,6 +24,7 @@ export function AdminActivitiesScreen() {
   const [search, setSearch] = useState("");
   const [schoolId, setSchoolId] = useState<string>();
   const [status, setStatus] = useState<Schema<"ActivityStatus">>("published");
+  const schoolOptions = useSchoolOptions();
   const activitiesQuery = useAdminActivitiesQuery({ schoolId, status, search });
   const openForm = () =>
     router.push({ pathname: "/admin/activities/new", params: schoolId ? { schoolId } : {} });
@@ -44,15 +45,24 @@ export function AdminActivitiesScreen() {
     >
       <View className="gap-3 px-4 pb-3">
         <SearchInput placeholder={t("adminActivities.search")} onSearch={setSearch} />
-        <SegmentedControl<Schema<"ActivityStatus">>
-          options={STATUSES.map((value) => ({
-            value,
-            label: t(`adminActivities.filter.${value}`),
-          }))}
-          value={status}
-          onChange={setStatus}
-        />
-        <ActivitySchoolChips selectedId={schoolId} onSelect={setSchoolId} />
+        <FilterChipRow>
+          <SelectChip
+            label={t("activities.school")}
+            options={schoolOptions}
+            value={schoolId}
+            onChange={setSchoolId}
+          />
+          <SelectChip
+            isRequired
+            label={t("adminActivities.status")}
+            options={STATUSES.map((value) => ({
+              value,
+              label: t(`adminActivities.filter.${value}`),
+            }))}
+            value={status}
+            onChange={(value) => setStatus(value ?? "published")}
+          />
+        </FilterChipRow>
       </View>
       <QueryList
         query={activitiesQuery}

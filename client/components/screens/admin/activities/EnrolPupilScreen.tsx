@@ -13,7 +13,7 @@ import { RadioRow } from "@/components/ui/RadioRow";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
-import { useAdminEnrolMutation } from "@/hooks/adminActivities";
+import { useAdminEnrolMutation, useRosterQuery } from "@/hooks/adminActivities";
 import { useAdminPupilsQuery } from "@/hooks/adminPupils";
 import { showSnackbar } from "@/stores/snackbar";
 import { formatSlot } from "@/utils/activities";
@@ -84,8 +84,16 @@ function PupilSearch({ activity, caption, selectedId, onSelect }: PupilSearchPro
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const pupilsQuery = useAdminPupilsQuery({ search, schoolId: activity.schoolId });
-  const isOtherYearGroup = (yearGroup: string) =>
-    activity.yearGroups.length > 0 && !activity.yearGroups.includes(yearGroup);
+  const roster = useRosterQuery(activity.id).data ?? [];
+
+  function getDisabledReason({ id, yearGroup }: Schema<"AdminPupil">) {
+    if (roster.some((entry) => entry.pupilId === id && entry.status === "enrolled"))
+      return t("adminActivities.enrol.alreadyEnrolled");
+    const isYearGroupAllowed =
+      activity.yearGroups.length === 0 || activity.yearGroups.includes(yearGroup);
+    return isYearGroupAllowed ? undefined : t("adminActivities.enrol.otherYearGroup");
+  }
+
   return (
     <>
       <View className="gap-2 px-4 pb-3">
@@ -99,12 +107,9 @@ function PupilSearch({ activity, caption, selectedId, onSelect }: PupilSearchPro
         renderItem={(pupil) => (
           <RadioRow
             title={pupil.fullName}
-            subtitle={joinDetails(
-              pupil.yearGroup,
-              isOtherYearGroup(pupil.yearGroup) && t("adminActivities.enrol.otherYearGroup"),
-            )}
+            subtitle={joinDetails(pupil.yearGroup, getDisabledReason(pupil))}
             isSelected={pupil.id === selectedId}
-            isDisabled={isOtherYearGroup(pupil.yearGroup)}
+            isDisabled={!!getDisabledReason(pupil)}
             onSelect={() => onSelect(pupil)}
           />
         )}

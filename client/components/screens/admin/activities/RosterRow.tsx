@@ -46,7 +46,7 @@ export function RosterRow({ entry }: RosterRowProps) {
 }
 
 function RemoveButton({ entry, onPress }: RosterRowProps & { onPress(): void }) {
-  const accessibilityLabel = t("common.removeItem", { name: entry.pupilName });
+  const accessibilityLabel = t("adminActivities.remove.title", { name: entry.pupilName });
   return (
     <IconButton
       isPlain
@@ -62,7 +62,7 @@ function WaitingListRemoval({ entry }: RosterRowProps) {
 
   async function confirmRemoval() {
     const isConfirmed = await requestConfirmation({
-      title: t("common.removeItem", { name: entry.pupilName }),
+      title: t("adminActivities.remove.title", { name: entry.pupilName }),
       message: t("adminActivities.remove.waitingMessage"),
       confirmLabel: t("common.remove"),
       isDestructive: true,
@@ -86,7 +86,7 @@ function EnrolmentRemoval({ entry }: RosterRowProps) {
     <>
       <RemoveButton entry={entry} onPress={() => setIsOpen(true)} />
       <Sheet
-        title={t("common.removeItem", { name: entry.pupilName })}
+        title={t("adminActivities.remove.title", { name: entry.pupilName })}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
       >

@@ -1,17 +1,17 @@
-import { Controller, useFieldArray } from "react-hook-form";
+import { useFieldArray } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { FormMultiSelectInput } from "@/components/ui/FormChoiceInputs";
 import { FormTextInput } from "@/components/ui/FormTextInput";
 import { IconButton } from "@/components/ui/IconButton";
-import { MultiSelectInput } from "@/components/ui/MultiSelectInput";
 import { capitalizeText, formatWeekday, WEEKDAYS } from "@/utils/activities";
 
 import { NEW_SLOT, type ActivityFormControl } from "./activitySchema";
-import { DateTimeField } from "./fields";
+import { DateTimeField } from "./DateTimeField";
 
 export function SlotFields({ control }: { control: ActivityFormControl }) {
   const { t } = useTranslation();
@@ -55,21 +55,14 @@ function SlotCard({ control, index, onRemove }: SlotCardProps) {
             />
           )}
         </View>
-        <Controller
+        <FormMultiSelectInput
           control={control}
           name={`slots.${index}.weekdays`}
-          render={({ field, fieldState }) => (
-            <MultiSelectInput
-              label={t("adminActivities.form.weekdays")}
-              options={WEEKDAYS.map((value) => ({
-                value,
-                label: capitalizeText(formatWeekday(value, "long")),
-              }))}
-              values={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+          label={t("adminActivities.form.weekdays")}
+          options={WEEKDAYS.map((value) => ({
+            value,
+            label: capitalizeText(formatWeekday(value, "long")),
+          }))}
         />
         <View className="flex-row gap-3">
           <DateTimeField

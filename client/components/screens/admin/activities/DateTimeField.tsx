@@ -2,21 +2,18 @@ import { useController, type FieldPathByValue } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/ui/DateTimeInput";
-import { SwitchRow } from "@/components/ui/SwitchRow";
 
 import type { ActivityFormControl, ActivityFormValues } from "./activitySchema";
 
-type FieldProps<Value> = {
+type DateTimeFieldProps = {
   control: ActivityFormControl;
-  name: FieldPathByValue<ActivityFormValues, Value>;
+  name: FieldPathByValue<ActivityFormValues, string>;
+  mode: "date" | "time";
+  label: string;
 };
 
 /** Takes an equal share of a row. */
-export function DateTimeField({
-  control,
-  name,
-  ...props
-}: FieldProps<string> & { mode: "date" | "time"; label: string }) {
+export function DateTimeField({ control, name, ...props }: DateTimeFieldProps) {
   const { field, fieldState } = useController({ control, name });
   return (
     <View className="flex-1">
@@ -28,13 +25,4 @@ export function DateTimeField({
       />
     </View>
   );
-}
-
-export function SwitchField({
-  control,
-  name,
-  ...props
-}: FieldProps<boolean> & { title: string; subtitle?: string }) {
-  const { field } = useController({ control, name });
-  return <SwitchRow {...props} value={field.value} onChange={field.onChange} />;
 }
