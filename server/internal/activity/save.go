@@ -11,6 +11,7 @@ import (
 	"cabas/internal/apperror"
 	"cabas/internal/database"
 	"cabas/internal/i18n"
+	"cabas/internal/school"
 )
 
 // Dates outside these years are typing errors.
@@ -98,14 +99,8 @@ func buildColumns(tx *gorm.DB, input api.ActivityInput) (map[string]any, error) 
 	case input.EnrolmentOpensAt != nil && (input.EnrolmentOpensAt.Year() < minYear || input.EnrolmentOpensAt.Year() > maxYear):
 		return nil, apperror.InvalidField("enrolmentOpensAt", "invalid")
 	}
-	yearGroups := append(pq.StringArray{}, input.YearGroups...)
-	areYearGroupsKnown, err := database.ScanOne[bool](tx.Raw(
-		`SELECT CAST(? AS text[]) <@ array_agg(name) FROM year_groups`, yearGroups))
-	if err != nil {
+	if err := school.LockYearGroups(tx, input.YearGroups); err != nil {
 		return nil, err
-	}
-	if !areYearGroupsKnown {
-		return nil, apperror.InvalidField("yearGroups", "unknown")
 	}
 	category := api.ActivityCategoryOther
 	if input.Category != nil {
@@ -121,7 +116,7 @@ func buildColumns(tx *gorm.DB, input api.ActivityInput) (map[string]any, error) 
 		"allow_cancel":         input.AllowCancel,
 		"starts_on":            input.StartsOn,
 		"ends_on":              input.EndsOn,
-		"year_groups":          yearGroups,
+		"year_groups":          append(pq.StringArray{}, input.YearGroups...),
 		"enrolment_opens_at":   input.EnrolmentOpensAt,
 	}, nil
 }
