@@ -19,9 +19,10 @@ func (f *Fixture) GetAdminActor() order.Actor { return order.NewAccountActor(f.A
 func (f *Fixture) PlaceShippedOrder(lines ...api.CartLine) api.Order {
 	f.T.Helper()
 	placed := f.Parent.PlaceOrder(lines...)
-	// The shipment notice must not arrive after the mail that a test goes on to read.
+	// This order's mail must not arrive after the mail that a test goes on to read.
 	f.WaitForJobs()
 	f.ShipLines(placed.ID, placed.Lines...)
+	f.WaitForJobs()
 	return f.Parent.GetOrder(placed.ID)
 }
 

@@ -55,7 +55,8 @@ func (s *seeder) seedProblem() error {
 
 // seedFinishedRefund returns Lucía's skirt, and leaves the polo of the same order returnable.
 func (s *seeder) seedFinishedRefund() error {
-	lineID, err := s.findLineID("Lucía Ferrer", "Tartan skirt")
+	lineID, err := database.ScanOne[uuid.UUID](s.tx.Raw(
+		`SELECT id FROM order_lines WHERE pupil_id = ? AND name = 'Tartan skirt'`, s.pupils["Lucía Ferrer"]))
 	if err != nil {
 		return err
 	}
@@ -76,14 +77,10 @@ func (s *seeder) seedFinishedRefund() error {
 func (s *seeder) deliverToMonteverdeFamily(familyIndex int, productName, variant string) (parentID, lineID uuid.UUID, err error) {
 	other := describeOtherFamily(familyIndex * len(schoolNames))
 	lines := []api.CartLine{s.newLine(other.pupilName, productName, variant, 1)}
-	if _, err := s.placeOrder(pastOrder{other.parentLocalPart, 8 + familyIndex, api.OrderStatusDelivered, lines}); err != nil {
+	orderID, err := s.placeOrder(pastOrder{other.parentLocalPart, 8 + familyIndex, api.OrderStatusDelivered, lines})
+	if err != nil {
 		return uuid.Nil, uuid.Nil, err
 	}
-	lineID, err = s.findLineID(other.pupilName, productName)
+	lineID, err = database.ScanOne[uuid.UUID](s.tx.Raw(`SELECT id FROM order_lines WHERE order_id = ?`, orderID))
 	return s.accounts[other.parentLocalPart], lineID, err
-}
-
-func (s *seeder) findLineID(pupilName, productName string) (uuid.UUID, error) {
-	return database.ScanOne[uuid.UUID](s.tx.Raw(
-		`SELECT id FROM order_lines WHERE pupil_id = ? AND name = ?`, s.pupils[pupilName], productName))
 }

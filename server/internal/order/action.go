@@ -36,7 +36,7 @@ func RecordAction(tx *gorm.DB, locked Locked, actor Actor, kind api.OrderActionK
 	if err != nil {
 		return err
 	}
-	if err := realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin/orders", "/admin/returns"); err != nil {
+	if err := realtime.PublishToAdmins(tx, "/admin/orders", "/admin/returns"); err != nil {
 		return err
 	}
 	return realtime.Publish(tx, realtime.ToAccounts(locked.ParentID), "/orders", "/returns")

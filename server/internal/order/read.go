@@ -35,14 +35,6 @@ func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (databas
 	return database.ScanPage(query, params.Limit, func(summary api.OrderSummary) uuid.UUID { return summary.ID })
 }
 
-// Get returns one of a parent's orders with its lines and timeline.
-func Get(db *gorm.DB, parentID, orderID uuid.UUID) (api.Order, error) {
-	if err := RequireBuyer(db, parentID, orderID); err != nil {
-		return api.Order{}, err
-	}
-	return GetByID(db, orderID)
-}
-
 // RequireBuyer returns apperror.ErrNotFound unless the parent bought the order.
 func RequireBuyer(db *gorm.DB, parentID, orderID uuid.UUID) error {
 	_, err := database.ScanOne[uuid.UUID](db.Raw(`SELECT id FROM orders WHERE id = ? AND parent_id = ?`, orderID, parentID))

@@ -138,3 +138,11 @@ func TestReturnsArePrivateToTheBuyer(t *testing.T) {
 	f.OtherParent.Post(path+"/withdrawal", nil).RequireError(http.StatusNotFound, "not_found")
 	assert.Empty(t, f.ListMail(f.OtherParent.Email))
 }
+
+func TestDropOffConfirmationNamesTheShopAndTheReference(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	request := requestPoloReturn(f, api.ReturnMethodShop)
+
+	assert.Contains(t, f.GetLastMail(f.Parent.Email).Text, "Take it to the Monteverde shop and give the reference "+request.Number)
+}

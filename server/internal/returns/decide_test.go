@@ -162,6 +162,18 @@ func TestReceivedRequestCannotBeWithdrawn(t *testing.T) {
 	f.Parent.Post("/returns/"+request.ID.String()+"/withdrawal", nil).RequireError(http.StatusConflict, "return_status_changed")
 }
 
+func TestShopReceiptNamesTheSizeThatCameBack(t *testing.T) {
+	f := apptest.NewFixture(t)
+	line := deliverPolos(f, 1)
+	input := apptest.NewReturnInput(line, api.ReturnMethodShop)
+	input.Kind, input.NewVariant = api.ReturnKindExchange, "M"
+
+	item, err := receiveAtShop(f, f.School.ID, f.Parent.RequestReturn(input).ID, returns.DispositionRestock)
+
+	require.NoError(t, err)
+	assert.Equal(t, returns.ReceivedItem{ProductID: line.ProductID, Variant: "S", Qty: 1}, item)
+}
+
 func TestForwardingMailsTheSupplier(t *testing.T) {
 	f := apptest.NewFixture(t)
 	request := requestPoloReturn(f, api.ReturnMethodShop)

@@ -95,3 +95,15 @@ func TestUnansweredReturnIsFlaggedAfter7DaysUntilTheSupplierAnswers(t *testing.T
 	f.SubmitSupplierForm(url.Values{"action": {"approve"}}).RequireSuccess()
 	assert.False(t, f.HasOpenAlert(returns.AlertOverdue))
 }
+
+func TestReturnPageIsInTheSuppliersLanguage(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Exec(`UPDATE suppliers SET language = 'es'`)
+	input := apptest.NewReturnInput(deliverPolos(f, 1), api.ReturnMethodPickup)
+	input.Kind, input.NewVariant = api.ReturnKindExchange, "M"
+	f.Parent.RequestReturn(input)
+
+	page := f.NewClient().Get(f.GetLastMail(f.Supplier.NoticeEmail).GetLinkPath()).RequireSuccess()
+
+	assert.Contains(t, string(page.Body), "Cambio por la talla M")
+}

@@ -239,6 +239,9 @@ tr > :first-child {
   }
 }
 @media print {
+  :root {
+    color-scheme: light;
+  }
   body {
     max-width: none;
     background: none;

@@ -46,6 +46,11 @@ export function NextStepCard({ request }: { request: Schema<"ReturnRequest"> }) 
     amount: formatPrice(request.refundCents),
   };
   const isParentsTurn = step === "dropOff" || step === "sendParcel" || step === "awaitPickup";
+  const returnAddress =
+    step === "sendParcel" && isHandledBySupplier && request.supplierReturnAddress;
+  // The school answers for a return that it handles, and for a supplier that gave no address.
+  const isSchoolTheContact =
+    request.handler === "admin" || (step === "sendParcel" && !returnAddress);
   const copyableValues = [
     {
       label: t("returns.reference"),
@@ -55,12 +60,12 @@ export function NextStepCard({ request }: { request: Schema<"ReturnRequest"> }) 
     {
       label: t("returns.sendTo"),
       copyLabel: t("returns.copyAddress"),
-      value: step === "sendParcel" && isHandledBySupplier && request.supplierReturnAddress,
+      value: returnAddress,
     },
     {
       label: t("returns.schoolPhone"),
       copyLabel: t("returns.copyPhone"),
-      value: isParentsTurn && request.handler === "admin" && request.schoolPhone,
+      value: isParentsTurn && isSchoolTheContact && request.schoolPhone,
     },
   ];
   return (
