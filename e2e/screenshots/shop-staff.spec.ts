@@ -54,10 +54,15 @@ test("counter sale", async ({ page, openApp, capture, t }) => {
 });
 
 test("past sales", async ({ page, openApp, capture, t }) => {
-  await openApp("shop", "/staff/sales");
-  await getButton(page, "Grey trousers").waitFor();
+  await openApp("shop", "/staff");
+  await getSizeTile(page, "Short-sleeve polo · 10").waitFor();
+  // The stock's images load lazily, and never would once their tab is hidden.
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+  await page.getByRole("tab", { name: t("common.tabs.counterSale") }).click();
+  await getButton(page, t("counterSale.sales.title")).click();
+  await getButton(page, "polo, Grey trousers").waitFor();
   await capture("counter-sales");
-  await getButton(page, "Grey trousers").click();
+  await getButton(page, "polo, Grey trousers").click();
   await getButton(page, `${t("counterSale.return.title")}: Short-sleeve polo`).click();
   await capture("counter-sale-refund");
   await page.getByRole("tab", { name: t("counterSale.return.swap.label") }).click();
@@ -66,4 +71,20 @@ test("past sales", async ({ page, openApp, capture, t }) => {
   await getButton(page, t("counterSale.return.swap.submit")).click();
   await getText(page, t("counterSale.detail.returns")).waitFor();
   await capture("counter-sale-detail");
+});
+
+test("returns inbox", async ({ page, openApp, capture, t }) => {
+  await openApp("shop", "/staff/returns");
+  const getAction = (key) => getButton(page, `${t(`staffReturns.${key}.action`)}: `).last();
+  await getAction("receive").waitFor();
+  await capture("returns-inbox");
+  await getAction("reject").click();
+  await capture("returns-inbox-reject");
+  await closeSheet(page, t);
+  await getAction("receive").click();
+  await capture("returns-inbox-receive");
+  await getButton(page, t("staffReturns.receive.submit")).click();
+  await page.getByRole("tab", { name: t("staffReturns.state.closed") }).click();
+  await getText(page, t("staffReturns.disposition.restock.done")).waitFor();
+  await capture("returns-inbox-finished");
 });

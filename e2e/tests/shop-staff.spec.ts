@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "../support/fixtures";
+import { fillReturnForm, findPoloOrder } from "../support/orders";
 import { findStockItem, getSizeTile, scanBarcode } from "../support/shopStaff";
 import { getButton, getText } from "../support/steps";
 
@@ -78,4 +79,32 @@ test("a sale whose response was lost deducts once, even after a restart", async 
 
   await expect(getText(page, "recorded: €24.95 in cash")).toBeVisible();
   expect((await findStockItem(staffApi, "TN-TROUSERS-12")).onHand).toBe(6);
+});
+
+test("a parent's drop-off is received at the shop, restocked and refunded", async ({
+  page,
+  browser,
+  server,
+  openApp,
+  t,
+}) => {
+  const order = await findPoloOrder(await server.signIn("parent"));
+  const line = order.lines.find(({ name }) => name === "Short-sleeve polo");
+  const parentPage = await browser.newPage();
+  const formPath = `/returns/new?orderId=${order.id}&lineId=${line.id}`;
+  await openApp("parent", formPath, parentPage);
+  const staffApi = await openApp("shop", "/staff/returns");
+  const { onHand } = await findStockItem(staffApi, "TN-POLO-8");
+  await fillReturnForm(parentPage, t, "tooSmall", "shop");
+  await getButton(parentPage, "Request return").click();
+
+  await page.getByRole("searchbox").fill("lucia");
+  await getText(page, "Lucía Ferrer").waitFor();
+  await expect(getButton(page, /^Received: /)).toHaveCount(1);
+  await getButton(page, /^Received: /).click();
+  await getButton(page, "Mark as received").click();
+
+  await expect(getText(parentPage, "€16.50 refunded")).toBeVisible();
+  expect((await findStockItem(staffApi, "TN-POLO-8")).onHand).toBe(onHand + 1);
+  await parentPage.close();
 });
