@@ -41,7 +41,7 @@ const en = {
     additionExample: "Delivery note number",
     removalExample: "Damaged, lost, miscounted…",
     submit: "Save change",
-    saved: "{{name}}: {{onHand}} on hand",
+    saved: "Saved. {{name}} now has {{onHand}} on hand.",
   },
   history: {
     title: "Stock history",
@@ -126,7 +126,7 @@ const es: typeof en = {
     additionExample: "Número de albarán",
     removalExample: "Defecto, pérdida, recuento…",
     submit: "Guardar el cambio",
-    saved: "{{name}}: {{onHand}} en tienda",
+    saved: "Guardado. {{name}} tiene ahora {{onHand}} en tienda.",
   },
   history: {
     title: "Movimientos",

@@ -46,7 +46,7 @@ export function Viewfinder({ onBarcode }: { onBarcode(barcode: string): void }) 
     );
   }
   return (
-    <View className="h-44 overflow-hidden rounded-2xl bg-neutral-900">
+    <View className="h-44 overflow-hidden rounded-2xl border border-border bg-neutral-900">
       {state === "granted" && isFocused && (
         <barcodeScanner.Preview
           isTorchOn={isTorchOn}
