@@ -101,7 +101,7 @@ const es: typeof en = {
     rows: {
       schools: { title: "Colegios", subtitle: "Contacto y tiendas" },
       yearGroups: { title: "Niveles", subtitle: "Nombres y orden" },
-      suppliers: { title: "Proveedores", subtitle: "Correo de pedidos y devoluciones" },
+      suppliers: { title: "Proveedores", subtitle: "Pedidos y devoluciones" },
       staff: { title: "Personal", subtitle: "Tiendas y administración" },
       imports: { title: "Importaciones", subtitle: "Familias, productos y listas" },
       rollover: { title: "Próximo curso", subtitle: "Prepáralo y pasa de curso" },

@@ -20,12 +20,12 @@ func getLinkPath(f *apptest.Fixture, parentID uuid.UUID) string {
 	return getPupilPath(f) + "/parents/" + parentID.String()
 }
 
-func createPupil(f *apptest.Fixture, input api.PupilInput) api.Pupil {
+func createPupil(f *apptest.Fixture, input api.PupilInput) {
 	if input.SchoolID == uuid.Nil {
 		input.SchoolID = f.School.ID
 	}
 	input.YearGroup, input.ParentIDs = "ESO 1", []uuid.UUID{}
-	return apptest.Decode[api.Pupil](f.Admin.Post("/admin/pupils", input))
+	f.Admin.Post("/admin/pupils", input).RequireSuccess()
 }
 
 func listPupilNames(f *apptest.Fixture, query string) []string {

@@ -11,7 +11,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useAddBookListEntryMutation, useBookListEntriesQuery } from "@/hooks/adminBookLists";
 import { useAdminProductsQuery } from "@/hooks/adminProducts";
 import { playTapHaptic } from "@/utils/feedback";
-import { formatPrice, joinDetails } from "@/utils/format";
+import { formatPrice } from "@/utils/format";
 import { navigateBack } from "@/utils/navigation";
 
 import { ProductThumbnail } from "../catalogue/ProductThumbnail";
@@ -74,7 +74,7 @@ function BookOption({ book, listKey, isListed }: BookOptionProps) {
     <PickRow
       leading={<ProductThumbnail product={book} />}
       title={book.name}
-      subtitle={joinDetails(formatPrice(book.priceCents), book.sku)}
+      subtitle={book.sku ?? formatPrice(book.priceCents)}
       isPicked={isListed || addEntry.isSuccess}
       pickedLabel={t("adminCatalogue.bookList.listed")}
       action={{

@@ -7,7 +7,7 @@ export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
     <View accessible className="flex-row gap-4 px-3.5 py-3">
       <AppText className="max-w-[45%] text-foreground-muted">{label}</AppText>
-      <AppText selectable className="flex-1 text-right">
+      <AppText selectable className="min-w-0 flex-1 text-right">
         {value}
       </AppText>
     </View>
