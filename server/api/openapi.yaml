@@ -1007,6 +1007,409 @@ paths:
                     $ref: "#/components/schemas/NextCursor"
         default:
           $ref: "#/components/responses/Error"
+  /admin/orders:
+    get:
+      tags:
+        - admin-orders
+      operationId: listAdminOrders
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: status
+          in: query
+          schema:
+            $ref: "#/components/schemas/OrderStatus"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Orders, newest first. `search` matches the number, payment
+            reference, buyer or a pupil.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/AdminOrderSummary"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/orders/{id}:
+    get:
+      tags:
+        - admin-orders
+      operationId: getAdminOrder
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: Any order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminOrder"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/orders/{id}/shipment:
+    post:
+      tags:
+        - admin-orders
+      operationId: shipAdminOrderLines
+      summary: Marks lines shipped on behalf of their supplier
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AdminShipmentInput"
+      responses:
+        "204":
+          description: The lines are shipped.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/orders/{id}/delivery:
+    post:
+      tags:
+        - admin-orders
+      operationId: deliverAdminOrderLines
+      summary: Marks shipped lines delivered
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AdminLinesInput"
+      responses:
+        "204":
+          description: The lines are delivered.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/orders/{id}/cancellation:
+    post:
+      tags:
+        - admin-orders
+      operationId: cancelAdminOrderLines
+      summary: Cancels and refunds lines that are not delivered
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AdminLinesInput"
+      responses:
+        "204":
+          description: The lines are cancelled.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/supplier-notices/{id}/resend:
+    post:
+      tags:
+        - admin-orders
+      operationId: resendSupplierNotice
+      summary: Mails a notice again, to the supplier's current address
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The mail is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/licences/{id}/replacement:
+    post:
+      tags:
+        - admin-orders
+      operationId: replaceLicenceCode
+      summary: Voids a faulty code and assigns a free one
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "204":
+          description: The code is replaced or pending.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/order-problems/{id}/decision:
+    post:
+      tags:
+        - admin-orders
+      operationId: decideOrderProblem
+      summary: Closes a reported problem
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProblemDecisionInput"
+      responses:
+        "204":
+          description: The problem is closed.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/returns:
+    get:
+      tags:
+        - admin-orders
+      operationId: listAdminReturns
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Search"
+        - name: isClosed
+          in: query
+          description: Lists the closed requests in place of the open ones.
+          x-go-type-skip-optional-pointer: true
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Return requests, newest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/ReturnRequest"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/returns/{id}/decision:
+    post:
+      tags:
+        - admin-orders
+      operationId: decideReturn
+      summary: Moves a return request on, whoever handles it
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReturnDecisionInput"
+      responses:
+        "204":
+          description: The request has its new status.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/alerts:
+    get:
+      tags:
+        - admin-overview
+      operationId: listAlerts
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: The open alerts, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AlertPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/setup-progress:
+    get:
+      tags:
+        - admin-overview
+      operationId: getSetupProgress
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: Which of the first steps are done.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupProgress"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/reports/sales:
+    get:
+      tags:
+        - admin-overview
+      operationId: getSalesReport
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: The last 14 days, oldest first.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/SalesDay"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/reports/book-completion:
+    get:
+      tags:
+        - admin-overview
+      operationId: getBookCompletionReport
+      x-roles:
+        - admin
+      responses:
+        "200":
+          description: Every school, by name.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - items
+                  - nextCursor
+                properties:
+                  items:
+                    type: array
+                    items:
+                      $ref: "#/components/schemas/SchoolBookCompletion"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/accounting-export:
+    get:
+      tags:
+        - admin-overview
+      operationId: exportAccounting
+      x-roles:
+        - admin
+      parameters:
+        - name: from
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+        - name: to
+          in: query
+          required: true
+          description: Inclusive.
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: A workbook with one row for each line sold or refunded, online or
+            at a counter.
+          content:
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/payments/{id}:
+    get:
+      tags:
+        - admin-payments
+      operationId: getAdminPayment
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      responses:
+        "200":
+          description: Any payment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AdminPayment"
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/payments/{id}/decision:
+    post:
+      tags:
+        - admin-payments
+      operationId: decidePayment
+      summary: Resolves a pending payment
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PaymentDecisionInput"
+      responses:
+        "204":
+          description: The decision is applied.
+        default:
+          $ref: "#/components/responses/Error"
+  /admin/refunds/{id}/decision:
+    post:
+      tags:
+        - admin-payments
+      operationId: decideRefund
+      summary: Resolves a refused or unknown refund
+      x-roles:
+        - admin
+      parameters:
+        - $ref: "#/components/parameters/PathId"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefundDecisionInput"
+      responses:
+        "204":
+          description: The decision is applied.
+        default:
+          $ref: "#/components/responses/Error"
   /admin/parents:
     get:
       tags:
@@ -4423,6 +4826,444 @@ components:
           type: integer
         pendingCount:
           type: integer
+    AdminOrderSummary:
+      type: object
+      required:
+        - id
+        - number
+        - status
+        - totalCents
+        - createdAt
+        - buyerName
+        - pupilNames
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: string
+        status:
+          $ref: "#/components/schemas/OrderStatus"
+        totalCents:
+          type: integer
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        buyerName:
+          type: string
+        pupilNames:
+          type: array
+          items:
+            type: string
+    AdminOrder:
+      type: object
+      required:
+        - order
+        - buyer
+        - paymentId
+        - hasUnresolvedRefund
+        - notices
+        - licences
+        - actions
+      properties:
+        order:
+          $ref: "#/components/schemas/Order"
+        buyer:
+          $ref: "#/components/schemas/AdminBuyer"
+        paymentId:
+          $ref: "#/components/schemas/Id"
+        hasUnresolvedRefund:
+          type: boolean
+        notices:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminNotice"
+        licences:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminLicence"
+        actions:
+          type: array
+          items:
+            $ref: "#/components/schemas/OrderAction"
+    AdminBuyer:
+      type: object
+      required:
+        - id
+        - fullName
+        - email
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        fullName:
+          type: string
+        email:
+          type: string
+        phone:
+          type: string
+    AdminNoticeKind:
+      type: string
+      enum:
+        - shipment
+        - cancellation
+        - return_approval
+        - return_receipt
+        - return_forwarded
+        - return_closed
+    AdminNotice:
+      type: object
+      required:
+        - id
+        - number
+        - kind
+        - supplierId
+        - supplierName
+        - noticeEmail
+        - hasFailed
+        - isOverdue
+        - canResend
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        number:
+          type: integer
+        kind:
+          $ref: "#/components/schemas/AdminNoticeKind"
+        supplierId:
+          $ref: "#/components/schemas/Id"
+        supplierName:
+          type: string
+        noticeEmail:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+          description: Absent while a mail is due.
+        hasFailed:
+          type: boolean
+        isOverdue:
+          type: boolean
+        canResend:
+          type: boolean
+          description: False once what the notice asks for is done or called off.
+    AdminLicence:
+      description: One book unit that is not voided. The code itself stays with the family.
+      type: object
+      required:
+        - id
+        - orderLineId
+        - canReplace
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        orderLineId:
+          $ref: "#/components/schemas/Id"
+        codeSuffix:
+          type: string
+          description: The last characters of the code; absent while it is pending.
+        viewedAt:
+          $ref: "#/components/schemas/Instant"
+        canReplace:
+          type: boolean
+    AdminLinesInput:
+      type: object
+      required:
+        - lineIds
+      properties:
+        lineIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/Id"
+    AdminShipmentInput:
+      type: object
+      required:
+        - lineIds
+        - tracking
+      properties:
+        lineIds:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/Id"
+        tracking:
+          type: string
+          maxLength: 200
+    ProblemDecision:
+      type: string
+      enum:
+        - refund
+        - resend
+        - decline
+    ProblemDecisionInput:
+      description: Declining needs a reply.
+      type: object
+      required:
+        - decision
+      properties:
+        decision:
+          $ref: "#/components/schemas/ProblemDecision"
+        reply:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+    ReturnDecision:
+      type: string
+      enum:
+        - approve
+        - reject
+        - receive
+        - refund_held
+    ReturnDecisionInput:
+      description: The reply is the instructions of an approval, or the reason that a
+        rejection needs.
+      type: object
+      required:
+        - decision
+      properties:
+        decision:
+          $ref: "#/components/schemas/ReturnDecision"
+        reply:
+          type: string
+          maxLength: 500
+          x-go-type-skip-optional-pointer: true
+    AlertKind:
+      type: string
+      enum:
+        - licences_pending
+        - notice_failed
+        - shipment_overdue
+        - payment_unresolved
+        - refund_unresolved
+        - problem_reported
+        - return_awaiting_admin
+        - return_overdue
+    Alert:
+      description: It is resolved on its order, on its payment or, with neither, on
+        the product `subjectId`.
+      type: object
+      required:
+        - id
+        - kind
+        - subjectId
+        - title
+        - body
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        kind:
+          $ref: "#/components/schemas/AlertKind"
+        subjectId:
+          $ref: "#/components/schemas/Id"
+        orderId:
+          $ref: "#/components/schemas/Id"
+        paymentId:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        body:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    AlertPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Alert"
+        nextCursor:
+          $ref: "#/components/schemas/NextCursor"
+        totalCount:
+          type: integer
+    SetupProgress:
+      type: object
+      required:
+        - hasSchool
+        - hasSupplier
+        - hasProduct
+        - hasBookList
+        - hasPupil
+        - hasInvitedParent
+      properties:
+        hasSchool:
+          type: boolean
+        hasSupplier:
+          type: boolean
+        hasProduct:
+          type: boolean
+        hasBookList:
+          type: boolean
+        hasPupil:
+          type: boolean
+        hasInvitedParent:
+          type: boolean
+    SalesDay:
+      description: Amounts include VAT, before refunds.
+      type: object
+      required:
+        - date
+        - onlineCents
+        - orderCount
+        - counterCents
+        - counterSaleCount
+      properties:
+        date:
+          type: string
+          format: date
+        onlineCents:
+          type: integer
+        orderCount:
+          type: integer
+        counterCents:
+          type: integer
+        counterSaleCount:
+          type: integer
+    SchoolBookCompletion:
+      type: object
+      required:
+        - schoolId
+        - schoolName
+        - pupilCount
+        - completeCount
+      properties:
+        schoolId:
+          $ref: "#/components/schemas/Id"
+        schoolName:
+          type: string
+        pupilCount:
+          type: integer
+          description: Current pupils whose list has a required book.
+        completeCount:
+          type: integer
+          description: Those of them with every required book ordered or owned.
+    AdminPaymentStatus:
+      type: string
+      enum:
+        - pending
+        - approved
+        - declined
+        - cancelled
+        - expired
+    AdminPayment:
+      type: object
+      required:
+        - id
+        - paymentRef
+        - amountCents
+        - status
+        - createdAt
+        - buyer
+        - refunds
+        - actions
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        paymentRef:
+          type: string
+        amountCents:
+          type: integer
+        status:
+          $ref: "#/components/schemas/AdminPaymentStatus"
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+        buyer:
+          $ref: "#/components/schemas/AdminBuyer"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        orderId:
+          $ref: "#/components/schemas/Id"
+        orderNumber:
+          type: string
+        refunds:
+          type: array
+          items:
+            $ref: "#/components/schemas/AdminRefund"
+        actions:
+          type: array
+          items:
+            $ref: "#/components/schemas/PaymentAction"
+    AdminRefundStatus:
+      type: string
+      enum:
+        - queued
+        - submitting
+        - unknown
+        - refused
+        - refunded
+    AdminRefund:
+      type: object
+      required:
+        - id
+        - amountCents
+        - status
+        - refusalCode
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+          description: The item; absent for a payment that has no order.
+        amountCents:
+          type: integer
+        status:
+          $ref: "#/components/schemas/AdminRefundStatus"
+        refusalCode:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    PaymentActionKind:
+      type: string
+      enum:
+        - requery
+        - mark_paid
+        - mark_not_paid
+        - mark_refunded
+        - retry_refund
+    PaymentAction:
+      type: object
+      required:
+        - kind
+        - actorName
+        - createdAt
+      properties:
+        kind:
+          $ref: "#/components/schemas/PaymentActionKind"
+        actorName:
+          type: string
+        createdAt:
+          $ref: "#/components/schemas/Instant"
+    PaymentDecision:
+      type: string
+      enum:
+        - requery
+        - mark_paid
+        - mark_not_paid
+    PaymentDecisionInput:
+      type: object
+      required:
+        - decision
+      properties:
+        decision:
+          $ref: "#/components/schemas/PaymentDecision"
+    RefundDecision:
+      type: string
+      enum:
+        - mark_refunded
+        - retry
+    RefundDecisionInput:
+      type: object
+      required:
+        - decision
+      properties:
+        decision:
+          $ref: "#/components/schemas/RefundDecision"
     ParentInput:
       type: object
       required:
@@ -5279,6 +6120,7 @@ components:
         - return_rejected
         - return_withdrawn
         - licence_replaced
+        - notice_resent
     OrderAction:
       description: One entry of the record of who did what to an order.
       type: object

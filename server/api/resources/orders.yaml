@@ -226,6 +226,7 @@ components:
         - return_rejected
         - return_withdrawn
         - licence_replaced
+        - notice_resent
     OrderAction:
       description: One entry of the record of who did what to an order.
       type: object

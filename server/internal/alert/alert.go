@@ -64,6 +64,7 @@ func Resolve(tx *gorm.DB, kind Kind, subjectID uuid.UUID) error {
 	return publishChange(tx)
 }
 
+// publishChange includes the orders, which show the alerts of their notices and refunds.
 func publishChange(tx *gorm.DB) error {
-	return realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin/alerts")
+	return realtime.PublishToAdmins(tx, "/admin/alerts", "/admin/orders")
 }

@@ -28,7 +28,7 @@ func sendMail(db *gorm.DB, sender mail.Sender, args mailArgs) error {
 	row, err := database.ScanOne[struct {
 		Email    string
 		Language i18n.Language
-		Kind     string
+		Kind     Kind
 		Params   i18n.Params `gorm:"serializer:json"`
 	}](db.Raw(`
 		SELECT accounts.email, accounts.language, alerts.kind, alerts.params
@@ -36,11 +36,12 @@ func sendMail(db *gorm.DB, sender mail.Sender, args mailArgs) error {
 	if err != nil {
 		return err
 	}
+	title, body := translateTexts(row.Kind, row.Params, row.Language)
 	return sender.Send(db.Statement.Context, mail.Message{
 		To:         row.Email,
 		Language:   row.Language,
-		Subject:    row.Language.Translate("alert."+row.Kind+".title", row.Params),
-		Paragraphs: []string{row.Language.Translate("alert."+row.Kind+".body", row.Params)},
+		Subject:    title,
+		Paragraphs: []string{body},
 		Footnote:   row.Language.Translate("mail.alert_footnote", nil),
 	})
 }

@@ -14,6 +14,7 @@ import (
 	"cabas/internal/notification"
 	"cabas/internal/order"
 	"cabas/internal/payment"
+	"cabas/internal/realtime"
 )
 
 // ErrAmountMismatch means that the gateway approved an amount other than the payment's. The payment keeps
@@ -54,6 +55,9 @@ func updatePayment(db *gorm.DB, paymentRef string, change func(tx *gorm.DB, curr
 		}
 		if previous.Status != current.Status {
 			if err := alert.Resolve(tx, alert.KindPaymentUnresolved, current.ID); err != nil {
+				return err
+			}
+			if err := realtime.PublishToAdmins(tx, "/admin/orders", "/admin/payments"); err != nil {
 				return err
 			}
 		}

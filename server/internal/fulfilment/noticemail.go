@@ -14,6 +14,7 @@ import (
 	"cabas/internal/linktoken"
 	"cabas/internal/mail"
 	"cabas/internal/order"
+	"cabas/internal/realtime"
 )
 
 type mailNoticeArgs struct {
@@ -116,6 +117,9 @@ func recordNoticeSent(db *gorm.DB, notice Notice, token string) error {
 			WHERE id = @id AND (NOT @hasLink OR EXISTS (SELECT FROM supplier_links WHERE token_hash = @tokenHash))`,
 			database.Args{"now": tx.NowFunc(), "id": notice.ID, "hasLink": token != "", "tokenHash": linktoken.Hash(token)}).Error
 		if err != nil {
+			return err
+		}
+		if err := realtime.PublishToAdmins(tx, "/admin/orders"); err != nil {
 			return err
 		}
 		return alert.Resolve(tx, alert.KindNoticeFailed, notice.ID)

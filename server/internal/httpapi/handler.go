@@ -13,6 +13,7 @@ import (
 	"cabas/internal/config"
 	"cabas/internal/i18n"
 	"cabas/internal/payment"
+	"cabas/internal/report"
 )
 
 // Handler implements the generated server interface, with one file of methods for each resource.
@@ -22,6 +23,8 @@ type Handler struct {
 	SigningKey auth.SigningKey
 	// Gateway is nil while online payment is not set up.
 	Gateway payment.Gateway
+
+	bookCompletionCache report.Cache[[]api.SchoolBookCompletion]
 }
 
 // Register adds every operation of the contract to router, behind its role check and validation.

@@ -120,5 +120,8 @@ func ApplyTransition(tx *gorm.DB, locked Locked, transition Transition) ([]Chang
 	if err := family.PublishToParents(tx, pupilIDs, "/pupils", "/licences"); err != nil {
 		return nil, err
 	}
+	if err := realtime.PublishToAdmins(tx, "/admin/orders"); err != nil {
+		return nil, err
+	}
 	return changedLines, realtime.Publish(tx, realtime.ToAccounts(locked.ParentID), "/orders")
 }

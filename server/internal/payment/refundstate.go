@@ -73,7 +73,7 @@ func enqueueNextRefund(tx *gorm.DB, paymentID uuid.UUID) error {
 }
 
 func updateAlert(tx *gorm.DB, current refund) error {
-	if err := realtime.Publish(tx, []realtime.Audience{realtime.AdminAudience}, "/admin/orders", "/admin/returns"); err != nil {
+	if err := realtime.PublishToAdmins(tx, "/admin/orders", "/admin/returns", "/admin/payments"); err != nil {
 		return err
 	}
 	if !current.isUnresolved() {
