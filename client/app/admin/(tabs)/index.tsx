@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from "@/components/navigation/CrashScreen";
-export { AccountScreen as default } from "@/components/screens/account/AccountScreen";
+export { OverviewScreen as default } from "@/components/screens/admin/overview/OverviewScreen";

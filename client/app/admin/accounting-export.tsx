@@ -1,0 +1,1 @@
+export { AccountingExportScreen as default } from "@/components/screens/admin/overview/AccountingExportScreen";

@@ -1,0 +1,1 @@
+export { AlertsScreen as default } from "@/components/screens/admin/overview/AlertsScreen";

@@ -1,0 +1,1 @@
+export { AdminOrderScreen as default } from "@/components/screens/admin/orders/AdminOrderScreen";

@@ -1,0 +1,1 @@
+export { AdminPaymentScreen as default } from "@/components/screens/admin/orders/AdminPaymentScreen";

@@ -1,0 +1,1 @@
+export { AdminReturnsScreen as default } from "@/components/screens/admin/orders/AdminReturnsScreen";

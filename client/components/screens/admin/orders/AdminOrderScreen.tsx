@@ -1,0 +1,161 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import type { Schema } from "@/api/types";
+import { AppText } from "@/components/ui/AppText";
+import { Banner } from "@/components/ui/Banner";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { QueryView } from "@/components/ui/QueryView";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAdminOrderQuery } from "@/hooks/adminOrders";
+import { describeAddress } from "@/utils/address";
+import { formatList, formatPrice, joinDetails } from "@/utils/format";
+
+import { groupShipments } from "../../parent/orders/ShipmentCard";
+import { BuyerRow } from "./cardParts";
+import { HistorySection } from "./HistorySection";
+import { NoticeRow } from "./NoticeRow";
+import { ProblemCard } from "./ProblemCard";
+import { ReturnCard } from "./ReturnCard";
+import { ShipmentSection } from "./ShipmentSection";
+
+export function AdminOrderScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const orderQuery = useAdminOrderQuery(id);
+  const number = orderQuery.data?.order.number;
+  return (
+    <Screen title={number ? t("orders.number", { number }) : ""}>
+      <QueryView query={orderQuery}>
+        {(detail) => (
+          <ScrollBody onRefresh={orderQuery.refetch}>
+            <OrderSections detail={detail} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
+  const { t } = useTranslation();
+  const { order, buyer } = detail;
+  const openPayment = () => router.push(`/admin/payments/${detail.paymentId}`);
+  const reviewPayment = { label: t("adminOrders.payment.review"), onPress: openPayment };
+  const alertedNotices = detail.notices.filter((notice) => notice.hasFailed || notice.isOverdue);
+  const otherNotices = detail.notices.filter((notice) => !alertedNotices.includes(notice));
+  const actionEntries = detail.actions.map((action) => ({
+    ...action,
+    label: t(`adminOrders.history.order.${action.kind}`),
+    detail: formatList(
+      order.lines.filter((line) => action.lineIds.includes(line.id)).map((line) => line.name),
+    ),
+  }));
+  return (
+    <>
+      {order.status === "pending_payment" && (
+        <Banner
+          tone="warning"
+          message={t("adminOrders.payment.isPending")}
+          action={reviewPayment}
+        />
+      )}
+      {detail.hasUnresolvedRefund && (
+        <Banner
+          tone="danger"
+          message={t("adminOrders.payment.hasUnresolvedRefund")}
+          action={reviewPayment}
+        />
+      )}
+      <RowGroup>
+        <BuyerRow buyer={buyer} />
+      </RowGroup>
+      <RequestCards order={order} isOpen title={t("adminOrders.openRequests")} />
+      <NoticeSection notices={alertedNotices} title={t("adminOrders.notice.alerted")} />
+      <SectionHeading title={t("adminOrders.lines.title")} />
+      {groupShipments(order.lines).map((lines) => (
+        <ShipmentSection
+          key={lines.map((line) => line.id).join()}
+          orderId={order.id}
+          lines={lines}
+          licences={detail.licences}
+        />
+      ))}
+      <RequestCards order={order} isOpen={false} title={t("adminOrders.closedRequests")} />
+      <NoticeSection notices={otherNotices} title={t("adminOrders.notice.title")} />
+      <SectionHeading title={t("orders.deliveryAndPayment")} />
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="location-outline" />}
+          {...describeAddress(order.addressSnapshot)}
+        />
+        <ListRow
+          leading={<IconTile icon="card-outline" />}
+          title={t("adminOrders.payment.title")}
+          subtitle={joinDetails(
+            order.paymentRef,
+            order.refunds.length > 0 &&
+              t("adminOrders.payment.refundCount", { count: order.refunds.length }),
+          )}
+          trailing={<AppText variant="price">{formatPrice(order.totalCents)}</AppText>}
+          onPress={openPayment}
+        />
+      </RowGroup>
+      <HistorySection
+        entries={[
+          {
+            label: t("adminOrders.history.placed"),
+            actorName: buyer.fullName,
+            createdAt: order.createdAt,
+          },
+          ...actionEntries,
+        ]}
+      />
+    </>
+  );
+}
+
+/** The order's reported problems and return requests that are open, or those that are closed. */
+function RequestCards({
+  order,
+  isOpen,
+  title,
+}: {
+  order: Schema<"Order">;
+  isOpen: boolean;
+  title: string;
+}) {
+  const problems = order.problems.filter((problem) => (problem.status === "open") === isOpen);
+  const requests = order.returns.filter((request) => !request.closedAt === isOpen);
+  if (problems.length + requests.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={title} />
+      {problems.map((problem) => {
+        const line = order.lines.find(({ id }) => id === problem.orderLineId);
+        return line && <ProblemCard key={problem.id} problem={problem} line={line} />;
+      })}
+      {requests.map((request) => (
+        <ReturnCard key={request.id} request={request} />
+      ))}
+    </>
+  );
+}
+
+function NoticeSection({ notices, title }: { notices: Schema<"AdminNotice">[]; title: string }) {
+  if (notices.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={title} />
+      <RowGroup>
+        {notices.map((notice) => (
+          <NoticeRow key={notice.id} notice={notice} />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,129 @@
+import { router, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import type { Schema } from "@/api/types";
+import { AppText } from "@/components/ui/AppText";
+import { Badge } from "@/components/ui/Badge";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { ListRow } from "@/components/ui/ListRow";
+import { QueryView } from "@/components/ui/QueryView";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAdminPaymentQuery, useDecidePaymentMutation } from "@/hooks/adminOrders";
+import { showSnackbar } from "@/stores/snackbar";
+import type { Tone } from "@/theme/tones";
+import { formatPrice } from "@/utils/format";
+
+import { DetailRow } from "../shared/DetailRow";
+import { ButtonRow, BuyerRow, ConfirmedActionButton } from "./cardParts";
+import { HistorySection } from "./HistorySection";
+import { RefundCard } from "./RefundCard";
+
+type PaymentProps = { payment: Schema<"AdminPayment"> };
+
+const STATUS_TONES: Record<Schema<"AdminPaymentStatus">, Tone> = {
+  pending: "warning",
+  approved: "brand",
+  declined: "danger",
+  cancelled: "neutral",
+  expired: "neutral",
+};
+
+export function AdminPaymentScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const paymentQuery = useAdminPaymentQuery(id);
+  return (
+    <Screen title={t("adminOrders.payment.title")}>
+      <QueryView query={paymentQuery}>
+        {(payment) => (
+          <ScrollBody onRefresh={paymentQuery.refetch}>
+            <PaymentSummary payment={payment} />
+            {payment.status === "pending" && <PaymentDecisions payment={payment} />}
+            {payment.refunds.length > 0 && <SectionHeading title={t("adminOrders.refund.title")} />}
+            {payment.refunds.map((refund) => (
+              <RefundCard key={refund.id} refund={refund} />
+            ))}
+            <HistorySection
+              entries={[
+                {
+                  label: t("adminOrders.history.paymentStarted"),
+                  actorName: payment.buyer.fullName,
+                  createdAt: payment.createdAt,
+                },
+                ...payment.actions.map((action) => ({
+                  ...action,
+                  label: t(`adminOrders.history.payment.${action.kind}`),
+                })),
+              ]}
+            />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function PaymentSummary({ payment }: PaymentProps) {
+  const { t } = useTranslation();
+  const { status, orderId, orderNumber } = payment;
+  return (
+    <RowGroup>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 p-3.5">
+        <AppText variant="title">{formatPrice(payment.amountCents)}</AppText>
+        <View>
+          <Badge tone={STATUS_TONES[status]} label={t(`adminOrders.payment.status.${status}`)} />
+        </View>
+      </View>
+      <DetailRow label={t("adminOrders.payment.reference")} value={payment.paymentRef} />
+      <BuyerRow buyer={payment.buyer} />
+      {!!orderId && (
+        <ListRow
+          leading={<IconTile icon="receipt-outline" />}
+          title={t("orders.number", { number: orderNumber })}
+          onPress={() => router.push(`/admin/orders/${orderId}`)}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function PaymentDecisions({ payment }: PaymentProps) {
+  const { t } = useTranslation();
+  const requery = useDecidePaymentMutation(payment.id);
+  const decide = useDecidePaymentMutation(payment.id);
+  const textOptions = { returnObjects: true, amount: formatPrice(payment.amountCents) } as const;
+  return (
+    <Card>
+      <Banner tone="warning" message={t("adminOrders.payment.pendingHelp")} />
+      <Button
+        icon="refresh"
+        label={t("adminOrders.payment.requery")}
+        isBusy={requery.isPending}
+        onPress={() =>
+          requery.mutate("requery", {
+            onSuccess: () => showSnackbar({ message: t("adminOrders.payment.requeried") }),
+          })
+        }
+      />
+      <ButtonRow>
+        <ConfirmedActionButton
+          {...t("adminOrders.payment.markPaid", textOptions)}
+          variant="tonal"
+          onConfirm={() => decide.mutateAsync("mark_paid")}
+        />
+        <ConfirmedActionButton
+          {...t("adminOrders.payment.markNotPaid", textOptions)}
+          variant="danger"
+          onConfirm={() => decide.mutateAsync("mark_not_paid")}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
