@@ -7,6 +7,7 @@ import {
   type UseMutationOptions,
   type UseQueryOptions,
 } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 import type { PathsWithMethod } from "openapi-typescript-helpers";
 
 import { useServices } from "@/services/ServicesContext";
@@ -51,7 +52,13 @@ export function useApiQuery<Path extends GetPath, Data = GetResponse<Path>>(
   >,
 ) {
   const { api } = useServices();
-  return useQuery({ ...buildQueryOptions(api, pathTemplate, options), ...queryOptions });
+  // A covered screen refetches when it is focused again, not on each live event.
+  const subscribed = useIsFocused();
+  return useQuery({
+    ...buildQueryOptions(api, pathTemplate, options),
+    subscribed,
+    ...queryOptions,
+  });
 }
 
 /** The `select` of a list that is returned whole. */
@@ -73,6 +80,7 @@ export function usePagedQuery<Path extends GetPath>(
   return useInfiniteQuery({
     ...buildCacheOptions(pathTemplate, { ...options, isPaged: true }),
     enabled,
+    subscribed: useIsFocused(),
     queryFn: ({ pageParam: cursor }) => {
       const query = { ...(options as { query?: object }).query, cursor };
       return api.sendRequest("get", pathTemplate, { ...options, query }) as Promise<

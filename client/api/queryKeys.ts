@@ -1,7 +1,16 @@
 import type { QueryClient, QueryKey } from "@tanstack/react-query";
 
 /** The paths whose responses are stored on the device, for use without a connection. */
-const OFFLINE_PATHS = ["/pupils", "/orders", "/licences", "/me", "/schools", "/legal-links"];
+const OFFLINE_PATHS = [
+  "/pupils",
+  "/orders",
+  "/licences",
+  "/enrolments",
+  "/waiting-list",
+  "/me",
+  "/schools",
+  "/legal-links",
+];
 
 /** A query's key is its path template in the contract, followed by its parameters. */
 export function buildQueryKey(pathTemplate: string, options: object = {}): QueryKey {

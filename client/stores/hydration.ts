@@ -4,8 +4,15 @@ import { useAccountStore } from "./account";
 import { useCartStore } from "./cart";
 import { useLanguageStore } from "./language";
 import { useLicenceViewStore } from "./licenceViews";
+import { useSaleDraftStore } from "./saleDraft";
 
-const PERSISTED_STORES = [useAccountStore, useCartStore, useLanguageStore, useLicenceViewStore];
+const PERSISTED_STORES = [
+  useAccountStore,
+  useCartStore,
+  useLanguageStore,
+  useLicenceViewStore,
+  useSaleDraftStore,
+];
 
 function subscribeToHydration(onChange: () => void) {
   const unsubscribers = PERSISTED_STORES.map((store) => store.persist.onFinishHydration(onChange));

@@ -10,6 +10,7 @@ import { useCartStore } from "@/stores/cart";
 import { useConfirmationStore } from "@/stores/confirmation";
 import { useLanguageStore } from "@/stores/language";
 import { useLicenceViewStore } from "@/stores/licenceViews";
+import { useSaleDraftStore } from "@/stores/saleDraft";
 import { useSnackbarStore } from "@/stores/snackbar";
 
 import { FakeWebSocket } from "./FakeWebSocket";
@@ -24,6 +25,7 @@ beforeEach(async () => {
     useConfirmationStore,
     useLanguageStore,
     useLicenceViewStore,
+    useSaleDraftStore,
     useSnackbarStore,
   ]) {
     store.setState(store.getInitialState());

@@ -2,17 +2,7 @@ import { clearSeed, confirmAction, navigateBack, openTab } from "../support/admi
 import { test } from "../support/fixtures";
 import { getButton } from "../support/steps";
 
-/** capture waits for every image, and the browser defers those far down a long list. */
-function loadImagesEagerly(page) {
-  return page.addInitScript(() =>
-    new MutationObserver(() => {
-      for (const image of document.images) image.loading = "eager";
-    }).observe(document, { childList: true, subtree: true }),
-  );
-}
-
 test("catalogue", async ({ page, openApp, capture, t }) => {
-  await loadImagesEagerly(page);
   await openApp("admin", "/admin/catalogue");
   await getButton(page, "English Explorer 1").waitFor();
   await capture("admin-products");

@@ -110,7 +110,11 @@ export const test = base.extend({
   capture: async ({ page }, use, testInfo) => {
     await use(async (name, { isLoading = false } = {}) => {
       if (!isLoading) await expect(page.getByRole("progressbar")).toHaveCount(0);
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      await page.waitForFunction(() => {
+        // A lazy image that is off screen would never finish.
+        for (const image of document.images) image.loading = "eager";
+        return [...document.images].every((image) => image.complete);
+      });
       // Sheets and snackbars are animated from JavaScript, which `animations` does not finish.
       await page.waitForTimeout(500);
       await page.screenshot({

@@ -54,11 +54,13 @@ func OpenDatabase(ctx context.Context, settings config.Config, getNow func() tim
 	if err != nil {
 		return nil, err
 	}
-	pool, err := db.DB()
+	// Migrations get connections of their own, because they may outlast the query timeout.
+	migrationPool, err := sql.Open("pgx", settings.DatabaseURL)
 	if err != nil {
 		return nil, err
 	}
-	if err := migrations.Apply(ctx, pool); err != nil {
+	defer migrationPool.Close()
+	if err := migrations.Apply(ctx, migrationPool); err != nil {
 		return nil, err
 	}
 	return db, school.EnsureCurrentYear(db)

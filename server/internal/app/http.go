@@ -19,7 +19,10 @@ import (
 
 const (
 	readHeaderTimeout = 10 * time.Second
-	shutdownTimeout   = 20 * time.Second
+	// transferTimeout covers the upload of a 20 MB import and the work on it.
+	transferTimeout = 150 * time.Second
+	idleTimeout     = 90 * time.Second
+	shutdownTimeout = 20 * time.Second
 )
 
 func init() { gin.SetMode(gin.ReleaseMode) }
@@ -29,7 +32,14 @@ func (a *App) Serve(ctx context.Context) error {
 	if err := a.StartWorkers(ctx); err != nil {
 		return fmt.Errorf("start workers: %w", err)
 	}
-	server := &http.Server{Addr: a.Config.HTTPAddress, Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout}
+	server := &http.Server{
+		Addr:              a.Config.HTTPAddress,
+		Handler:           a.Router,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout,
+		IdleTimeout:       idleTimeout,
+	}
 	listenErrors := make(chan error, 1)
 	go func() { listenErrors <- server.ListenAndServe() }()
 	slog.Info("listening", "address", a.Config.HTTPAddress)

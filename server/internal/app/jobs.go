@@ -30,6 +30,6 @@ func newJobRegistry(db *gorm.DB, settings config.Config, dependencies Dependenci
 	licence.RegisterJobs(registry)
 	notification.RegisterJobs(registry, sender)
 	payment.RegisterJobs(registry, dependencies.Gateway)
-	returns.RegisterJobs(registry, sender)
+	returns.RegisterJobs(registry)
 	return registry
 }

@@ -23,7 +23,6 @@ func RegisterJobs(registry *jobs.Registry, sender mail.Sender) {
 	jobs.AddHandler(registry, func(db *gorm.DB, args mailPasswordChangedArgs) error {
 		return sendSecurityMail(db, sender, args.AccountID, "password_changed", nil)
 	})
-	registry.AddDeadlineCheck(deleteExpiredRows)
 }
 
 // sendSecurityMail sends the messages mail.<kind>.* to an active account, whatever its toggles.
@@ -58,13 +57,4 @@ func sendSecurityMail(
 		}
 	}
 	return sender.Send(db.Statement.Context, message)
-}
-
-func deleteExpiredRows(db *gorm.DB) error {
-	now := db.NowFunc()
-	return errors.Join(
-		db.Exec(`DELETE FROM sessions WHERE expires_at < ?`, now).Error,
-		db.Exec(`DELETE FROM password_links WHERE expires_at < ?`, now).Error,
-		db.Exec(`DELETE FROM rate_limit_counters WHERE expires_at < ?`, now).Error,
-	)
 }

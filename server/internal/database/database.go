@@ -15,7 +15,11 @@ import (
 	"gorm.io/gorm/logger"
 )
 
-const connectTimeout = 5 * time.Second
+const (
+	connectTimeout = 5 * time.Second
+	// queryTimeout bounds a statement with its lock waits, and a pause inside a transaction.
+	queryTimeout = "60s"
+)
 
 // Open connects to databaseURL. getNow becomes the handle's NowFunc, which is how every feature reads
 // the clock; it must return instants in the group's time zone.
@@ -27,6 +31,8 @@ func Open(ctx context.Context, databaseURL string, poolSize int, getNow func() t
 	connectionConfig.ConnectTimeout = connectTimeout
 	// Compiling a plan costs more than running any of this server's queries.
 	connectionConfig.RuntimeParams["jit"] = "off"
+	connectionConfig.RuntimeParams["statement_timeout"] = queryTimeout
+	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = queryTimeout
 
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(poolSize)

@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"net/url"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -54,7 +55,9 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	}
 	// An error can follow acceptance, for example on QUIT; a retry would then send a duplicate.
 	if err := client.DialAndSendWithContext(ctx, rendered); err != nil && !rendered.IsDelivered() {
-		return fmt.Errorf("send mail through host=%s: %w", m.host, err)
+		// The error is logged and stored with its job, and an SMTP reply may quote the recipient.
+		reason := strings.ReplaceAll(err.Error(), message.To, "recipient")
+		return fmt.Errorf("send mail through host=%s: %s", m.host, reason)
 	}
 	return nil
 }

@@ -14,6 +14,9 @@ import (
 	"cabas/internal/database"
 )
 
+// statusClientClosedRequest is nginx's status for a client that left before the response.
+const statusClientClosedRequest = 499
+
 // LogRequest logs each request under a new id, which the response carries in X-Request-Id. It logs the route
 // pattern, because paths hold link tokens.
 func LogRequest(c *gin.Context) {
@@ -39,6 +42,9 @@ func ClassifyError(c *gin.Context, err error) *apperror.Error {
 	}
 	if database.IsInvalidText(err) {
 		return apperror.Invalid("invalid_text")
+	}
+	if c.Request.Context().Err() != nil {
+		return apperror.New(statusClientClosedRequest, "internal")
 	}
 	_ = c.Error(err)
 	return apperror.New(http.StatusInternalServerError, "internal")

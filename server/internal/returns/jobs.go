@@ -8,11 +8,10 @@ import (
 
 	"cabas/internal/database"
 	"cabas/internal/jobs"
-	"cabas/internal/mail"
 )
 
 // RegisterJobs adds the package's deadline check.
-func RegisterJobs(registry *jobs.Registry, _ mail.Sender) {
+func RegisterJobs(registry *jobs.Registry) {
 	registry.AddDeadlineCheck(flagOverdueRequests)
 }
 
