@@ -9,6 +9,7 @@ import (
 	"cabas/internal/database"
 	"cabas/internal/fulfilment"
 	"cabas/internal/i18n"
+	"cabas/internal/licence"
 	"cabas/internal/order"
 	"cabas/internal/payment"
 )
@@ -72,15 +73,19 @@ func (s *seeder) seedPendingLicences() error {
 	for index, line := range lines {
 		productIDs[index] = line.ProductID
 	}
-	err := s.tx.Exec(`
-		DELETE FROM licence_codes WHERE status = 'free'
-			AND product_id = (SELECT id FROM products WHERE id = ANY(?) AND has_licence ORDER BY name LIMIT 1)`,
-		pq.Array(productIDs)).Error
+	bookID, err := database.ScanOne[uuid.UUID](s.tx.Raw(
+		`SELECT id FROM products WHERE id = ANY(?) AND has_licence ORDER BY name LIMIT 1`, pq.Array(productIDs)))
 	if err != nil {
 		return err
 	}
-	_, err = s.placeOrder(pastOrder{other.parentLocalPart, 0, api.OrderStatusSentToSupplier, lines})
-	return err
+	if err := s.tx.Exec(`DELETE FROM licence_codes WHERE product_id = ? AND status = 'free'`, bookID).Error; err != nil {
+		return err
+	}
+	if _, err := s.placeOrder(pastOrder{other.parentLocalPart, 0, api.OrderStatusSentToSupplier, lines}); err != nil {
+		return err
+	}
+	// The queued assignment job would raise the alert after discardMail, and its mail would then be sent.
+	return licence.FillPending(s.tx, bookID)
 }
 
 func (s *seeder) placeUnshippedOrder(familyIndex, daysAgo int, productNames ...string) (api.Order, error) {
