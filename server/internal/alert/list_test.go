@@ -15,6 +15,7 @@ func TestPendingLicenceAlertNamesItsProduct(t *testing.T) {
 	f := apptest.NewFixture(t)
 	book := f.CreateBook("Maths 4", 0)
 	f.Parent.PlaceOrder(f.NewLine(book, 1))
+	f.WaitForJobs()
 
 	alerts := apptest.DecodeItems[api.Alert](f.Admin.Get("/admin/alerts"))
 
@@ -49,6 +50,7 @@ func TestAlertListPagesAndCountsOnlyOpenAlerts(t *testing.T) {
 	f := apptest.NewFixture(t)
 	books := []api.AdminProduct{f.CreateBook("Maths 4", 0), f.CreateBook("Music 4", 0), f.CreateBook("Science 4", 0)}
 	f.Parent.PlaceOrder(f.NewLine(books[0], 1), f.NewLine(books[1], 1), f.NewLine(books[2], 1))
+	f.WaitForJobs()
 	f.ImportCodes(books[0], "code\nAAAA-1111\n").RequireSuccess()
 
 	firstPage := apptest.Decode[api.AlertPage](f.Admin.Get("/admin/alerts?limit=1"))
