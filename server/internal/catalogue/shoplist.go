@@ -1,6 +1,7 @@
 package catalogue
 
 import (
+	"encoding/json"
 	"strings"
 
 	"github.com/google/uuid"
@@ -14,18 +15,20 @@ import (
 const shopSummaryColumns = `products.id, products.area, products.name, products.price_cents, products.image_id,
 	products.has_licence, products.min_qty, to_json(products.variants) AS variants`
 
-// shopSortKey puts packs first. The products_shop indexes have the same key.
+// shopSortKey puts packs first. The indexes of shop_listings have the same key.
 const shopSortKey = `min_qty IS NULL, name, id`
 
 // ListShopProducts returns a page of what a parent can buy, in one statement unless the page is empty.
 func ListShopProducts(db *gorm.DB, parentID uuid.UUID, params api.ListProductsParams) (database.Page[api.ShopProductSummary], error) {
-	// The subqueries over pupils are uncorrelated, so each runs once and not once a product.
-	query := db.Table("products").Select(shopSummaryColumns).
-		Where(`NOT archived AND EXISTS (
-			SELECT FROM product_schools WHERE product_id = products.id AND school_id = ANY(ARRAY(?))
-		)`, selectLinkedPupils(db, parentID, params.PupilID, "school_id")).
+	query := db.Table("shop_listings products").
 		Scopes(database.MatchSearch("search_text", params.Search)).
 		Order(shopSortKey)
+	schoolIDs := selectLinkedPupils(db, parentID, params.PupilID, "school_id")
+	if params.PupilID != nil {
+		query = query.Select(shopSummaryColumns).Where("school_id = (?)", schoolIDs)
+	} else {
+		query = query.Select("DISTINCT ON ("+shopSortKey+") "+shopSummaryColumns).Where("school_id IN (?)", schoolIDs)
+	}
 	if params.Area != nil {
 		query = query.Where("area = ?", params.Area)
 	}
@@ -36,12 +39,25 @@ func ListShopProducts(db *gorm.DB, parentID uuid.UUID, params api.ListProductsPa
 	if params.Cursor != nil {
 		query = query.Where("("+shopSortKey+") > (SELECT "+shopSortKey+" FROM products WHERE id = ?)", params.Cursor)
 	}
-	page, err := database.ScanPage(query, params.Limit, func(product api.ShopProductSummary) uuid.UUID { return product.ID })
+	products, err := scanShopSummaries(database.LimitToPage(query, params.Limit))
+	page := database.NewPage(products, params.Limit, func(product api.ShopProductSummary) uuid.UUID { return product.ID })
 	if err == nil && len(page.Items) == 0 && params.PupilID != nil {
 		// Another family's pupil also gives an empty page, and must be apperror.ErrNotFound.
 		_, err = database.ScanOne[uuid.UUID](selectLinkedPupils(db, parentID, params.PupilID, "id"))
 	}
 	return page, err
+}
+
+func scanShopSummaries(query *gorm.DB) ([]api.ShopProductSummary, error) {
+	products := []api.ShopProductSummary{}
+	var row api.ShopProductSummary
+	var variants []byte
+	columns := []any{&row.ID, &row.Area, &row.Name, &row.PriceCents, &row.ImageID, &row.HasLicence, &row.MinQty, &variants}
+	err := database.ScanEach(query, columns, func() error {
+		products = append(products, row)
+		return json.Unmarshal(variants, &products[len(products)-1].Variants)
+	})
+	return products, err
 }
 
 // selectLinkedPupils selects one column of the parent's pupils, or of pupilID alone if it is not nil.

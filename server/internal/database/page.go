@@ -27,13 +27,27 @@ func (l literalLimit) MergeClause(target *clause.Clause) { target.Expression = l
 
 // ScanPage runs an ordered query, which the caller has already restricted to the rows after the cursor.
 func ScanPage[Item any](query *gorm.DB, limit *int, getID func(Item) uuid.UUID) (Page[Item], error) {
-	pageSize := defaultPageSize
-	if limit != nil {
-		pageSize = *limit
-	}
-	items, err := ScanAll[Item](query.Clauses(literalLimit(pageSize + 1)))
+	items, err := ScanAll[Item](LimitToPage(query, limit))
+	return NewPage(items, limit, getID), err
+}
+
+// LimitToPage selects one row more than the page holds, which tells NewPage that another page follows.
+func LimitToPage(query *gorm.DB, limit *int) *gorm.DB {
+	return query.Clauses(literalLimit(getPageSize(limit) + 1))
+}
+
+// NewPage returns the page for the rows of a LimitToPage query.
+func NewPage[Item any](items []Item, limit *int, getID func(Item) uuid.UUID) Page[Item] {
+	pageSize := getPageSize(limit)
 	if len(items) <= pageSize {
-		return Page[Item]{Items: items}, err
+		return Page[Item]{Items: items}
 	}
-	return Page[Item]{Items: items[:pageSize], NextCursor: new(getID(items[pageSize-1]))}, err
+	return Page[Item]{Items: items[:pageSize], NextCursor: new(getID(items[pageSize-1]))}
+}
+
+func getPageSize(limit *int) int {
+	if limit == nil {
+		return defaultPageSize
+	}
+	return *limit
 }

@@ -21,6 +21,24 @@ func ScanAll[Row any](query *gorm.DB) ([]Row, error) {
 	return rows, err
 }
 
+// ScanEach scans each row into columns and calls handleRow. It spares the busiest lists GORM's reflection.
+func ScanEach(query *gorm.DB, columns []any, handleRow func() error) error {
+	rows, err := query.Rows()
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+	for rows.Next() {
+		if err := rows.Scan(columns...); err != nil {
+			return err
+		}
+		if err := handleRow(); err != nil {
+			return err
+		}
+	}
+	return rows.Err()
+}
+
 // ScanOne runs query and returns its first row, or apperror.ErrNotFound.
 func ScanOne[Row any](query *gorm.DB) (Row, error) {
 	rows, err := ScanAll[Row](query)

@@ -8,33 +8,6 @@ import (
 	"cabas/internal/database"
 )
 
-// summaryLineFields are the json_build_object arguments of an api.OrderSummaryLine.
-const summaryLineFields = `
-	'id', lines.id, 'productId', lines.product_id, 'pupilName', pupils.full_name, 'name', lines.name,
-	'area', products.area, 'imageId', products.image_id, 'variant', lines.variant, 'qty', lines.qty,
-	'unitCents', lines.unit_cents, 'lineStatus', lines.line_status`
-
-// List returns a page of a parent's orders, newest first.
-func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (database.Page[api.OrderSummary], error) {
-	query := db.Table("orders").
-		Select(`id, number, status, total_cents, created_at, (
-			SELECT json_agg(json_build_object(`+summaryLineFields+`) ORDER BY lines.position)
-			FROM order_lines lines
-			JOIN pupils ON pupils.id = lines.pupil_id
-			JOIN products ON products.id = lines.product_id
-			WHERE lines.order_id = orders.id AND lines.original_line_id IS NULL
-		) AS lines`).
-		Where("parent_id = ?", parentID).
-		Order("created_at DESC, id DESC")
-	if params.Status != nil {
-		query = query.Where("status = ?", params.Status)
-	}
-	if params.Cursor != nil {
-		query = query.Where("(created_at, id) < (SELECT created_at, id FROM orders WHERE id = ?)", params.Cursor)
-	}
-	return database.ScanPage(query, params.Limit, func(summary api.OrderSummary) uuid.UUID { return summary.ID })
-}
-
 // RequireBuyer returns apperror.ErrNotFound unless the parent bought the order.
 func RequireBuyer(db *gorm.DB, parentID, orderID uuid.UUID) error {
 	_, err := database.ScanOne[uuid.UUID](db.Raw(`SELECT id FROM orders WHERE id = ? AND parent_id = ?`, orderID, parentID))
@@ -46,7 +19,10 @@ func RequireBuyer(db *gorm.DB, parentID, orderID uuid.UUID) error {
 func GetByID(db *gorm.DB, orderID uuid.UUID) (api.Order, error) {
 	return database.ScanOne[api.Order](db.Raw(`
 		SELECT id, number, status, total_cents, payment_ref, address_snapshot, created_at, (
-			SELECT json_agg(json_build_object(`+summaryLineFields+`,
+			SELECT json_agg(json_build_object(
+				'id', lines.id, 'productId', lines.product_id, 'pupilName', pupils.full_name, 'name', lines.name,
+				'area', products.area, 'imageId', products.image_id, 'variant', lines.variant, 'qty', lines.qty,
+				'unitCents', lines.unit_cents, 'lineStatus', lines.line_status,
 				'pupilId', lines.pupil_id, 'supplierId', lines.supplier_id, 'supplierName', suppliers.name,
 				'tracking', lines.tracking, 'originalLineId', lines.original_line_id, 'refundedQty', lines.refunded_qty,
 				'unclaimedQty', lines.qty - lines.claimed_qty, 'isDeliveryAssumed', lines.is_delivery_assumed
