@@ -7,6 +7,7 @@ import (
 	"cabas/internal/database"
 	"cabas/internal/fulfilment"
 	"cabas/internal/order"
+	"cabas/internal/payment"
 	"cabas/internal/returns"
 )
 
@@ -70,7 +71,23 @@ func (s *seeder) seedFinishedRefund() error {
 	if err := returns.Approve(s.rewindClock(5), supplier, request.ID, ""); err != nil {
 		return err
 	}
-	return returns.Receive(s.rewindClock(3), supplier, request.ID)
+	if err := returns.Receive(s.rewindClock(3), supplier, request.ID); err != nil {
+		return err
+	}
+	return s.confirmRefund(lineID)
+}
+
+// confirmRefund does the refund job's work in the past, so that the job sends no mail after the seed.
+func (s *seeder) confirmRefund(lineID uuid.UUID) error {
+	charge, err := database.ScanOne[payment.Charge](s.tx.Raw(`
+		UPDATE refunds SET status = 'refunded', refunded_at = refunds.created_at FROM payments
+		WHERE order_line_id = ? AND payments.id = refunds.payment_id
+		RETURNING payments.payment_ref, refunds.amount_cents`, lineID))
+	if err != nil {
+		return err
+	}
+	_, err = s.gateway.Refund(s.tx.Statement.Context, charge.PaymentRef, charge.AmountCents)
+	return err
 }
 
 // deliverToMonteverdeFamily gives the familyIndex-th other family at Monteverde a delivered one-line order.

@@ -23,15 +23,22 @@ type Registry struct {
 	deadlineChecks []func(db *gorm.DB) error
 }
 
-type deadlineArgs struct{}
+// Each check is a job of its own, so that one that waits on the bank cannot use up the others' timeout.
+type deadlineArgs struct {
+	CheckIndex int `json:"checkIndex"`
+}
 
 func (deadlineArgs) Kind() string { return "check_deadlines" }
 
 // NewRegistry returns a registry whose handlers receive db.
 func NewRegistry(db *gorm.DB) *Registry {
 	registry := &Registry{db: db, workers: river.NewWorkers()}
-	AddHandler(registry, func(db *gorm.DB, _ deadlineArgs) error {
-		return registry.CheckDeadlines(db.Statement.Context)
+	AddHandler(registry, func(db *gorm.DB, args deadlineArgs) error {
+		// During an upgrade, a replica with more checks may have queued the job.
+		if args.CheckIndex >= len(registry.deadlineChecks) {
+			return nil
+		}
+		return registry.deadlineChecks[args.CheckIndex](db)
 	})
 	return registry
 }
@@ -49,7 +56,7 @@ func AddHandler[Args river.JobArgs](registry *Registry, handle func(db *gorm.DB,
 }
 
 // AddDeadlineCheck registers an idempotent function that acts on what is due at db.NowFunc().
-// One replica runs all checks every minute.
+// It runs every minute, on any one replica.
 func (r *Registry) AddDeadlineCheck(check func(db *gorm.DB) error) {
 	r.deadlineChecks = append(r.deadlineChecks, check)
 }
@@ -69,13 +76,17 @@ func (r *Registry) NewClient(listenerPool *pgxpool.Pool) (*river.Client[*sql.Tx]
 	if err != nil {
 		return nil, fmt.Errorf("get connection pool: %w", err)
 	}
-	newDeadlineJob := func() (river.JobArgs, *river.InsertOpts) {
-		return deadlineArgs{}, &river.InsertOpts{MaxAttempts: 1}
+	periodicJobs := make([]*river.PeriodicJob, len(r.deadlineChecks))
+	for index := range periodicJobs {
+		newJob := func() (river.JobArgs, *river.InsertOpts) {
+			return deadlineArgs{CheckIndex: index}, &river.InsertOpts{MaxAttempts: 1}
+		}
+		periodicJobs[index] = river.NewPeriodicJob(river.PeriodicInterval(deadlineInterval), newJob, nil)
 	}
 	return river.NewClient(riverdatabasesql.NewWithPgxListener(pool, listenerPool), &river.Config{
 		Queues:       map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: 10}, BulkQueue: {MaxWorkers: 2}},
 		Workers:      r.workers,
-		PeriodicJobs: []*river.PeriodicJob{river.NewPeriodicJob(river.PeriodicInterval(deadlineInterval), newDeadlineJob, nil)},
+		PeriodicJobs: periodicJobs,
 		JobTimeout:   time.Minute,
 		// River's default leaves the jobs of a killed replica waiting for an hour.
 		RescueStuckJobsAfter: 2 * time.Minute,
