@@ -48,3 +48,5 @@ END $$;
 
 CREATE TRIGGER insert_shop_listing AFTER INSERT ON product_schools FOR EACH ROW EXECUTE FUNCTION insert_shop_listing();
 CREATE TRIGGER replace_shop_listings AFTER UPDATE ON products FOR EACH ROW EXECUTE FUNCTION replace_shop_listings();
+
+CREATE INDEX product_schools_school_index ON product_schools (school_id, product_id);

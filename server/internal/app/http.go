@@ -29,7 +29,6 @@ func init() { gin.SetMode(gin.ReleaseMode) }
 
 // Serve answers requests and works jobs until ctx ends, then finishes the work in progress.
 func (a *App) Serve(ctx context.Context) error {
-	tuneGarbageCollector()
 	if err := a.StartWorkers(ctx); err != nil {
 		return fmt.Errorf("start workers: %w", err)
 	}

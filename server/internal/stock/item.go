@@ -39,7 +39,8 @@ func selectItems(db *gorm.DB, schoolID uuid.UUID) *gorm.DB {
 	return db.Table("shop_items items").
 		Select(`items.product_id, name, image_id, price_cents, variant, on_hand,
 			CASE WHEN on_hand = 0 THEN 'empty' WHEN on_hand <= ? THEN 'low' ELSE 'normal' END AS level`, lowStockThreshold).
-		Joins("JOIN products ON products.id = items.product_id").
+		// The LIMIT forces a lookup by id; the planner overestimates the view and would hash every product.
+		Joins("CROSS JOIN LATERAL (SELECT * FROM products WHERE id = items.product_id LIMIT 1) products").
 		Where("items.school_id = ?", schoolID).
 		Order("name, products.id, array_position(variants, variant), variant")
 }
