@@ -51,9 +51,12 @@ test("trying again after a decline uses a new key", async () => {
   expect(new Set(listSentKeys(api)).size).toBe(2);
 });
 
-test("a timeout is replayed with the same key", async () => {
+test.each([
+  ["a timeout", (api) => api.fail(CHECKOUT_ROUTE, "ECONNABORTED")],
+  ["a rate-limited request", (api) => api.refuse(CHECKOUT_ROUTE, 429, "rate_limited")],
+])("%s is replayed with the same key", async (_name, failCheckout) => {
   const { api } = renderCart();
-  api.fail(CHECKOUT_ROUTE, "ECONNABORTED");
+  failCheckout(api);
   await submitPayment();
   await screen.findByText("Checking your payment");
 
@@ -104,4 +107,14 @@ test("a parent without an address adds one and returns to the cart", async () =>
 
   expect(await screen.findByText("08021 Barcelona")).toBeOnTheScreen();
   expect(screen).toHavePathname("/cart");
+});
+
+test("Checkout is disabled until the addresses have loaded", async () => {
+  const api = createParentApi();
+  api.delay("GET /me/addresses");
+  renderApp("/cart", { api, cartLines: [buildCartLine()] });
+
+  await advanceTimers(100);
+
+  expect(screen.getByRole("button", { name: "Checkout" })).toBeDisabled();
 });

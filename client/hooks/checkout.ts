@@ -22,6 +22,9 @@ const FAST_REPLAY_COUNT = 10;
 const FAST_REPLAY_INTERVAL_MS = 2000;
 const SLOW_REPLAY_INTERVAL_MS = 5000;
 
+/** An expired session, or a proxy's timeout or rate limit: none of them says whether the card was charged. */
+const INCONCLUSIVE_STATUSES = [401, 408, 429];
+
 type CheckoutRequest = Schema<"CheckoutRequest">;
 
 /**
@@ -74,9 +77,10 @@ export function useCheckoutMachine() {
       }
       return result;
     } catch (cause) {
-      // Without an answer, or after the session expired, the card may have been charged.
+      // Without a definite refusal the card may have been charged, so the request is kept for a replay.
       const error = toRequestError(cause);
-      if (error.isRefusal && error.status !== 401) failCheckout(error);
+      const isInconclusive = INCONCLUSIVE_STATUSES.some((status) => status === error.status);
+      if (error.isRefusal && !isInconclusive) failCheckout(error);
       return { pending: true };
     }
   }

@@ -8,6 +8,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RowContent } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
+import { useAddressesQuery } from "@/hooks/addresses";
 import { useCart } from "@/hooks/cart";
 import { useCheckout } from "@/hooks/checkout";
 import { useServices } from "@/services/ServicesContext";
@@ -26,6 +27,7 @@ export function CheckoutFooter({ problemCount, isOffline }: CheckoutFooterProps)
   const checkout = useCheckout();
   const totalCents = useCart((cart) => sumLineCents(cart.lines));
   const address = useDeliveryAddress();
+  const areAddressesLoaded = useAddressesQuery().data !== undefined;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasProblems = problemCount > 0;
 
@@ -55,7 +57,7 @@ export function CheckoutFooter({ problemCount, isOffline }: CheckoutFooterProps)
       <Button
         icon="lock-closed"
         label={t("checkout.start")}
-        isDisabled={isOffline || hasProblems}
+        isDisabled={isOffline || hasProblems || !areAddressesLoaded}
         isBusy={checkout.phase === "submitting"}
         onPress={() => (address ? setIsSheetOpen(true) : router.push("/addresses/new"))}
       />
