@@ -5,3 +5,4 @@ describeQueryStates("Addresses", {
   route: "GET /me/addresses",
   emptyText: "No addresses yet",
 });
+describeQueryStates("Edit address", { url: "/addresses/address-1", route: "GET /me/addresses" });

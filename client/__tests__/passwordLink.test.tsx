@@ -3,9 +3,16 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { ADMIN, createParentApi, PARENT } from "@/test/fixtures";
+import { describeQueryStates } from "@/test/queryStates";
 import { advanceTimers, enterText, pressControl, renderApp } from "@/test/renderApp";
 
 const NEW_TOKENS = { accessToken: "access-2", refreshToken: "refresh-2" };
+
+describeQueryStates("Password link", {
+  url: "/password/token-1",
+  route: "POST /auth/password-link",
+  account: null,
+});
 
 test.each([
   ["another parent", { ...PARENT, id: "parent-2", email: "pau@example.com" }, "/"],

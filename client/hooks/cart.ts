@@ -23,7 +23,7 @@ export function useCart<Value>(select: (cart: Cart) => Value) {
   return useCartStore((state) => select(state.cartsByAccountId[accountId] ?? EMPTY_CART));
 }
 
-export function confirmDuplicateBook(bookName: string) {
+function confirmDuplicateBook(bookName: string) {
   return requestConfirmation({
     title: t("cart.duplicate.title"),
     message: t("cart.duplicate.message", { name: bookName }),

@@ -42,7 +42,7 @@ func Submit(db *gorm.DB, gateway payment.Gateway, parentID uuid.UUID, request ap
 		return api.CheckoutResult{}, err
 	}
 	if !isNew {
-		return replay(db, gateway, attempt, language)
+		return replayCheckout(db, gateway, attempt, language)
 	}
 
 	// Money may move from here on, so a client that disconnects must not interrupt the work.
@@ -100,7 +100,7 @@ func chargePayment(ctx context.Context, gateway payment.Gateway, charge payment.
 	return gateway.Charge(ctx, charge)
 }
 
-func replay(db *gorm.DB, gateway payment.Gateway, attempt payment.Payment, language i18n.Language) (api.CheckoutResult, error) {
+func replayCheckout(db *gorm.DB, gateway payment.Gateway, attempt payment.Payment, language i18n.Language) (api.CheckoutResult, error) {
 	stored, err := payment.GetByIdempotencyKey(db, attempt.ParentID, attempt.IdempotencyKey)
 	switch {
 	case errors.Is(err, apperror.ErrNotFound):

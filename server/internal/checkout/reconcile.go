@@ -41,7 +41,7 @@ func Cancel(db *gorm.DB, gateway payment.Gateway, parentID uuid.UUID, language i
 		slog.Warn("payment not cancelled", "payment_ref", pending.PaymentRef, "error", err)
 		return api.CheckoutResult{}, apperror.Conflict("gateway_unreachable")
 	}
-	closed, err := ClosePayment(db, pending.PaymentRef, payment.StatusCancelled)
+	closed, err := closePayment(db, pending.PaymentRef, payment.StatusCancelled)
 	if err != nil {
 		return api.CheckoutResult{}, err
 	}
@@ -62,8 +62,8 @@ func RefreshPayment(db *gorm.DB, gateway payment.Gateway, paymentRef string) (pa
 	return ApplyChargeResult(db, paymentRef, result)
 }
 
-// ClosePayment ends a payment that is still pending as cancelled or expired, and deletes its order.
-func ClosePayment(db *gorm.DB, paymentRef string, status payment.Status) (payment.Payment, error) {
+// closePayment ends a payment that is still pending as cancelled or expired, and deletes its order.
+func closePayment(db *gorm.DB, paymentRef string, status payment.Status) (payment.Payment, error) {
 	return updatePayment(db, paymentRef, func(tx *gorm.DB, current *payment.Payment) error {
 		if current.Status != payment.StatusPending {
 			return nil
@@ -90,7 +90,7 @@ func reconcilePayment(db *gorm.DB, gateway payment.Gateway, unreconciled payment
 	case err != nil:
 		return err
 	case isOverdue:
-		_, err = ClosePayment(db, unreconciled.PaymentRef, payment.StatusExpired)
+		_, err = closePayment(db, unreconciled.PaymentRef, payment.StatusExpired)
 	case unreconciled.ReconcileUntil != nil && now.After(*unreconciled.ReconcileUntil):
 		_, err = updatePayment(db, unreconciled.PaymentRef, func(_ *gorm.DB, current *payment.Payment) error {
 			current.ReconcileUntil = nil

@@ -35,6 +35,7 @@ func collectVisibleText(f *apptest.Fixture, parent *apptest.Parent, order api.Or
 	for _, apiPath := range []string{
 		"/me", "/me/addresses", "/pupils", "/pupils/" + f.Pupil.ID.String() + "/book-list",
 		"/orders", "/orders/" + order.ID.String(), "/licences", "/notifications",
+		"/pupils/" + f.Pupil.ID.String() + "/ordered-items",
 	} {
 		text.Write(parent.Get(apiPath).Body)
 	}
@@ -57,6 +58,22 @@ func TestOnlyTheBuyerSeesPrivateOrderValues(t *testing.T) {
 	buyerText, otherParentText := collectVisibleText(f, f.Parent, order), collectVisibleText(f, f.OtherParent, order)
 
 	for _, value := range listPrivateValues(f, order) {
+		assert.Contains(t, buyerText, value)
+		assert.NotContains(t, otherParentText, value)
+	}
+}
+
+func TestOnlyTheBuyerSeesAReturnRequest(t *testing.T) {
+	f := apptest.NewFixture(t)
+	order := f.PlaceDeliveredOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+	input := apptest.NewReturnInput(order.Lines[0], api.ReturnMethodPickup)
+	request := f.Parent.RequestReturn(input)
+	f.SubmitSupplierForm(url.Values{"action": {"approve"}}).RequireSuccess()
+	f.SubmitSupplierForm(url.Values{"action": {"receive"}}).RequireSuccess()
+
+	buyerText, otherParentText := collectVisibleText(f, f.Parent, order), collectVisibleText(f, f.OtherParent, order)
+
+	for _, value := range []string{request.ID.String(), request.Number, input.Reason, input.PickupAddress.Line1} {
 		assert.Contains(t, buyerText, value)
 		assert.NotContains(t, otherParentText, value)
 	}
@@ -99,6 +116,17 @@ func TestAnotherFamilySeesNothingOfAPupilOrOrder(t *testing.T) {
 	}
 	unrelatedParent.Get("/orders/"+order.ID.String()).RequireError(http.StatusNotFound, "not_found")
 	assert.Empty(t, listInbox(unrelatedParent))
+}
+
+func TestAnotherFamilyGetsNoReceiptOrReturnRequest(t *testing.T) {
+	f := apptest.NewFixture(t)
+	order := f.PlaceDeliveredOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+	request := f.Parent.RequestReturn(apptest.NewReturnInput(order.Lines[0], api.ReturnMethodShop))
+	unrelatedParent := f.CreateFamily("Pau Vidal").Parent
+
+	for _, apiPath := range []string{"/orders/" + order.ID.String() + "/receipt", "/returns/" + request.ID.String()} {
+		unrelatedParent.Get(apiPath).RequireError(http.StatusNotFound, "not_found")
+	}
 }
 
 func TestAnotherFamilyReceivesNoEventOfAPurchase(t *testing.T) {

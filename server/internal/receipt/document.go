@@ -66,7 +66,7 @@ func newDocument(title string) (*document, error) {
 
 func (d *document) recordError(err error) { d.err = cmp.Or(d.err, err) }
 
-func (d *document) finish() ([]byte, error) {
+func (d *document) encodePDF() ([]byte, error) {
 	if d.err != nil {
 		return nil, d.err
 	}

@@ -33,7 +33,7 @@ func renderReceipt(data receipt, language i18n.Language, location *time.Location
 	r.drawTable(r.buildVATTable())
 	r.drawTable(r.buildRefundTable())
 	r.drawFooters()
-	return r.finish()
+	return r.encodePDF()
 }
 
 func (r renderer) drawHeader() {
