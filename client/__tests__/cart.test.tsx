@@ -82,3 +82,10 @@ test("a price that changed during checkout is accepted on its line", async () =>
   expect(screen.getByRole("button", { name: "Pay €18.00" })).toBeOnTheScreen();
   expect(screen.queryByText("Prices have changed.")).toBeNull();
 });
+
+test("the lines of an unlinked pupil keep the pupil's name", async () => {
+  const line = { ...POLO_LINE, pupilId: "pupil-2", pupilName: "Pau" };
+  renderApp("/cart", { api: createShopApi(), cartLines: [line] });
+
+  expect(await screen.findByText("Pau")).toBeOnTheScreen();
+});

@@ -45,13 +45,17 @@ test("a code shown offline is reported on reconnection", async () => {
   expect(api.listRequests(VIEW_ROUTE)).toHaveLength(1);
 });
 
-test("a visible code can be copied", async () => {
-  renderLicence({ viewEndsReturn: false });
+test.each(["Copy code for Mathematics 4", "Open in classroom platform"])(
+  "%s copies a visible code",
+  async (buttonName) => {
+    setStringAsync.mockClear();
+    renderLicence({ viewEndsReturn: false });
 
-  await pressControl(/Copy code/);
+    await pressControl(buttonName);
 
-  expect(setStringAsync).toHaveBeenCalledWith("MT4K-92QX");
-});
+    expect(setStringAsync).toHaveBeenCalledWith("MT4K-92QX");
+  },
+);
 
 test("the classroom platform opens at the book's address", async () => {
   renderLicence({ viewEndsReturn: false });
@@ -71,4 +75,16 @@ test("the licence of a book that is being returned is on hold", async () => {
   renderLicence({ code: undefined, isOnHold: true });
 
   expect(await screen.findByText("Licence on hold")).toBeOnTheScreen();
+});
+
+test("the licences of a pupil who has left stay reachable", async () => {
+  const api = createParentApi();
+  const formerPupil = { pupilId: "pupil-2", pupilName: "Pau Ferrer" };
+  const olderLicence = buildLicence({ ...formerPupil, id: "licence-2", productName: "Physics 2" });
+  api.respond("GET /licences", buildList([buildLicence(), olderLicence]));
+  renderApp("/licences", { api });
+
+  await pressControl("Pau", "radio");
+
+  expect(screen.getByText("Physics 2")).toBeOnTheScreen();
 });

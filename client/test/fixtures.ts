@@ -70,6 +70,7 @@ export function buildLicence(overrides = {}) {
   return {
     id: "licence-1",
     pupilId: PUPIL.id,
+    pupilName: PUPIL.fullName,
     productId: "maths",
     orderLineId: "line-1",
     productName: "Mathematics 4",

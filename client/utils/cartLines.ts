@@ -20,6 +20,8 @@ export type CartLineIdentity = { pupilId: string; productId: string; variant?: s
 export type CartLine = CartLineIdentity & {
   qty: number;
   confirmDuplicate?: boolean;
+  /** Heads the line in the cart once its pupil is no longer linked. */
+  pupilName?: string;
   product: CartProduct;
 };
 
@@ -64,8 +66,16 @@ export function sumLineCents(lines: CartLine[]) {
   return sumValues(lines, (line) => line.qty * line.product.priceCents);
 }
 
-export function toRequestLine({ product, ...line }: CartLine): Schema<"CartLine"> {
-  return { ...line, expectedUnitCents: product.priceCents };
+export function toRequestLine(line: CartLine): Schema<"CartLine"> {
+  const { pupilId, productId, variant, qty, confirmDuplicate, product } = line;
+  return {
+    pupilId,
+    productId,
+    variant,
+    qty,
+    confirmDuplicate,
+    expectedUnitCents: product.priceCents,
+  };
 }
 
 /** One pupil's quantity of a product across its variants, which is what a pack's minimum applies to. */

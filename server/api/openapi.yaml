@@ -5767,6 +5767,7 @@ components:
       required:
         - id
         - pupilId
+        - pupilName
         - productId
         - orderLineId
         - productName
@@ -5779,6 +5780,9 @@ components:
           $ref: "#/components/schemas/Id"
         pupilId:
           $ref: "#/components/schemas/Id"
+        pupilName:
+          type: string
+          description: Names a pupil who has left, and whom /pupils no longer lists.
         productId:
           $ref: "#/components/schemas/Id"
         orderLineId:

@@ -43,16 +43,17 @@ export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
       </View>
     );
   }
+  const copyCode = () => {
+    recordView();
+    return copyToClipboard(code, t("licences.copied"));
+  };
   return (
     <View className="gap-2">
       <CopyableValue
         isCode
         value={code}
         copyLabel={t("licences.copyFor", { name })}
-        onCopy={() => {
-          recordView();
-          void copyToClipboard(code, t("licences.copied"));
-        }}
+        onCopy={() => void copyCode()}
       />
       {classroomUrl && (
         <Button
@@ -62,7 +63,8 @@ export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
           label={t("licences.openClassroom")}
           className="min-h-11"
           onPress={() => {
-            recordView();
+            // The platform asks for the code, and its page covers this screen.
+            void copyCode();
             void openBrowserAsync(classroomUrl);
           }}
         />

@@ -4,8 +4,10 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Chip, ChipRow } from "@/components/ui/Chip";
 import type { Pupil } from "@/hooks/pupils";
 
+export type PupilOption = Pick<Pupil, "id" | "firstName" | "tone">;
+
 type PupilChipsProps = {
-  pupils: Pupil[];
+  pupils: PupilOption[];
   selectedId: string | undefined;
   onSelect(pupilId: string): void;
 };
@@ -18,7 +20,7 @@ export function PupilChips({ pupils, selectedId, onSelect }: PupilChipsProps) {
         <Chip
           key={pupil.id}
           label={pupil.firstName}
-          leading={<Avatar isSmall name={pupil.fullName} tone={pupil.tone} />}
+          leading={<Avatar isSmall name={pupil.firstName} tone={pupil.tone} />}
           isSelected={pupil.id === selectedId}
           onSelect={() => onSelect(pupil.id)}
         />

@@ -37,6 +37,7 @@ components:
       required:
         - id
         - pupilId
+        - pupilName
         - productId
         - orderLineId
         - productName
@@ -47,6 +48,9 @@ components:
       properties:
         id: { $ref: "#/components/schemas/Id" }
         pupilId: { $ref: "#/components/schemas/Id" }
+        pupilName:
+          type: string
+          description: Names a pupil who has left, and whom /pupils no longer lists.
         productId: { $ref: "#/components/schemas/Id" }
         orderLineId: { $ref: "#/components/schemas/Id" }
         productName: { type: string }

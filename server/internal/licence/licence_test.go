@@ -101,3 +101,12 @@ func TestAnotherFamilyCannotReachALicence(t *testing.T) {
 	unrelatedParent.Post("/licences/"+f.Parent.ListLicences()[0].ID.String()+"/view", nil).
 		RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestLicenceOfAnArchivedPupilIsListedWithTheirName(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateBook("Mathematics 4", 1), 1))
+
+	require.NoError(t, f.DB.Exec(`UPDATE pupils SET archived = true WHERE id = ?`, f.Pupil.ID).Error)
+
+	assert.Equal(t, f.Pupil.FullName, f.Parent.ListLicences()[0].PupilName)
+}

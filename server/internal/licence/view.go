@@ -17,11 +17,13 @@ func List(db *gorm.DB, parentID uuid.UUID) ([]api.Licence, error) {
 	oldestReturnableDelivery := calendar.DateOf(now).AddDays(-order.ReturnWindowDays).StartIn(now.Location())
 	return database.ScanAll[api.Licence](db.Raw(`
 		SELECT licences.id, licences.pupil_id, licences.product_id, licences.order_line_id, licences.viewed_at,
-			lines.name AS product_name, lines.school_year, products.image_id, products.classroom_url,
+			pupils.full_name AS pupil_name, lines.name AS product_name, lines.school_year,
+			products.image_id, products.classroom_url,
 			CASE WHEN licences.return_request_id IS NULL THEN licence_codes.code END AS code,
 			licences.return_request_id IS NOT NULL AS is_on_hold,
 			licences.viewed_at IS NULL AND coalesce(lines.delivered_at >= ?, true) AS view_ends_return
 		FROM pupil_parents
+		JOIN pupils ON pupils.id = pupil_parents.pupil_id
 		JOIN licences ON licences.pupil_id = pupil_parents.pupil_id
 		JOIN order_lines lines ON lines.id = licences.order_line_id
 		JOIN products ON products.id = licences.product_id

@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/Button";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { useCart, useCartActions } from "@/hooks/cart";
-import { useOwnedMarkMutation } from "@/hooks/pupils";
+import { useOwnedMarkMutation, usePupil } from "@/hooks/pupils";
 import { findLine } from "@/utils/cartLines";
 import { formatPrice, joinDetails } from "@/utils/format";
 
@@ -23,7 +23,8 @@ export const BookRow = memo(function BookRow({
   book: Schema<"BookListItem">;
 }) {
   const { t } = useTranslation();
-  const line = buildBookLine(pupilId, book);
+  const pupil = usePupil(pupilId);
+  const line = buildBookLine(book, pupilId, pupil?.firstName);
   const isInCart = useCart((cart) => !!findLine(cart.lines, line));
   const { addToCart } = useCartActions();
   const ownedMark = useOwnedMarkMutation(pupilId);

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Schema } from "@/api/types";
 import { Button } from "@/components/ui/Button";
 import { useCart, useCartActions } from "@/hooks/cart";
+import { usePupil } from "@/hooks/pupils";
 import { addLine, findLine, sumLineCents } from "@/utils/cartLines";
 import { playTapHaptic } from "@/utils/feedback";
 import { formatPrice } from "@/utils/format";
@@ -13,11 +14,12 @@ import { buildBookLine } from "./bookLine";
 /** The next step: add the required books that are pending, or else go to the cart. */
 export function useBookListFooter(pupilId: string, books: Schema<"BookListItem">[]) {
   const { t } = useTranslation();
+  const pupil = usePupil(pupilId);
   const cartLines = useCart((cart) => cart.lines);
   const { changeLines } = useCartActions();
   const pendingLines = books
     .filter((book) => book.required && book.status === "pending")
-    .map((book) => buildBookLine(pupilId, book))
+    .map((book) => buildBookLine(book, pupilId, pupil?.firstName))
     .filter((line) => !findLine(cartLines, line));
 
   if (pendingLines.length > 0) {

@@ -48,6 +48,7 @@ export function CartScreen() {
             <PupilSection
               key={pupilLines[0].pupilId}
               pupilId={pupilLines[0].pupilId}
+              pupilName={pupilLines[0].pupilName}
               subtotalCents={sumLineCents(pupilLines)}
             >
               {pupilLines.map((line) => (

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { LicenceCode } from "@/components/cards/LicenceCode";
-import { PupilChips } from "@/components/selectors/PupilChips";
+import { PupilChips, type PupilOption } from "@/components/selectors/PupilChips";
 import { Card } from "@/components/ui/Card";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { RowContent } from "@/components/ui/ListRow";
@@ -13,13 +13,13 @@ import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { useLicencesQuery } from "@/hooks/licences";
 import { usePupilsQuery } from "@/hooks/pupils";
-import { formatSchoolYear } from "@/utils/format";
+import { formatSchoolYear, getFirstName } from "@/utils/format";
 
 export function LicencesScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ pupilId?: string }>();
-  const pupils = usePupilsQuery().data ?? [];
   const licencesQuery = useLicencesQuery();
+  const pupils = addFormerPupils(usePupilsQuery().data ?? [], licencesQuery.data ?? []);
   const pupilId = params.pupilId ?? licencesQuery.data?.[0]?.pupilId ?? pupils[0]?.id;
   const licences = licencesQuery.data?.filter((licence) => licence.pupilId === pupilId);
   return (
@@ -55,6 +55,16 @@ export function LicencesScreen() {
       />
     </Screen>
   );
+}
+
+/** A pupil who has left the school is no longer in /pupils, but their licences stay readable. */
+function addFormerPupils(currentPupils: PupilOption[], licences: Schema<"Licence">[]) {
+  const pupils = [...currentPupils];
+  for (const { pupilId, pupilName } of licences) {
+    if (pupils.some((pupil) => pupil.id === pupilId)) continue;
+    pupils.push({ id: pupilId, firstName: getFirstName(pupilName), tone: "neutral" });
+  }
+  return pupils;
 }
 
 function LicenceCard({ licence }: { licence: Schema<"Licence"> }) {

@@ -16,6 +16,7 @@ export function useAddProduct(product: Schema<"ShopProductSummary">) {
   return async ({ pupil, variant, qty, isAlreadyHeld }: Selection) => {
     const line = {
       pupilId: pupil.id,
+      pupilName: pupil.firstName,
       productId: product.id,
       variant,
       qty,
