@@ -73,7 +73,7 @@ test("ordered items, offline", async ({ page, server, openApp, capture, t }) => 
   await waitUntilCached(page, parent.session.account, ["Tartan skirt", "Lengua 4"]);
   await restartOffline(page, server);
   await getText(page, t("common.offlineTitle")).waitFor();
-  await capture("book-list-offline");
+  await capture("book-list-restarted-offline");
   await getButton(page, t("bookList.orderedItems.browse")).click();
   await getText(page, t("common.offlineMessage")).waitFor();
   await capture("shop-offline");

@@ -34,3 +34,10 @@ export async function fillReturnForm(page, t, reason, method) {
   await page.getByRole("radio", { name: t(`returns.reasons.${reason}`) }).click();
   await page.getByRole("radio", { name: t(`returns.method.${method}`) }).click();
 }
+
+/** From Order detail, shares the receipt, which the web build downloads. Resolves to the download. */
+export async function downloadReceipt(page, t) {
+  const downloadEvent = page.waitForEvent("download");
+  await getButton(page, t("orders.shareReceipt")).click();
+  return downloadEvent;
+}

@@ -1,5 +1,7 @@
+import { readFileSync } from "node:fs";
+
 import { expect, test } from "../support/fixtures";
-import { fillReturnForm, findPoloOrder } from "../support/orders";
+import { downloadReceipt, fillReturnForm, findPoloOrder } from "../support/orders";
 import { getButton, getText, openCartWithBook, payWithTestCard } from "../support/steps";
 
 const BOOK_SUPPLIER_EMAIL = "orders@distribuciones-atlas.example";
@@ -99,4 +101,14 @@ test("a pickup address added from the return form is chosen at once", async ({
   await getButton(page, t("addresses.save")).click();
 
   await expect(getButton(page, "Pickup address: Calle del Pino 3")).toBeVisible();
+});
+
+test("the buyer shares an order's receipt as a PDF", async ({ page, server, openApp, t }) => {
+  const order = await findPoloOrder(await server.signIn("parent"));
+  await openApp("parent", `/orders/${order.id}`);
+
+  const download = await downloadReceipt(page, t);
+
+  expect(download.suggestedFilename()).toBe(`Receipt-${order.number}.pdf`);
+  expect(readFileSync(await download.path(), "latin1")).toMatch(/^%PDF-.*%%EOF\s*$/s);
 });
