@@ -38,7 +38,7 @@ const es: typeof en = {
   title: "Cesta",
   buttonLabel_one: "Cesta, {{count}} artículo",
   buttonLabel_other: "Cesta, {{count}} artículos",
-  withLicence: "Con licencia digital",
+  withLicence: "Con licencia",
   deliverTo: "Entregar en",
   included: "IVA y envío incluidos",
   removed: "Has quitado {{name}}",

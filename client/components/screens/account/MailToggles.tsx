@@ -17,10 +17,12 @@ export function MailToggles() {
   const isOnline = useIsOnline();
   const { data: profile, error, refetch } = useProfileQuery();
   const toggleMail = useMailToggleMutation();
+  const offlineBanner = <Banner icon="cloud-offline-outline" message={t("common.offlineTitle")} />;
 
   if (profile) {
     return (
       <>
+        {!isOnline && offlineBanner}
         <RowGroup>
           {CATEGORIES.map((category) => (
             <SwitchRow
@@ -36,7 +38,7 @@ export function MailToggles() {
       </>
     );
   }
-  if (!isOnline) return <Banner icon="cloud-offline-outline" message={t("common.offlineTitle")} />;
+  if (!isOnline) return offlineBanner;
   if (error) {
     const retry = { label: t("common.retry"), onPress: () => void refetch() };
     return <Banner tone="danger" message={error.message} action={retry} />;
