@@ -1,6 +1,7 @@
 package auth
 
 import (
+	"cmp"
 	"errors"
 
 	"github.com/google/uuid"
@@ -16,19 +17,20 @@ import (
 // RegisterJobs adds the package's job handlers.
 func RegisterJobs(registry *jobs.Registry, sender mail.Sender) {
 	jobs.AddHandler(registry, func(db *gorm.DB, args mailLinkArgs) error {
-		return sendSecurityMail(db, sender, args.AccountID, string(args.Purpose), func() (string, error) {
+		return sendSecurityMail(db, sender, args.AccountID, args.Language, string(args.Purpose), func() (string, error) {
 			return CreatePasswordLink(db, sender.PublicURL, args.AccountID, args.Purpose)
 		})
 	})
 	jobs.AddHandler(registry, func(db *gorm.DB, args mailPasswordChangedArgs) error {
-		return sendSecurityMail(db, sender, args.AccountID, "password_changed", nil)
+		return sendSecurityMail(db, sender, args.AccountID, "", "password_changed", nil)
 	})
 }
 
 // sendSecurityMail sends the messages mail.<kind>.* to an active account, whatever its toggles.
-// createActionURL is nil for a mail without a button.
+// An empty language means the account's. createActionURL is nil for a mail without a button.
 func sendSecurityMail(
-	db *gorm.DB, sender mail.Sender, accountID uuid.UUID, kind string, createActionURL func() (string, error),
+	db *gorm.DB, sender mail.Sender, accountID uuid.UUID, language i18n.Language, kind string,
+	createActionURL func() (string, error),
 ) error {
 	account, err := database.ScanOne[struct {
 		FullName, Email string
@@ -40,12 +42,13 @@ func sendSecurityMail(
 	if err != nil {
 		return err
 	}
+	language = cmp.Or(language, account.Language)
 	translate := func(part string) string {
-		return account.Language.Translate("mail."+kind+"."+part, i18n.Params{"FullName": account.FullName})
+		return language.Translate("mail."+kind+"."+part, i18n.Params{"FullName": account.FullName})
 	}
 	message := mail.Message{
 		To:         account.Email,
-		Language:   account.Language,
+		Language:   language,
 		Subject:    translate("subject"),
 		Paragraphs: []string{translate("body")},
 		Footnote:   translate("footnote"),

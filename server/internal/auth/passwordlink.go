@@ -8,6 +8,7 @@ import (
 	"github.com/riverqueue/river"
 	"gorm.io/gorm"
 
+	"cabas/internal/i18n"
 	"cabas/internal/jobs"
 	"cabas/internal/linktoken"
 )
@@ -29,6 +30,8 @@ var linkLifetimes = map[LinkPurpose]time.Duration{
 type mailLinkArgs struct {
 	AccountID uuid.UUID   `json:"accountId"`
 	Purpose   LinkPurpose `json:"purpose"`
+	// Language overrides the account's language, if set.
+	Language i18n.Language `json:"language,omitempty"`
 }
 
 func (mailLinkArgs) Kind() string { return "mail_password_link" }
@@ -49,7 +52,7 @@ func SendInvitations(tx *gorm.DB, accountIDs ...uuid.UUID) error {
 	return jobs.Enqueue(tx, mailJobs...)
 }
 
-// RequestPasswordReset queues a reset link for the attempt's email.
+// RequestPasswordReset queues a reset link for the attempt's email, in the attempt's language.
 func RequestPasswordReset(db *gorm.DB, attempt Attempt) error {
 	if err := resetLimit.checkAttempt(db, attempt); err != nil {
 		return err
@@ -62,7 +65,7 @@ func RequestPasswordReset(db *gorm.DB, attempt Attempt) error {
 		return err
 	}
 	return db.Transaction(func(tx *gorm.DB) error {
-		return jobs.Enqueue(tx, mailLinkArgs{AccountID: account.ID, Purpose: PurposeReset})
+		return jobs.Enqueue(tx, mailLinkArgs{AccountID: account.ID, Purpose: PurposeReset, Language: attempt.Language})
 	})
 }
 
