@@ -9,6 +9,7 @@ import (
 
 	"cabas/api"
 	"cabas/internal/auth"
+	"cabas/internal/database"
 	"cabas/internal/family"
 	"cabas/internal/i18n"
 )
@@ -83,7 +84,7 @@ func (s *seeder) seedFamilies() error {
 	return nil
 }
 
-// otherFamily is a parent with one pupil. The parent has no password.
+// otherFamily is a parent with one pupil.
 type otherFamily struct {
 	parentLocalPart, parentName, pupilName, school, yearGroup string
 }
@@ -100,6 +101,28 @@ func describeOtherFamily(index int) otherFamily {
 		school:          schoolNames[index%len(schoolNames)],
 		yearGroup:       yearGroups[(index+index/len(schoolNames))%len(yearGroups)],
 	}
+}
+
+// seedAccountStatuses gives the test logins' password to every parent who has ordered or enrolled. Every
+// second one of the others has an unanswered invitation.
+func (s *seeder) seedAccountStatuses() error {
+	err := s.tx.Exec(`
+		UPDATE accounts SET password_hash = (SELECT password_hash FROM accounts WHERE id = ?)
+		WHERE password_hash IS NULL AND id IN (
+			SELECT parent_id FROM payments
+			UNION SELECT parent_id FROM pupil_parents JOIN enrolments USING (pupil_id)
+		)`, s.accounts["parent"]).Error
+	if err != nil {
+		return err
+	}
+	invitedIDs, err := database.ScanAll[uuid.UUID](s.tx.Raw(`
+		SELECT id FROM (
+			SELECT id, row_number() OVER (ORDER BY email) AS row_number FROM accounts WHERE password_hash IS NULL
+		) parents WHERE row_number % 2 = 0`))
+	if err != nil {
+		return err
+	}
+	return auth.SendInvitations(s.rewindClock(3), invitedIDs...)
 }
 
 func (s *seeder) createAccount(localPart, fullName string, role api.Role) error {

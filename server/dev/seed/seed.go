@@ -52,6 +52,7 @@ func EnsureSeeded(db *gorm.DB, gateway payment.Gateway) error {
 			s.seedActivities,
 			s.seedShop,
 			s.seedAlerts,
+			s.seedAccountStatuses,
 			s.discardMail,
 		} {
 			if err := step(); err != nil {
