@@ -8,8 +8,8 @@ import (
 	"cabas/internal/realtime"
 )
 
-// LockBulkChanges makes rollovers and the imports of families, products and book lists run one at a time.
-// It comes before every other lock.
+// LockBulkChanges makes rollovers, changes to year groups, and the imports of families, products and book
+// lists run one at a time. It comes before every other lock.
 func LockBulkChanges(tx *gorm.DB) error {
 	return tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('bulk_changes'))`).Error
 }

@@ -4,11 +4,14 @@ import (
 	"net/http"
 	"slices"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"cabas/api"
 	"cabas/dev/apptest"
+	"cabas/internal/school"
 )
 
 func listYearGroupNames(f *apptest.Fixture) []string {
@@ -61,6 +64,26 @@ func TestRenameYearGroupReachesPupilsListsAndProducts(t *testing.T) {
 	assert.Equal(t, "4º Primaria", pupil.YearGroup)
 	assert.Equal(t, 1, pupil.RequiredCount)
 	assert.Equal(t, 1, f.CountRows(`products WHERE year_groups = ARRAY['ESO 1', '4º Primaria']`))
+}
+
+func TestRenameYearGroupDoesNotDeadlockWithAPupilChange(t *testing.T) {
+	f := apptest.NewFixture(t)
+	tx := f.DB.Begin()
+	defer tx.Rollback()
+	require.NoError(t, tx.Exec(`SELECT FROM pupils FOR NO KEY UPDATE`).Error)
+	renameResponse := make(chan apptest.Response, 1)
+	go func() {
+		renameResponse <- f.Admin.Patch("/admin/year-groups?name=Primary+4", api.YearGroup{Name: "4º Primaria"})
+	}()
+	require.Eventually(t, func() bool {
+		return f.CountRows(`pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'`) > 0
+	}, 10*time.Second, 10*time.Millisecond)
+
+	// Storing a pupil in a year group takes this lock through the foreign key.
+	require.NoError(t, school.LockYearGroups(tx, []string{"Primary 4"}))
+	require.NoError(t, tx.Commit().Error)
+
+	(<-renameResponse).RequireSuccess()
 }
 
 func TestReorderYearGroupsStoresTheOrder(t *testing.T) {

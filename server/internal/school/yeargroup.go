@@ -4,7 +4,6 @@ import (
 	"slices"
 	"strings"
 
-	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -52,7 +51,12 @@ func CreateYearGroup(db *gorm.DB, name string) (api.YearGroup, error) {
 func RenameYearGroup(db *gorm.DB, name, newName string) error {
 	args := database.Args{"name": name, "newName": strings.TrimSpace(newName)}
 	return changeYearGroups(db, func(tx *gorm.DB) error {
-		err := database.RequireRows(tx.Exec(`UPDATE year_groups SET name = @newName WHERE name = @name`, args))
+		// The rename cascades to the pupils, whose locks come before the year group's and in id order.
+		err := tx.Exec(`SELECT FROM pupils WHERE year_group = @name ORDER BY id FOR NO KEY UPDATE`, args).Error
+		if err != nil {
+			return err
+		}
+		err = database.RequireRows(tx.Exec(`UPDATE year_groups SET name = @newName WHERE name = @name`, args))
 		if err != nil {
 			return err
 		}
@@ -63,11 +67,7 @@ func RenameYearGroup(db *gorm.DB, name, newName string) error {
 				return err
 			}
 		}
-		schoolIDs, err := database.ScanAll[uuid.UUID](tx.Raw(`SELECT id FROM schools`))
-		if err != nil {
-			return err
-		}
-		return realtime.PublishToSchools(tx, schoolIDs, "/pupils", "/activities", "/admin")
+		return PublishBulkChange(tx, "/pupils", "/activities")
 	})
 }
 
@@ -107,16 +107,17 @@ func DeleteYearGroup(db *gorm.DB, name string) error {
 	})
 }
 
-// changeYearGroups runs one change at a time, because each depends on the whole ordered list.
+// changeYearGroups runs one change at a time, because each depends on the whole ordered list, as
+// do imports and the rollover.
 func changeYearGroups(db *gorm.DB, change func(tx *gorm.DB) error) error {
 	err := db.Transaction(func(tx *gorm.DB) error {
-		if err := tx.Exec(`LOCK TABLE year_groups IN SHARE ROW EXCLUSIVE MODE`).Error; err != nil {
+		if err := LockBulkChanges(tx); err != nil {
 			return err
 		}
 		if err := change(tx); err != nil {
 			return err
 		}
-		return realtime.PublishToAdmins(tx, "/admin/year-groups", "/admin/book-lists")
+		return realtime.PublishToAdmins(tx, "/admin/year-groups", "/admin/book-lists", "/admin/rollover")
 	})
 	return database.MapConstraintError(err, map[string]error{
 		"year_groups_pkey": errYearGroupTaken, "year_groups_name_key": errYearGroupTaken,
