@@ -11,6 +11,7 @@ import (
 	"cabas/internal/activity"
 	"cabas/internal/apperror"
 	"cabas/internal/database"
+	"cabas/internal/family"
 	"cabas/internal/realtime"
 )
 
@@ -85,6 +86,8 @@ func (p *familyPlan) storeParents(tx *gorm.DB) error {
 	return execWithRows(tx, `
 		INSERT INTO pupil_parents (pupil_id, parent_id)
 		SELECT * FROM json_to_recordset(CAST(? AS json)) AS input (pupil_id uuid, parent_id uuid)
+		WHERE parent_id NOT IN (SELECT id FROM accounts WHERE anonymised_at IS NOT NULL)
+			AND pupil_id NOT IN (SELECT id FROM pupils WHERE anonymised_at IS NOT NULL)
 		EXCEPT SELECT pupil_id, parent_id FROM removed_parent_links
 		ON CONFLICT DO NOTHING`, p.newLinks)
 }
@@ -100,7 +103,7 @@ func (p *familyPlan) publishChanges(tx *gorm.DB) error {
 	for _, link := range p.newLinks {
 		isAffected[link.ParentID] = true
 	}
-	if err := realtime.Publish(tx, realtime.ToAccounts(slices.Collect(maps.Keys(isAffected))...), "/pupils"); err != nil {
+	if err := family.PublishPupilsChange(tx, slices.Collect(maps.Keys(isAffected))); err != nil {
 		return err
 	}
 	return realtime.PublishToAdmins(tx, "/admin")
