@@ -1,8 +1,9 @@
 import { expect } from "@playwright/test";
 
+import { pickFile } from "./imports";
 import { getButton, getText } from "./steps";
 
-// Each exported create or add step starts and ends on one of the administrator's tabs, and works on an
+// Each create, add or import step starts and ends on one of the administrator's tabs, and works on an
 // empty database.
 
 /** Leaves the seeded administrator as the only record. Call it before signing in. */
@@ -89,5 +90,22 @@ export async function addBookListEntry(page, t, { schoolName, yearGroup, bookNam
   await getText(page, t("adminCatalogue.bookList.listed")).waitFor();
   await getButton(page, t("common.done")).click();
   await getButton(page, t("common.removeItem", { name: bookName })).waitFor();
+  await navigateBack(page, t);
+}
+
+/** Imports a file of one pupil with one parent, and sends that parent's invitation. */
+export async function importAndInviteFamily(page, t, fileContent) {
+  const inviteLabel = t("adminPeople.invitations.invite", { count: 1 });
+  await openTab(page, t("common.tabs.more"));
+  await getButton(page, t("adminSettings.more.rows.imports.subtitle")).click();
+  await getButton(page, t("imports.kinds.families.summary")).click();
+  await pickFile(page, t("imports.choose"), "families.csv", fileContent);
+  await getButton(page, t("imports.kinds.families.commit", { count: 1 })).click();
+  await getButton(page, t("imports.invite")).click();
+  await getButton(page, inviteLabel).click();
+  await confirmAction(page, inviteLabel);
+  await getText(page, t("adminPeople.invitations.queued")).waitFor();
+  await navigateBack(page, t);
+  await getButton(page, t("common.done")).click();
   await navigateBack(page, t);
 }

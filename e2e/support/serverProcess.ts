@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer } from "node:net";
 import path from "node:path";
@@ -20,7 +20,7 @@ export async function findFreePort() {
   return port;
 }
 
-/** Runs a server binary on loopback and resolves once it answers. */
+/** Runs a server binary on loopback and resolves once it answers. `runCommand` has the same settings. */
 export async function startServerProcess({
   binary = "devserver",
   args = [],
@@ -29,17 +29,16 @@ export async function startServerProcess({
 }) {
   const address = `127.0.0.1:${await findFreePort()}`;
   const url = `http://${address}`;
-  const child = spawn(path.join(BINARY_DIRECTORY, binary), args, {
-    stdio: ["ignore", "ignore", "pipe"],
-    env: {
-      ...process.env,
-      DATABASE_URL: buildDatabaseUrl(databaseName),
-      DATABASE_POOL_SIZE: "6",
-      HTTP_ADDRESS: address,
-      PUBLIC_URL: url,
-      ...env,
-    },
-  });
+  const binaryPath = path.join(BINARY_DIRECTORY, binary);
+  const processEnv = {
+    ...process.env,
+    DATABASE_URL: buildDatabaseUrl(databaseName),
+    DATABASE_POOL_SIZE: "6",
+    HTTP_ADDRESS: address,
+    PUBLIC_URL: url,
+    ...env,
+  };
+  const child = spawn(binaryPath, args, { stdio: ["ignore", "ignore", "pipe"], env: processEnv });
   createInterface({ input: child.stderr }).on("line", (line) => {
     if (!line.includes('"level":"INFO"')) console.error(line);
   });
@@ -55,6 +54,8 @@ export async function startServerProcess({
     throw new Error(`binary=${binary} exited with code=${child.exitCode}`);
   return {
     url,
+    runCommand: (commandArgs) =>
+      execFileSync(binaryPath, commandArgs, { env: processEnv, encoding: "utf8" }),
     async stop() {
       child.kill("SIGKILL");
       await exit;

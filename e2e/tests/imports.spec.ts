@@ -54,7 +54,8 @@ test("the new school year keeps a repeater and moves the others up", async ({
   server,
   openApp,
 }) => {
-  await openApp("admin", "/admin/rollover");
+  await openApp("admin", "/admin/more");
+  await getButton(page, "Next school year").click();
   await getButton(page, /^Prepare/).click();
   await getButton(page, "Create the draft").click();
   await getButton(page, "Repeaters and leavers").click();
