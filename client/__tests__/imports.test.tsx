@@ -70,6 +70,17 @@ test("the Windows encoding, once chosen, applies to the import too", async () =>
   expect(listQueries(api).at(-1)).toEqual({ dryRun: false, encoding: "windows-1252" });
 });
 
+test("values under an unknown heading are not imported before a confirmation", async () => {
+  const api = await pickProductFile(buildResult({ unknownHeading: "Batch" }));
+
+  await pressControl("Import 3 products");
+  await screen.findByText(/The values under “Batch”/);
+  expect(listQueries(api)).toHaveLength(1);
+  await pressControl("Yes, import them");
+
+  expect(await screen.findByText("3 products were imported.")).toBeOnTheScreen();
+});
+
 test("a problem shows its row, column and cause, and the rest are counted", async () => {
   const rowErrors = [{ row: 88, column: "Price", code: "price_invalid", message: "Not a price." }];
 

@@ -28,6 +28,13 @@ const en = {
   ignoredColumns_other: "These columns aren't imported: {{names}}.",
   ignoredSheets_one: "One sheet is read per file. This one is left out: {{names}}.",
   ignoredSheets_other: "One sheet is read per file. These are left out: {{names}}.",
+  unknownHeading: {
+    warning: "This column is headed “{{heading}}”, not “Code”. Check that it holds licence codes.",
+    title: "Are these licence codes?",
+    message:
+      "The values under “{{heading}}” will be given to pupils as their codes. This can't be undone.",
+    confirm: "Yes, import them",
+  },
   pupilsToAssign_one: "{{count, number}} pupil who is waiting will get their code straight away.",
   pupilsToAssign_other:
     "{{count, number}} pupils who are waiting will get their code straight away.",
@@ -192,12 +199,20 @@ const es: typeof en = {
   ignoredColumns_other: "Estas columnas no se importan: {{names}}.",
   ignoredSheets_one: "Solo se lee una hoja por archivo. Queda fuera: {{names}}.",
   ignoredSheets_other: "Solo se lee una hoja por archivo. Quedan fuera: {{names}}.",
+  unknownHeading: {
+    warning:
+      "Esta columna se titula «{{heading}}», no «Código». Comprueba que contiene códigos de licencia.",
+    title: "¿Son códigos de licencia?",
+    message:
+      "Los valores que hay bajo «{{heading}}» se darán a los alumnos como códigos. No se puede deshacer.",
+    confirm: "Sí, importarlos",
+  },
   pupilsToAssign_one: "{{count, number}} alumno en espera recibirá su código al momento.",
   pupilsToAssign_other: "{{count, number}} alumnos en espera recibirán su código al momento.",
   pupilsAssigned_one: "{{count, number}} alumno en espera ya tiene su código.",
   pupilsAssigned_other: "{{count, number}} alumnos en espera ya tienen su código.",
   poolCounts:
-    "Libres:\u00a0{{freeCount, number}} · Asignados:\u00a0{{assignedCount, number}} · Pendientes:\u00a0{{pendingCount, number}}",
+    "Libres:\u00a0{{freeCount, number}} · Asignados:\u00a0{{assignedCount, number}}\nEn espera:\u00a0{{pendingCount, number}}",
   invitationsNotSent: "No se ha enviado ninguna invitación.",
   invite: "Invitar",
   currentYear: "Las familias ya ven estas listas",
@@ -228,7 +243,7 @@ const es: typeof en = {
   kinds: {
     "licence-codes": {
       name: "Códigos de licencia",
-      summary: "Los códigos de la editorial para un libro",
+      summary: "Los de la editorial, por libro",
       title: "Importar códigos",
       rule: "Usa el archivo de la editorial tal cual. Los alumnos en espera reciben su código primero.",
       commit_one: "Importar {{count, number}} código",
@@ -244,7 +259,7 @@ const es: typeof en = {
     },
     families: {
       name: "Familias",
-      summary: "Alumnos con sus madres y padres",
+      summary: "Alumnos con sus familiares",
       title: "Importar familias",
       rule: "Una fila por alumno. Los alumnos se reconocen por su ID y los tutores por su correo. No se elimina a nadie ni se envían invitaciones.",
       commit_one: "Importar {{count, number}} fila",
@@ -272,7 +287,7 @@ const es: typeof en = {
     },
     products: {
       name: "Productos",
-      summary: "Libros, material, uniformes y precios",
+      summary: "Libros, material y uniformes",
       title: "Importar productos",
       rule: "Los productos se reconocen por su referencia o ISBN. Una celda vacía conserva lo guardado, así que bastan dos columnas para actualizar precios.",
       commit_one: "Importar {{count, number}} producto",

@@ -30,10 +30,15 @@ test("imports", async ({ page, openApp, capture, t }) => {
   await pickFile(page, t("imports.choose"), "codigos_ingles_4.csv", content.join("\n"));
   await getText(page, t("imports.previewTitle")).waitFor();
   await capture("import-codes-preview");
+  await pickFile(page, t("imports.changeFile"), "lote.csv", ["Lote", ...codes].join("\n"));
+  await getText(page, t("imports.unknownHeading.warning", { heading: "Lote" })).waitFor();
+  await getButton(page, t("imports.kinds.licence-codes.commit", { count: 300 })).click();
+  await capture("import-codes-unknown-heading");
 });
 
 test("rollover", async ({ page, openApp, capture, t }) => {
-  await openApp("admin", "/admin/rollover");
+  await openApp("admin", "/admin/more");
+  await getButton(page, t("adminSettings.more.rows.rollover.subtitle")).click();
   await getText(page, t("rollover.preparation.title")).waitFor();
   await capture("rollover");
   await getButton(page, t("rollover.preparation.action", { years: "" })).click();

@@ -38,13 +38,12 @@ var (
 )
 
 type licenceCodePlan struct {
-	productID uuid.UUID
-	// lastHeadingNumber is the last row of a title or an unknown header, or 0.
-	lastHeadingNumber int
-	importTimes       map[string]time.Time
-	rowNumbers        map[string]int
-	newCodes          []string
-	location          *time.Location
+	productID   uuid.UUID
+	heading     heading
+	importTimes map[string]time.Time
+	rowNumbers  map[string]int
+	newCodes    []string
+	location    *time.Location
 }
 
 // ImportLicenceCodes adds a file's new codes to a product's pool, and gives them to the units that wait.
@@ -62,7 +61,9 @@ func ImportLicenceCodes(db *gorm.DB, productID uuid.UUID, file File) (result api
 	}
 	changes := &licenceCodePlan{productID: productID, rowNumbers: map[string]int{}, location: db.NowFunc().Location()}
 	if !table.HasHeader {
-		changes.lastHeadingNumber = findLastHeadingNumber(table.Rows)
+		if changes.heading, err = findHeading(table.Rows, file.Language); err != nil {
+			return result, err
+		}
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
 		if !file.IsDryRun {
@@ -79,6 +80,9 @@ func ImportLicenceCodes(db *gorm.DB, productID uuid.UUID, file File) (result api
 		}
 		return changes.store(tx)
 	})
+	if changes.heading.text != "" {
+		result.UnknownHeading = &changes.heading.text
+	}
 	return result, err
 }
 
@@ -90,7 +94,7 @@ func (p *licenceCodePlan) load(tx *gorm.DB) (err error) {
 func (p *licenceCodePlan) addRow(row *rowParser) outcome {
 	code := row.readIdentifier(codeColumn, maxCodeLength)
 	switch {
-	case row.Number <= p.lastHeadingNumber:
+	case row.Number <= p.heading.rowNumber:
 		row.reject(codeColumn, "code_is_heading", nil)
 	case footerText.MatchString(code):
 		row.reject(codeColumn, "code_is_footer", nil)

@@ -71,6 +71,29 @@ func TestHeadingsAndTotalsAreNotImportedAsCodes(t *testing.T) {
 	}
 }
 
+func TestColumnHeadedAsOtherDataIsRefused(t *testing.T) {
+	f := apptest.NewFixture(t)
+	book := f.CreateBook("Workbook 4", 0)
+	for _, content := range []string{
+		"ISBN\n9788412345678\n9788412345685\n",
+		"Nombre\nAna Ruiz\nLuis Gil\n",
+		"Email\nana@family.example\nluis@family.example\n",
+		"Pedido de junio\nISBN\n9788412345678\n9788412345685\n",
+	} {
+		f.ImportCodes(book, content).RequireError(http.StatusUnprocessableEntity, "column_missing")
+	}
+
+	assert.Zero(t, f.GetPool(book).FreeCount)
+}
+
+func TestUnknownHeadingAboveTheCodesIsNamed(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	response := f.ImportCodes(f.CreateBook("Workbook 4", 0), "English Workbook 4\nBatch\nAB12CD\nEF34GH\n")
+
+	assert.Equal(t, new("Batch"), apptest.Decode[api.ImportResult](response).UnknownHeading)
+}
+
 func TestDuplicateCodesSayWhereTheyWereSeen(t *testing.T) {
 	f := apptest.NewFixture(t)
 

@@ -49,6 +49,11 @@ func NormalizeKey(text string) string {
 	}, norm.NFD.String(text))
 }
 
+// HasTitle reports whether text is a title of one of the layout's columns.
+func (layout Layout) HasTitle(text string) bool {
+	return layout.indexByTitle()[NormalizeKey(text)] != nil
+}
+
 func (layout Layout) indexByTitle() map[string]*Column {
 	columnsByTitle := map[string]*Column{}
 	for _, column := range layout {

@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import type { FileImport } from "@/hooks/imports";
+import { requestConfirmation } from "@/stores/confirmation";
 import { navigateBack } from "@/utils/navigation";
 
 import { UploadProgress } from "./UploadProgress";
@@ -15,6 +16,18 @@ type ImportFooterProps = { kind: Schema<"ImportKind">; fileImport: FileImport };
 export function ImportFooter({ kind, fileImport }: ImportFooterProps) {
   const { t } = useTranslation();
   const { upload, result, previewError, previewAgain, isCommitting } = fileImport;
+
+  async function confirmAndCommit() {
+    const heading = result?.unknownHeading;
+    const isConfirmed =
+      !heading ||
+      (await requestConfirmation({
+        title: t("imports.unknownHeading.title"),
+        message: t("imports.unknownHeading.message", { heading }),
+        confirmLabel: t("imports.unknownHeading.confirm"),
+      }));
+    if (isConfirmed) fileImport.commit();
+  }
 
   if (fileImport.isCommitted) return <Button label={t("common.done")} onPress={navigateBack} />;
   if (previewError?.code === "encoding_unreadable") {
@@ -35,7 +48,7 @@ export function ImportFooter({ kind, fileImport }: ImportFooterProps) {
         <Button
           label={t(`imports.kinds.${kind}.commit`, { count: changeCount })}
           isBusy={isCommitting}
-          onPress={fileImport.commit}
+          onPress={confirmAndCommit}
         />
       </>
     );

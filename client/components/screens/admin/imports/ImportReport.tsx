@@ -39,6 +39,12 @@ export function ImportReport({ kind, result, isCommitted, children }: ImportRepo
           message={t(`imports.kinds.${kind}.committed`, { count: createdCount + updatedCount })}
         />
       )}
+      {!isCommitted && !!result.unknownHeading && (
+        <Banner
+          tone="warning"
+          message={t("imports.unknownHeading.warning", { heading: result.unknownHeading })}
+        />
+      )}
       <View className="gap-2">
         {tileRows.map((tileRow, index) => (
           <View key={index} className="flex-row gap-2">
