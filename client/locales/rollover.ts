@@ -81,8 +81,8 @@ const es: typeof en = {
   activityCount_other: "{{count, number}} actividades",
   previewTitle: "Revisa antes de empezar",
   importSummary: "Añade libros a las listas del borrador",
-  withoutBookList_one: "{{count, number}} alumno estará en un curso sin lista de libros.",
-  withoutBookList_other: "{{count, number}} alumnos estarán en un curso sin lista de libros.",
+  withoutBookList_one: "{{count, number}} alumno estará en un nivel sin lista de libros.",
+  withoutBookList_other: "{{count, number}} alumnos estarán en un nivel sin lista de libros.",
   preparation: {
     title: "1. Preparar",
     done: "El borrador está listo",
@@ -131,10 +131,10 @@ const es: typeof en = {
     emptyMessage: "Busca a un alumno en Todos y elige si repite o causa baja.",
   },
   schools: {
-    title: "Último curso de cada colegio",
-    summary: "Dónde terminan sus alumnos",
+    title: "Último nivel",
+    summary: "Dónde termina cada colegio",
     explanation:
-      "Los alumnos del último curso de cada colegio causan baja al empezar el nuevo curso, salvo que repitan.",
+      "Los alumnos del último nivel de cada colegio causan baja al empezar el nuevo curso, salvo que repitan.",
     finisherCount_one: "Termina {{count, number}} alumno",
     finisherCount_other: "Terminan {{count, number}} alumnos",
     emptyTitle: "Aún no hay colegios",

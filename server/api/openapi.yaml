@@ -5727,6 +5727,12 @@ components:
           type: array
           items:
             type: string
+        unknownHeading:
+          description: >
+            In a licence code file without a known header, the text that stands
+            above the values. They may not be codes, so the app asks before it
+            imports them.
+          type: string
     RowError:
       type: object
       required:

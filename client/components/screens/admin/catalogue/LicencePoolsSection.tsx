@@ -2,19 +2,15 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Schema } from "@/api/types";
-import { Badge } from "@/components/ui/Badge";
 import { FilterChipRow, ToggleChip } from "@/components/ui/FilterChips";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
-import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useLicencePoolsQuery } from "@/hooks/adminProducts";
-import { formatCount } from "@/utils/format";
 
 import { ListControls } from "../shared/ListControls";
 import { NoMatches } from "../shared/NoMatches";
-import { ProductThumbnail } from "./ProductThumbnail";
+import { LicencePoolRow } from "./LicencePoolRow";
 
 export function LicencePoolsSection() {
   const { t } = useTranslation();
@@ -37,7 +33,12 @@ export function LicencePoolsSection() {
         isJoined
         query={poolsQuery}
         getKey={(pool) => pool.productId}
-        renderItem={(pool) => <PoolRow pool={pool} />}
+        renderItem={(pool) => (
+          <LicencePoolRow
+            pool={pool}
+            onPress={() => router.push(`/admin/products/${pool.productId}`)}
+          />
+        )}
         empty={
           search || isEmpty ? (
             <NoMatches />
@@ -55,30 +56,5 @@ export function LicencePoolsSection() {
         }
       />
     </>
-  );
-}
-
-function PoolRow({ pool }: { pool: Schema<"LicencePoolSummary"> }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      leading={<ProductThumbnail product={pool} />}
-      title={pool.name}
-      subtitle={t("adminCatalogue.pool.counts", {
-        free: formatCount(pool.freeCount),
-        assigned: formatCount(pool.assignedCount),
-      })}
-      trailing={
-        pool.pendingCount > 0 ? (
-          <Badge
-            tone="danger"
-            label={t("adminCatalogue.pool.pendingCount", { count: pool.pendingCount })}
-          />
-        ) : (
-          pool.freeCount === 0 && <Badge tone="warning" label={t("adminCatalogue.pool.noCodes")} />
-        )
-      }
-      onPress={() => router.push(`/admin/products/${pool.productId}`)}
-    />
   );
 }

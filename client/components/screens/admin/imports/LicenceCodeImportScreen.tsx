@@ -14,6 +14,7 @@ import {
   useLicencePoolsQuery,
 } from "@/hooks/adminProducts";
 
+import { LicencePoolRow } from "../catalogue/LicencePoolRow";
 import { ListControls } from "../shared/ListControls";
 import { ImportScreen } from "./ImportScreen";
 import { PendingImportScreen } from "./PendingImportScreen";
@@ -57,14 +58,10 @@ function BookChoiceScreen() {
         isJoined
         query={poolsQuery}
         getKey={(pool) => pool.productId}
-        renderItem={({ productId, name, imageId, ...counts }) => (
-          <ListRow
-            leading={<ProductImage product={{ area: "book", imageId }} height={48} />}
-            title={name}
-            subtitle={t("imports.poolCounts", counts)}
-            onPress={() =>
-              router.push({ pathname: "/admin/imports/licence-codes", params: { productId } })
-            }
+        renderItem={(pool) => (
+          <LicencePoolRow
+            pool={pool}
+            onPress={() => router.push(`/admin/imports/licence-codes?productId=${pool.productId}`)}
           />
         )}
         empty={
