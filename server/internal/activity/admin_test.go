@@ -143,6 +143,17 @@ func TestAdministratorRemovesAPupilOutsideTheDeadline(t *testing.T) {
 	assert.Empty(t, listEnrolments(f.Family))
 }
 
+func TestParentCannotWithdrawAnAdministratorsRemoval(t *testing.T) {
+	f := newFixture(t)
+	_, enrolment := f.fillSlot()
+	f.setLocalTime(midOctober)
+
+	f.removePupil(enrolment, true)
+
+	assert.False(t, listEnrolments(f.Family)[0].CanWithdraw)
+	requestWithdrawal(f.Family, enrolment).RequireError(http.StatusConflict, "removed_by_school")
+}
+
 func TestLeavingPassesThePupilsVacanciesOn(t *testing.T) {
 	f := newFixture(t)
 	slot, _ := f.fillSlot()

@@ -50,11 +50,15 @@ func Cancel(db *gorm.DB, actor Actor, enrolmentID uuid.UUID, language i18n.Langu
 	})
 }
 
-// RemovePupil is an administrator's cancellation. It ignores the change rule and replaces a scheduled change.
+// RemovePupil is an administrator's cancellation. It ignores the change rule, replaces a scheduled change,
+// and cannot be withdrawn by a parent.
 func RemovePupil(db *gorm.DB, enrolmentID uuid.UUID, atMonthEnd bool) error {
 	_, err := updateEnrolment(db, Actor{IsAdmin: true}, enrolmentID, i18n.English, func(tx *gorm.DB, current enrolment) error {
 		if current.Status == api.EnrolmentStatusCancelled {
 			return errEnrolmentCancelled
+		}
+		if err := tx.Exec(`UPDATE enrolments SET is_removed_by_admin = true WHERE id = ?`, current.ID).Error; err != nil {
+			return err
 		}
 		effectiveOn := getToday(tx)
 		if atMonthEnd {

@@ -16,9 +16,10 @@ import (
 // enrolment is an enrolment with what its permissions depend on.
 type enrolment struct {
 	api.Enrolment
-	Rule          ChangeRule `gorm:"serializer:json"`
-	PupilName     string
-	HasOtherSlots bool
+	Rule             ChangeRule `gorm:"serializer:json"`
+	PupilName        string
+	HasOtherSlots    bool
+	IsRemovedByAdmin bool
 }
 
 // changeRuleJSON builds a ChangeRule from a row of activities.
@@ -90,6 +91,9 @@ func (e enrolment) decideChange(kind ChangeKind, now time.Time) ChangeDecision {
 func (e enrolment) checkWithdrawal(today calendar.Date) *apperror.Error {
 	if e.ScheduledOn == nil {
 		return apperror.Conflict("no_scheduled_change")
+	}
+	if e.IsRemovedByAdmin {
+		return apperror.Conflict("removed_by_school")
 	}
 	if lastDay := getLastRequestDay(*e.ScheduledOn); today.After(lastDay) {
 		return apperror.Conflict("withdrawal_closed").WithParams(i18n.Params{"ClosedOn": lastDay})

@@ -4,10 +4,10 @@ import (
 	"maps"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"cabas/internal/database"
+	"cabas/internal/family"
 	"cabas/internal/i18n"
 	"cabas/internal/notification"
 	"cabas/internal/realtime"
@@ -45,12 +45,7 @@ func notifyParents(tx *gorm.DB, kind string, params i18n.Params, subjects ...sub
 }
 
 func publishEnrolments(tx *gorm.DB, pupilIDs []uuid.UUID) error {
-	var parentIDs []uuid.UUID
-	err := tx.Table("pupil_parents").Where("pupil_id = ANY(?)", pq.Array(pupilIDs)).Pluck("parent_id", &parentIDs).Error
-	if err != nil {
-		return err
-	}
-	return realtime.Publish(tx, realtime.ToAccounts(parentIDs...), "/enrolments", "/waiting-list")
+	return family.PublishToParents(tx, pupilIDs, "/enrolments", "/waiting-list")
 }
 
 // publishCapacity announces that the activities of some schools changed. PostgreSQL delivers repeated
@@ -60,7 +55,7 @@ func publishCapacity(tx *gorm.DB, schoolIDs ...uuid.UUID) error {
 	for _, schoolID := range schoolIDs {
 		audiences = append(audiences, realtime.ToSchoolParents(schoolID)...)
 	}
-	return realtime.Publish(tx, audiences, "/activities", "/waiting-list", "/admin/activities")
+	return realtime.Publish(tx, audiences, "/activities", "/waiting-list", "/admin/activities", "/admin/activity-statement")
 }
 
 // scanSubjects runs a statement that returns pupil_id and activity_id, and adds their names.
