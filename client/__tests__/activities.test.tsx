@@ -49,6 +49,16 @@ test("enrolling offline says so and sends nothing", async () => {
   expect(api.listRequests("POST /enrolments")).toHaveLength(0);
 });
 
+test("offline, My enrolments shows the saved enrolments under one banner", async () => {
+  renderApp(ENROLMENTS_URL, { api: createActivitiesApi({ enrolments: [buildEnrolment()] }) });
+  await screen.findByText("Robotics");
+
+  await setOnline(false);
+
+  expect(screen.getByText("Robotics")).toBeOnTheScreen();
+  expect(screen.getAllByText(/You're offline/)).toHaveLength(1);
+});
+
 test("a clashing slot names the clash and cannot be chosen", async () => {
   const activities = [buildActivity({ slots: [buildSlot({ clashingActivityName: "Choir" })] })];
   renderApp("/activities", { api: createActivitiesApi({ activities }) });

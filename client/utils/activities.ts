@@ -31,8 +31,19 @@ export function formatSlot(slot: Schema<"SlotSchedule">) {
   return joinDetails(formatSlotDays(slot), formatSlotTimes(slot));
 }
 
+function formatDateWithYear(date: string) {
+  return parseDate(date).toLocaleDateString(getLocale(), {
+    day: "numeric",
+    month: "short",
+    year: "numeric",
+  });
+}
+
+/** A range that spans two years names both, even if one is the current year. */
 export function formatDateRange(firstDay: string, lastDay: string) {
-  return `${formatDate(firstDay)} – ${formatDate(lastDay)}`;
+  const isSameYear = parseDate(firstDay).getFullYear() === parseDate(lastDay).getFullYear();
+  const formatDay = isSameYear ? formatDate : formatDateWithYear;
+  return `${formatDay(firstDay)} – ${formatDay(lastDay)}`;
 }
 
 /** "October 2027" for any date of that month. */

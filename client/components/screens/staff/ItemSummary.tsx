@@ -15,11 +15,13 @@ type ItemSummaryProps = {
 };
 
 export function ItemSummary({ item, subtitle, trailing }: ItemSummaryProps) {
+  // Non-breaking spaces keep the size from wrapping onto a line of its own.
+  const title = formatItemName(item).replaceAll(" · ", "\u00a0·\u00a0");
   return (
     <View className="flex-row items-center gap-3">
       <RowContent
         leading={<ProductImage height={48} product={{ area: "uniform", ...item }} />}
-        title={formatItemName(item)}
+        title={title}
         subtitle={subtitle}
         trailing={trailing}
       />

@@ -25,6 +25,7 @@ import { useRouteSlot } from "./useRouteSlot";
 export function EnrolPupilScreen() {
   const { t } = useTranslation();
   const { slotId, activityQuery, slot } = useRouteSlot();
+  const activity = activityQuery.data;
   const enrol = useAdminEnrolMutation();
   const [pupil, setPupil] = useState<Schema<"AdminPupil">>();
 
@@ -56,19 +57,22 @@ export function EnrolPupilScreen() {
         )
       }
     >
-      <QueryView query={activityQuery} skeleton={<RowsSkeleton />}>
-        {(activity) => (
-          <PupilSearch
-            activity={activity}
-            caption={joinDetails(activity.name, activity.schoolName, slot && formatSlot(slot))}
-            selectedId={pupil?.id}
-            onSelect={(selected) => {
-              enrol.reset();
-              setPupil(selected);
-            }}
-          />
-        )}
-      </QueryView>
+      {/* The list has its own offline banner, which a QueryView around it would repeat. */}
+      {activity ? (
+        <PupilSearch
+          activity={activity}
+          caption={joinDetails(activity.name, activity.schoolName, slot && formatSlot(slot))}
+          selectedId={pupil?.id}
+          onSelect={(selected) => {
+            enrol.reset();
+            setPupil(selected);
+          }}
+        />
+      ) : (
+        <QueryView query={activityQuery} skeleton={<RowsSkeleton />}>
+          {() => null}
+        </QueryView>
+      )}
     </Screen>
   );
 }

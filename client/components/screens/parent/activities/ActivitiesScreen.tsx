@@ -34,7 +34,12 @@ export function ActivitiesScreen() {
         />
       }
     >
-      <QueryView query={pupilsQuery}>{(pupils) => <PupilActivities pupils={pupils} />}</QueryView>
+      {/* Each view has its own offline banner, which a QueryView around it would repeat. */}
+      {pupilsQuery.data ? (
+        <PupilActivities pupils={pupilsQuery.data} />
+      ) : (
+        <QueryView query={pupilsQuery}>{() => null}</QueryView>
+      )}
     </Screen>
   );
 }

@@ -17,12 +17,12 @@ export function EnrolmentsView({ pupil }: { pupil: Pupil }) {
   const enrolmentsQuery = useEnrolmentsQuery();
   const waitingListQuery = useWaitingListQuery();
   const refetchBoth = () => Promise.all([enrolmentsQuery.refetch(), waitingListQuery.refetch()]);
-  const isPupils = ({ pupilId }: { pupilId: string }) => pupilId === pupil.id;
+  const belongsToPupil = ({ pupilId }: { pupilId: string }) => pupilId === pupil.id;
   const combinedQuery = {
     data: enrolmentsQuery.data &&
       waitingListQuery.data && {
-        enrolments: enrolmentsQuery.data.filter(isPupils),
-        entries: waitingListQuery.data.filter(isPupils),
+        enrolments: enrolmentsQuery.data.filter(belongsToPupil),
+        entries: waitingListQuery.data.filter(belongsToPupil),
       },
     dataUpdatedAt: enrolmentsQuery.dataUpdatedAt,
     error: enrolmentsQuery.error ?? waitingListQuery.error,

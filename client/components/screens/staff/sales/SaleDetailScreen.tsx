@@ -38,7 +38,7 @@ export function SaleDetailScreen() {
               <ListRow
                 leading={<IconTile {...PAYMENT_METHOD_TILES[sale.paymentMethod]} />}
                 title={t(`counterSale.method.${sale.paymentMethod}`)}
-                subtitle={joinDetails(formatDateTime(sale.createdAt), sale.staffName)}
+                subtitle={`${formatDateTime(sale.createdAt)}\n${sale.staffName}`}
                 trailing={<AppText variant="headline">{formatPrice(sale.totalCents)}</AppText>}
               />
             </RowGroup>

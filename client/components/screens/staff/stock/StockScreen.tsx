@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { Sheet } from "@/components/ui/Sheet";
 import { useStockProductsQuery, type StockItem } from "@/hooks/stock";
+import { formatItemName } from "@/utils/stockItems";
 
 import { EnabledShopGuard } from "../EnabledShopGuard";
 import { ItemScanner } from "../scanner/ItemScanner";
@@ -95,7 +96,12 @@ export function StockScreen() {
         />
         <Sheet title={t("stock.move.title")} isOpen={moveSheet.isOpen} onClose={moveSheet.close}>
           {moveSheet.subject && (
-            <StockMoveForm item={moveSheet.subject} onSaved={moveSheet.close} />
+            // A scan can reopen the sheet before it has unmounted the previous item's form.
+            <StockMoveForm
+              key={formatItemName(moveSheet.subject)}
+              item={moveSheet.subject}
+              onSaved={moveSheet.close}
+            />
           )}
         </Sheet>
       </Screen>
