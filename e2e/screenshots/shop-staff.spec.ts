@@ -51,6 +51,9 @@ test("counter sale", async ({ page, openApp, capture, t }) => {
   await page.reload();
   await getText(page, t("stock.camera.denied.title")).waitFor();
   await capture("counter-sale-camera-denied");
+  await page.getByRole("searchbox").fill("polo");
+  await getSizeTile(page, "Short-sleeve polo · 8").waitFor();
+  await capture("counter-sale-search");
 });
 
 test("past sales", async ({ page, openApp, capture, t }) => {
@@ -87,4 +90,7 @@ test("returns inbox", async ({ page, openApp, capture, t }) => {
   await page.getByRole("tab", { name: t("staffReturns.state.closed") }).click();
   await getText(page, t("staffReturns.disposition.restock.done")).waitFor();
   await capture("returns-inbox-finished");
+  await page.getByRole("searchbox").fill("zzz");
+  await getText(page, t("staffReturns.empty.noMatch.title")).waitFor();
+  await capture("returns-inbox-no-match");
 });
