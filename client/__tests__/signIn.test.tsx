@@ -3,7 +3,14 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { buildList, createDeferred, TEST_TOKENS } from "@/test/fakeApi";
 import { buildCartLine, createParentApi, PARENT, PUPIL, SHOP_STAFF } from "@/test/fixtures";
-import { advanceTimers, enterText, pressControl, renderApp, setOnline } from "@/test/renderApp";
+import {
+  advanceTimers,
+  enterText,
+  pressControl,
+  pressTab,
+  renderApp,
+  setOnline,
+} from "@/test/renderApp";
 
 const SECOND_PARENT = { ...PARENT, id: "parent-2", fullName: "Pau Vidal" };
 
@@ -94,7 +101,7 @@ test("a response that arrives after sign-out never reaches the next account", as
   const lateResponse = createDeferred();
   api.respond("GET /pupils", lateResponse.promise);
   renderApp("/", { api });
-  await pressControl("Account");
+  await pressTab("Account");
   await signOut();
   api.fail("GET /pupils");
   await signInAs(api, SECOND_PARENT);

@@ -1,5 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { Platform } from "react-native";
 
 import { NativeDateTimeDialog } from "@/services/dateTimeDialog";
 import { bankPaymentSheet } from "@/services/paymentSheet";
@@ -32,6 +33,11 @@ export function renderApp(url, { api, account = PARENT, cartLines, services: ser
 export async function pressControl(name, role = "button") {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+/** The tab bar gives its tabs the role "button" on iOS. */
+export function pressTab(name) {
+  return pressControl(name, Platform.OS === "ios" ? "button" : "tab");
 }
 
 export async function enterText(label, text) {

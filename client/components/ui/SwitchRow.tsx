@@ -19,7 +19,9 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       subtitle={subtitle}
       trailing={
         <Switch
+          accessible
           aria-label={title}
+          accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: resolveColor("brand"), false: resolveColor("border") }}
