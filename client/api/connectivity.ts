@@ -17,9 +17,11 @@ export function monitorConnectivity(baseUrl: string) {
     ),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      setFocused(state === "active");
+      // iOS reports no network change to an app in the background.
+      if (state === "active") void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -1,5 +1,7 @@
 import { Redirect } from "expo-router";
 
+import { getStartRoute } from "@/utils/navigation";
+
 export default function NotFoundRoute() {
-  return <Redirect href="/" />;
+  return <Redirect href={getStartRoute()} />;
 }

@@ -1,9 +1,14 @@
 // NativeWind skips core component registration when NODE_ENV is "test".
 import "react-native-css-interop/dist/runtime/components";
 
+import { cleanup } from "@testing-library/react-native/pure";
+
 import { FakeWebSocket } from "./FakeWebSocket";
 
 globalThis.WebSocket = FakeWebSocket;
+
+// The library's own hook first yields to the event loop, where pending effects run outside act().
+afterEach(cleanup);
 
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
@@ -19,7 +24,11 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 jest.mock("expo-crypto", () => ({
   randomUUID: () => jest.requireActual("node:crypto").randomUUID(),

@@ -1,7 +1,17 @@
 import { router } from "expo-router";
 
+import { useAccountStore } from "@/stores/account";
+
+import { ROLE_ROUTES } from "./roleRoutes";
+
+/** The first screen of whoever is signed in. "/" is a parent's route, closed to everyone else. */
+export function getStartRoute() {
+  const { account } = useAccountStore.getState();
+  return account ? ROLE_ROUTES[account.role].home : "/sign-in";
+}
+
 /** Goes back, or to the start of the app when a deep link left no history. */
 export function navigateBack() {
   if (router.canGoBack()) router.back();
-  else router.replace("/");
+  else router.replace(getStartRoute());
 }

@@ -1,20 +1,14 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { Stack } from "expo-router";
 import { Fragment, useState, type ComponentType, type PropsWithChildren } from "react";
 
 import { createPersistOptions, createQueryClient } from "@/api/queryClient";
-import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { AccountContext } from "@/hooks/account";
 import { useLiveUpdates } from "@/hooks/liveUpdates";
 import { useLanguageSync, useProfileSync } from "@/hooks/profile";
 import { useAccountStore } from "@/stores/account";
-import { useColorResolver } from "@/theme/palette";
 
-export function useStackOptions() {
-  const resolveColor = useColorResolver();
-  return { headerShown: false, contentStyle: { backgroundColor: resolveColor("canvas") } };
-}
+import { SheetProvider } from "./SheetProvider";
 
 /** The screens of one signed-in role. RoleProvider runs inside the account's cache, above its screens. */
 export function AccountStack({
@@ -23,17 +17,15 @@ export function AccountStack({
   RoleProvider?: ComponentType<PropsWithChildren>;
 }) {
   const account = useAccountStore((state) => state.account);
-  const stackOptions = useStackOptions();
   if (!account) return null;
   return (
     <AccountContext value={account}>
       <AccountCache key={account.id} accountId={account.id}>
         <ServerSync />
         <RoleProvider>
-          <BottomSheetModalProvider>
-            <Stack screenOptions={stackOptions} />
-            <ConfirmationSheet />
-          </BottomSheetModalProvider>
+          <SheetProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </SheetProvider>
         </RoleProvider>
       </AccountCache>
     </AccountContext>

@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 
@@ -8,13 +9,15 @@ import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 justify-center bg-canvas">
-      <IllustratedMessage
-        illustration="cloud"
-        title={t("common.errorTitle")}
-        message={t("common.errors.unexpected")}
-        action={{ label: t("common.retry"), onPress: retry }}
-      />
-    </View>
+    <SafeAreaView className="flex-1 bg-canvas">
+      <ScrollView contentContainerClassName="grow justify-center">
+        <IllustratedMessage
+          illustration="cloud"
+          title={t("common.errorTitle")}
+          message={t("common.errors.unexpected")}
+          action={{ label: t("common.retry"), onPress: retry }}
+        />
+      </ScrollView>
+    </SafeAreaView>
   );
 }

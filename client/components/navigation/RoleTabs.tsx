@@ -24,6 +24,8 @@ export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
         tabBarActiveTintColor: resolveColor("brand"),
         tabBarInactiveTintColor: resolveColor("foreground-muted"),
         tabBarLabelPosition: "below-icon",
+        // The bar has a fixed height and room for one short word a tab.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: "Figtree_600SemiBold",
           fontWeight: "normal",
@@ -31,11 +33,7 @@ export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
           lineHeight: 14,
           marginHorizontal: -5,
         },
-        tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
-          backgroundColor: resolveColor("surface"),
-          borderColor: resolveColor("border"),
-        },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
       {tabs.map(({ routeName, titleKey, icon }) => (

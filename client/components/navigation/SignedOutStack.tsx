@@ -4,14 +4,12 @@ import { useState } from "react";
 
 import { createQueryClient } from "@/api/queryClient";
 
-import { useStackOptions } from "./AccountStack";
-
 /** The screens that need no account. */
 export function SignedOutStack() {
   const [queryClient] = useState(createQueryClient);
   return (
     <QueryClientProvider client={queryClient}>
-      <Stack screenOptions={useStackOptions()} />
+      <Stack screenOptions={{ headerShown: false }} />
     </QueryClientProvider>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { useColorResolver } from "@/theme/palette";
 
@@ -39,8 +40,6 @@ export function QueryList<Item>({
   isJoined = false,
   columnCount = 1,
 }: QueryListProps<Item>) {
-  const { t } = useTranslation();
-  const resolveColor = useColorResolver();
   const refreshControl = useRefreshControl(query.refetch);
   return (
     <QueryView
@@ -64,27 +63,37 @@ export function QueryList<Item>({
             header ? <View className={isJoined ? "gap-3 pb-3" : "gap-3"}>{header}</View> : null
           }
           ListEmptyComponent={empty}
-          ListFooterComponent={
-            query.isFetchingNextPage ? (
-              <ActivityIndicator
-                aria-label={t("common.loading")}
-                className="py-4"
-                color={resolveColor("brand")}
-              />
-            ) : null
-          }
+          ListFooterComponent={<ListFooter isLoading={!!query.isFetchingNextPage} />}
           onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={{
             paddingHorizontal: 16,
-            paddingBottom: 24,
+            paddingBottom: isJoined ? 24 : 12,
             gap: isJoined ? 0 : 12,
           }}
         />
       )}
     </QueryView>
+  );
+}
+
+/** The keyboard covers the list without resizing it, so the last items need room to scroll above it. */
+function ListFooter({ isLoading }: { isLoading: boolean }) {
+  const { t } = useTranslation();
+  const resolveColor = useColorResolver();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return (
+    <View style={{ paddingBottom: keyboardHeight }}>
+      {isLoading && (
+        <ActivityIndicator
+          aria-label={t("common.loading")}
+          className="py-4"
+          color={resolveColor("brand")}
+        />
+      )}
+    </View>
   );
 }
 

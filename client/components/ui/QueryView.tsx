@@ -1,10 +1,10 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { useIsOnline } from "@/hooks/connectivity";
-import { formatDateTime } from "@/utils/format";
+import { formatDateTime, formatTime } from "@/utils/format";
 
 import { Banner } from "./Banner";
 import { IllustratedMessage } from "./IllustratedMessage";
@@ -41,10 +41,7 @@ export function QueryView<Data>({
         {(isOffline || query.error) && (
           <View className="px-4 pb-3">
             {isOffline ? (
-              <Banner
-                icon="cloud-offline-outline"
-                message={t("common.offlineSavedAt", { time: formatDateTime(query.dataUpdatedAt) })}
-              />
+              <OfflineBanner savedAt={query.dataUpdatedAt} />
             ) : (
               <Banner tone="warning" message={t("common.refreshFailed")} action={retry} />
             )}
@@ -56,12 +53,14 @@ export function QueryView<Data>({
   }
   if (isOffline || query.error) {
     return (
-      <IllustratedMessage
-        illustration="cloud"
-        title={t(isOffline ? "common.offlineTitle" : "common.errorTitle")}
-        message={query.error && !isOffline ? query.error.message : t("common.offlineMessage")}
-        action={{ ...retry, isBusy: query.isFetching }}
-      />
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <IllustratedMessage
+          illustration="cloud"
+          title={t(isOffline ? "common.offlineTitle" : "common.errorTitle")}
+          message={query.error && !isOffline ? query.error.message : t("common.offlineMessage")}
+          action={{ ...retry, isBusy: query.isFetching }}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -74,4 +73,13 @@ export function QueryView<Data>({
       {skeleton}
     </View>
   );
+}
+
+function OfflineBanner({ savedAt }: { savedAt: number }) {
+  const { t } = useTranslation();
+  const isSavedToday = new Date(savedAt).toDateString() === new Date().toDateString();
+  const message = isSavedToday
+    ? t("common.offlineSavedToday", { time: formatTime(savedAt) })
+    : t("common.offlineSavedEarlier", { dateTime: formatDateTime(savedAt) });
+  return <Banner icon="cloud-offline-outline" message={message} />;
 }

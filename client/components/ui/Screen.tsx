@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsAnySheetOpen } from "@/stores/openSheets";
 import { navigateBack } from "@/utils/navigation";
 
 import { AppText } from "./AppText";
@@ -25,6 +26,7 @@ type ScreenProps = PropsWithChildren<{
 export function Screen({ title, isTab = false, actions, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isSheetOpen = useIsAnySheetOpen();
   const bottomInset = isTab ? 0 : insets.bottom;
   return (
     <View
@@ -34,7 +36,7 @@ export function Screen({ title, isTab = false, actions, footer, children }: Scre
       {title !== undefined && <ScreenHeader title={title} isTab={isTab} actions={actions} />}
       <View className="flex-1">
         {children}
-        {isFocused && <SnackbarHost />}
+        {isFocused && !isSheetOpen && <SnackbarHost edge="bottom" />}
       </View>
       {!!footer && (
         <KeyboardStickyView enabled={!isTab} offset={{ opened: bottomInset }}>

@@ -4,13 +4,17 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
-import { createContext, useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
+import { useIsFocused } from "expo-router";
+import { createContext, useEffect, useEffectEvent, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useOpenSheetRegistration } from "@/stores/openSheets";
+
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { useSheetModal } from "./useSheetModal";
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -19,13 +23,17 @@ type SheetProps = PropsWithChildren<{
   isOpen: boolean;
   /** Called when the user dismisses the sheet; it must set isOpen to false. */
   onClose(): void;
+  /** Set to false for content with vertical gestures of its own; the handle still drags the sheet. */
+  isContentDraggable?: boolean;
 }>;
 
-export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
+export function Sheet({ title, isOpen, onClose, isContentDraggable = true, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
+  // A sheet is drawn above every screen, so it would also cover one that a link opens over its own.
+  const isVisible = useIsFocused() && isOpen;
+  const modalProps = useSheetModal(isVisible, onClose);
+  useOpenSheetRegistration(isVisible);
 
   const handleBackButton = useEffectEvent(() => {
     onClose();
@@ -33,32 +41,17 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
   });
 
   useEffect(() => {
-    if (!isOpen) return;
-    const modal = modalRef.current;
-    isPresentedRef.current = true;
-    modal?.present();
-    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () =>
+    if (!isVisible) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () =>
       handleBackButton(),
     );
-    return () => {
-      backSubscription.remove();
-      // Dismissing a modal that a gesture already dismissed would block its next present().
-      const isStillPresented = isPresentedRef.current;
-      isPresentedRef.current = false;
-      if (isStillPresented) modal?.dismiss();
-    };
-  }, [isOpen]);
-
-  function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+    return () => subscription.remove();
+  }, [isVisible]);
 
   return (
     <BottomSheetModal
-      ref={modalRef}
-      onDismiss={handleDismiss}
+      {...modalProps}
+      enableContentPanningGesture={isContentDraggable}
       stackBehavior="push"
       topInset={insets.top + 24}
       keyboardBlurBehavior="restore"
@@ -74,6 +67,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           className="gap-3 px-4"
           style={{ paddingBottom: insets.bottom + 16 }}
         >

@@ -1,15 +1,18 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
-import Animated, { FadeInDown } from "react-native-reanimated";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeInDown, FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { hideSnackbar, useSnackbarStore } from "@/stores/snackbar";
+import { hideSnackbar, useSnackbarStore, type Snackbar } from "@/stores/snackbar";
 
 import { AppText } from "./AppText";
 
 const DURATION_MS = 5000;
 
-/** Shows the message of showSnackbar along the bottom edge of its parent. */
-export function SnackbarHost() {
+/** Shows the message of showSnackbar along an edge of its parent, clear of the keyboard. */
+export function SnackbarHost({ edge }: { edge: "top" | "bottom" }) {
+  const insets = useSafeAreaInsets();
   const snackbar = useSnackbarStore((state) => state.snackbar);
 
   useEffect(() => {
@@ -20,41 +23,50 @@ export function SnackbarHost() {
   }, [snackbar]);
 
   if (!snackbar) return null;
-  const { message, action } = snackbar;
+  const isAtTop = edge === "top";
   return (
-    <Animated.View
-      entering={FadeInDown.duration(180)}
+    <KeyboardStickyView
+      enabled={!isAtTop}
+      offset={{ opened: insets.bottom }}
       style={{
         position: "absolute",
         left: 16,
         right: 16,
-        bottom: 12,
-        pointerEvents: action ? "auto" : "none",
+        ...(isAtTop ? { top: insets.top + 8 } : { bottom: 12 }),
+        pointerEvents: snackbar.action ? "auto" : "none",
       }}
     >
-      <View
-        role="status"
-        className="min-h-12 flex-row items-center gap-4 rounded-xl bg-foreground px-4 py-3"
-      >
-        <AppText variant="secondary" className="flex-1 text-canvas">
-          {message}
-        </AppText>
-        {action && (
-          <Pressable
-            role="button"
-            hitSlop={14}
-            onPress={() => {
-              hideSnackbar();
-              action.onPress();
-            }}
-            className="active:opacity-60"
-          >
-            <AppText variant="label" className="text-canvas underline">
-              {action.label}
-            </AppText>
-          </Pressable>
-        )}
-      </View>
-    </Animated.View>
+      <Animated.View entering={(isAtTop ? FadeInUp : FadeInDown).duration(180)}>
+        <SnackbarContent {...snackbar} />
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+function SnackbarContent({ message, action }: Snackbar) {
+  return (
+    <View
+      role="status"
+      className="min-h-12 flex-row items-center gap-4 rounded-xl bg-foreground px-4 py-3"
+    >
+      <AppText variant="secondary" className="flex-1 text-canvas">
+        {message}
+      </AppText>
+      {action && (
+        <Pressable
+          role="button"
+          hitSlop={14}
+          onPress={() => {
+            hideSnackbar();
+            action.onPress();
+          }}
+          className="active:opacity-60"
+        >
+          <AppText variant="label" className="text-canvas underline">
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
   );
 }

@@ -15,6 +15,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
       refreshing={isRefreshing && isOnline}
       tintColor={resolveColor("brand")}
       colors={[resolveColor("brand")]}
+      progressBackgroundColor={resolveColor("surface")}
       onRefresh={() => {
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
