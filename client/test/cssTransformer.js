@@ -4,7 +4,7 @@ const { readdirSync, readFileSync } = require("node:fs");
 const path = require("node:path");
 const { cssToReactNativeRuntime } = require("react-native-css-interop/dist/css-to-rn");
 
-const CLIENT_DIRECTORY = path.join(__dirname, "..");
+const CLIENT_DIRECTORY = path.dirname(require.resolve("../tailwind.config.js"));
 /** The directories that `content` names in tailwind.config.js. */
 const CONTENT_DIRECTORIES = ["components", "theme"];
 
@@ -23,7 +23,7 @@ function listTailwindInputs() {
 module.exports = {
   getCacheKey(source) {
     const hash = createHash("sha256").update(source);
-    for (const file of [__filename, ...listTailwindInputs()]) hash.update(readFileSync(file));
+    for (const file of [module.filename, ...listTailwindInputs()]) hash.update(readFileSync(file));
     return hash.digest("hex");
   },
   process(_source, filename) {
