@@ -16,7 +16,6 @@ import { navigateBack } from "@/utils/navigation";
 import { ListControls } from "../shared/ListControls";
 import { NoMatches } from "../shared/NoMatches";
 import { PickRow } from "../shared/PickRow";
-import { PersonAvatar } from "./PersonAvatar";
 
 /** Finds or creates a parent for the route's pupil. */
 export function LinkParentScreen() {
@@ -124,7 +123,6 @@ function LinkOption({ person, subtitle, link, isLinked }: LinkOptionProps) {
 
   return (
     <PickRow
-      leading={<PersonAvatar person={person} />}
       title={person.fullName}
       subtitle={subtitle}
       isPicked={isLinked}

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 type PickRowProps = {
   title: string;
   subtitle: string;
-  leading: ReactNode;
+  leading?: ReactNode;
   action: ButtonProps;
   /** Replaces the button once the item is picked. */
   pickedLabel: string;
