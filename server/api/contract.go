@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/mail"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
@@ -21,10 +22,10 @@ func init() {
 	openapi3.DefineStringFormatValidator("email-address", openapi3.NewCallbackValidator(ValidateEmail))
 }
 
-// LoadContract parses openapi.yaml.
-func LoadContract() (*openapi3.T, error) {
+// LoadContract parses openapi.yaml once. Callers share the result and must not change it.
+var LoadContract = sync.OnceValues(func() (*openapi3.T, error) {
 	return openapi3.NewLoader().LoadFromData(contractYAML)
-}
+})
 
 // ValidateEmail accepts a bare address with a dotted domain, ignoring surrounding whitespace.
 func ValidateEmail(value string) error {

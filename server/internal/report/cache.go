@@ -8,7 +8,7 @@ import (
 )
 
 const (
-	slowQueryThreshold = 250 * time.Millisecond
+	slowQueryThreshold = 50 * time.Millisecond
 	cacheLifetime      = time.Minute
 )
 
