@@ -7,6 +7,7 @@ import { buildQueryOptions } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 import { useServices } from "@/services/ServicesContext";
 
+import { useEnrolmentsQuery, useWaitingListQuery } from "./activities";
 import { useAddressesQuery } from "./addresses";
 import { useLicenceSync } from "./licences";
 import { useOrdersQuery } from "./orders";
@@ -16,6 +17,8 @@ import { usePupilsQuery } from "./pupils";
 export function useOfflinePrefetch() {
   useLicenceSync();
   useAddressesQuery();
+  useEnrolmentsQuery();
+  useWaitingListQuery();
   usePupilListPrefetch();
   useUnlinkedPupilEviction();
   useOrderDetailPrefetch();

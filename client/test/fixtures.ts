@@ -97,6 +97,8 @@ export function createParentApi() {
   api.respond("GET /me/addresses", buildList([ADDRESS]));
   api.respond("GET /schools", buildList([SCHOOL]));
   api.respond("GET /orders", buildList());
+  api.respond("GET /enrolments", buildList());
+  api.respond("GET /waiting-list", buildList());
   api.respond("GET /licences", buildList());
   api.respond("GET /me", { ...PARENT, language: "en", mutedMailCategories: [] });
   api.respond("GET /notifications/unread-count", { unreadCount: 0 });

@@ -3,7 +3,7 @@
 package fulfilment
 
 import (
-	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -69,16 +69,19 @@ type NoticeReturn struct {
 	SchoolName    string
 }
 
-// Describe writes the line as "2 × Polo · 10 (SKU)".
-func (line NoticeLine) Describe() string {
-	text := fmt.Sprintf("%d × %s", line.Qty, line.Name)
+// DescribeDetails writes what a supplier needs besides a line's name and quantity, in the notice's language.
+func (notice Notice) DescribeDetails(line NoticeLine) string {
+	var details []string
 	if line.Variant != "" {
-		text += " · " + line.Variant
+		details = append(details, notice.Translate("page.supplier.size")+" "+line.Variant)
 	}
 	if line.SKU != "" {
-		text += " (" + line.SKU + ")"
+		details = append(details, notice.Translate("page.supplier.sku")+" "+line.SKU)
 	}
-	return text
+	if line.IsReplacement {
+		details = append(details, notice.Translate("mail.notice.replacement"))
+	}
+	return strings.Join(details, " · ")
 }
 
 // CreateNotices writes one shipment notice for each supplier of lines and queues its mail.

@@ -2,6 +2,7 @@ package fulfilment
 
 import (
 	"errors"
+	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -83,9 +84,9 @@ func mailNotice(db *gorm.DB, sender mail.Sender, noticeID uuid.UUID) error {
 func composeNoticeMail(notice Notice) mail.Message {
 	items := mail.Section{Title: notice.Translate("mail.notice.items")}
 	for _, line := range notice.Lines {
-		text := line.Describe()
-		if line.IsReplacement {
-			text += " · " + notice.Translate("mail.notice.replacement")
+		text := fmt.Sprintf("%d × %s", line.Qty, line.Name)
+		if details := notice.DescribeDetails(line); details != "" {
+			text += " · " + details
 		}
 		items.Lines = append(items.Lines, text)
 	}

@@ -1,8 +1,6 @@
 package htmlpages
 
 import (
-	"strings"
-
 	"github.com/gin-gonic/gin"
 	"gorm.io/gorm"
 
@@ -56,17 +54,7 @@ func loadNotice(c *gin.Context, db *gorm.DB, handle noticeHandler) {
 func (view noticeView) DescribeLines() []lineView {
 	lines := make([]lineView, len(view.Lines))
 	for index, line := range view.Lines {
-		var details []string
-		if line.Variant != "" {
-			details = append(details, view.Translate("page.supplier.size")+" "+line.Variant)
-		}
-		if line.SKU != "" {
-			details = append(details, view.Translate("page.supplier.sku")+" "+line.SKU)
-		}
-		if line.IsReplacement {
-			details = append(details, view.Translate("mail.notice.replacement"))
-		}
-		lines[index] = lineView{NoticeLine: line, Details: strings.Join(details, " · ")}
+		lines[index] = lineView{NoticeLine: line, Details: view.DescribeDetails(line)}
 	}
 	return lines
 }

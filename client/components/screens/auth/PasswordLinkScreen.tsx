@@ -21,14 +21,13 @@ import { useAccountStore } from "@/stores/account";
 import { showSnackbar } from "@/stores/snackbar";
 import { showServerError } from "@/utils/forms";
 import { newPasswordSchema } from "@/utils/passwords";
-import { ROLE_ROUTES } from "@/utils/roleRoutes";
+import { getStartRoute } from "@/utils/navigation";
 
 const passwordSchema = z.object({ password: newPasswordSchema });
 
 /** A deep link may leave no history, and the start screen depends on who is signed in by now. */
 function openStartScreen() {
-  const { account } = useAccountStore.getState();
-  router.dismissTo(account ? ROLE_ROUTES[account.role].home : "/sign-in");
+  router.dismissTo(getStartRoute());
 }
 
 function closeScreen() {

@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { usePupilsQuery, type Pupil } from "@/hooks/pupils";
 
@@ -52,12 +53,14 @@ function PupilActivities({ pupils }: { pupils: Pupil[] }) {
   const pupil = pupils.find(({ id }) => id === params.pupilId) ?? pupils[0];
   if (!pupil) {
     return (
-      <IllustratedMessage
-        illustration="ball"
-        title={t("activities.noChildren.title")}
-        message={t("activities.noChildren.message")}
-        action={{ label: t("activities.seeAllSchools"), onPress: openAllSchools }}
-      />
+      <ScrollBody>
+        <IllustratedMessage
+          illustration="ball"
+          title={t("activities.noChildren.title")}
+          message={t("activities.noChildren.message")}
+          action={{ label: t("activities.seeAllSchools"), onPress: openAllSchools }}
+        />
+      </ScrollBody>
     );
   }
   return (

@@ -6,6 +6,7 @@ import type { Schema } from "@/api/types";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useOrderQuery } from "@/hooks/orders";
 import { navigateBack } from "@/utils/navigation";
 
@@ -30,10 +31,12 @@ export function OrderLineLoader({ title, children }: OrderLineLoaderProps) {
 export function LineUnavailable(props: { title: string; message: string }) {
   const { t } = useTranslation();
   return (
-    <IllustratedMessage
-      {...props}
-      illustration="magnifier"
-      action={{ variant: "tonal", label: t("orders.backToOrder"), onPress: navigateBack }}
-    />
+    <ScrollBody>
+      <IllustratedMessage
+        {...props}
+        illustration="magnifier"
+        action={{ variant: "tonal", label: t("orders.backToOrder"), onPress: navigateBack }}
+      />
+    </ScrollBody>
   );
 }

@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { usePupilsQuery } from "@/hooks/pupils";
@@ -33,12 +34,14 @@ export function ShopScreen() {
       <Screen isTab title={t("common.tabs.shop")}>
         <QueryView query={pupilsQuery} skeleton={<ProductGridSkeleton />}>
           {() => (
-            <IllustratedMessage
-              illustration="backpack"
-              title={t("shop.noPupils.title")}
-              message={t("shop.noPupils.message")}
-              action={{ label: t("shop.noPupils.action"), onPress: () => router.navigate("/") }}
-            />
+            <ScrollBody>
+              <IllustratedMessage
+                illustration="backpack"
+                title={t("shop.noPupils.title")}
+                message={t("shop.noPupils.message")}
+                action={{ label: t("shop.noPupils.action"), onPress: () => router.navigate("/") }}
+              />
+            </ScrollBody>
           )}
         </QueryView>
       </Screen>
