@@ -15,8 +15,8 @@ import { formatPrice } from "@/utils/format";
 import { navigateBack } from "@/utils/navigation";
 
 import { ProductThumbnail } from "../catalogue/ProductThumbnail";
-import { ListControls } from "../shared/ListControls";
-import { PickRow } from "../shared/PickRow";
+import { ListControls } from "../common/ListControls";
+import { PickRow } from "../common/PickRow";
 import { useBookListKey } from "./useBookListKey";
 
 export function AddBooksScreen() {

@@ -16,7 +16,7 @@ import { joinDetails } from "@/utils/format";
 import { navigateBack } from "@/utils/navigation";
 
 import { ProductThumbnail } from "../catalogue/ProductThumbnail";
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 import { buildSchoolYearOptions } from "./bookListText";
 import { useBookListKey } from "./useBookListKey";
 

@@ -14,7 +14,7 @@ import { useSchoolOptions, useSchoolsQuery, useSchoolYearsQuery } from "@/hooks/
 import { formatPrice } from "@/utils/format";
 
 import { buildSchoolYearOptions, describeBookCounts } from "../bookLists/bookListText";
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 
 export function BookListsSection() {
   const { t } = useTranslation();

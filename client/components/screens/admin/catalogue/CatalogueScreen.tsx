@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 import { BookListsSection } from "./BookListsSection";
 import { LicencePoolsSection } from "./LicencePoolsSection";
 import { ProductsSection } from "./ProductsSection";

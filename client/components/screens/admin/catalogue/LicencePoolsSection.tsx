@@ -8,8 +8,8 @@ import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useLicencePoolsQuery } from "@/hooks/adminProducts";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 import { LicencePoolRow } from "./LicencePoolRow";
 
 export function LicencePoolsSection() {

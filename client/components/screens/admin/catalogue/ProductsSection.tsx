@@ -14,8 +14,8 @@ import { useSchoolOptions } from "@/hooks/schools";
 import { formatPrice, joinDetails } from "@/utils/format";
 
 import { AREAS } from "../products/productSchema";
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 import { ProductThumbnail } from "./ProductThumbnail";
 
 export function ProductsSection() {

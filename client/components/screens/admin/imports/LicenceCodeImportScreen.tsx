@@ -15,7 +15,7 @@ import {
 } from "@/hooks/adminProducts";
 
 import { LicencePoolRow } from "../catalogue/LicencePoolRow";
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 import { ImportScreen } from "./ImportScreen";
 import { PendingImportScreen } from "./PendingImportScreen";
 

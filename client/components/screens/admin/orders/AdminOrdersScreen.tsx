@@ -14,8 +14,8 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useAdminOrdersQuery } from "@/hooks/adminOrders";
 import { formatDate, formatList, formatPrice, joinDetails } from "@/utils/format";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 
 const STATUSES = Object.keys(ORDER_STATUS_TONES) as Schema<"OrderStatus">[];
 

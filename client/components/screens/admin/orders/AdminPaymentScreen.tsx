@@ -20,7 +20,7 @@ import { showSnackbar } from "@/stores/snackbar";
 import type { Tone } from "@/theme/tones";
 import { formatPrice } from "@/utils/format";
 
-import { DetailRow } from "../shared/DetailRow";
+import { DetailRow } from "../common/DetailRow";
 import { ButtonRow, BuyerRow, ConfirmedActionButton } from "./cardParts";
 import { HistorySection } from "./HistorySection";
 import { RefundCard } from "./RefundCard";

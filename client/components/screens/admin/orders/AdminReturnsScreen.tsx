@@ -10,8 +10,8 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useAdminReturnsQuery } from "@/hooks/adminOrders";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 import { ReturnSummary } from "./ReturnCard";
 
 const STATES = ["open", "closed"] as const;

@@ -8,7 +8,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import type { ButtonProps } from "@/components/ui/Button";
 import { ListRow } from "@/components/ui/ListRow";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 
 /** Wraps its buttons, which grow to fill each line. */
 export function ButtonRow({ children }: { children: ReactNode }) {

@@ -23,7 +23,7 @@ import {
 } from "@/hooks/overview";
 import { formatCount } from "@/utils/format";
 
-import { SectionQueryView } from "../shared/SectionQueryView";
+import { SectionQueryView } from "../common/SectionQueryView";
 import { AlertRow } from "./AlertRow";
 import { BookCompletionCard } from "./BookCompletionCard";
 import { FirstSteps, isSetupComplete } from "./FirstSteps";

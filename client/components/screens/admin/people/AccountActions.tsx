@@ -10,7 +10,7 @@ import {
 } from "@/hooks/adminAccounts";
 import { showSnackbar } from "@/stores/snackbar";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 import { AnonymiseButton } from "./AnonymiseButton";
 
 export function AccountActions({ account }: { account: Schema<"AdminAccount"> }) {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAdminAccountQuery } from "@/hooks/adminAccounts";
 
-import { RecordLoader } from "../shared/RecordLoader";
+import { RecordLoader } from "../common/RecordLoader";
 import { ParentForm } from "./ParentForm";
 import { StaffUserForm } from "./StaffUserForm";
 

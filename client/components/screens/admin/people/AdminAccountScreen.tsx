@@ -15,7 +15,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAdminAccountQuery } from "@/hooks/adminAccounts";
 import { formatDateTime, joinDetails } from "@/utils/format";
 
-import { DetailRow } from "../shared/DetailRow";
+import { DetailRow } from "../common/DetailRow";
 import { AccountActions } from "./AccountActions";
 import { PersonCard } from "./PersonCard";
 import { PersonRow } from "./PersonRow";

@@ -17,8 +17,8 @@ import {
   usePupilDepartureMutation,
 } from "@/hooks/adminPupils";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
-import { DetailRow } from "../shared/DetailRow";
+import { ConfirmedButton } from "../common/ConfirmedButton";
+import { DetailRow } from "../common/DetailRow";
 import { AccountRow } from "./AccountRow";
 import { AnonymiseButton } from "./AnonymiseButton";
 import { PersonCard } from "./PersonCard";

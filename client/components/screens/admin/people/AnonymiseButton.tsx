@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 
 type AnonymiseButtonProps = {
   fullName: string;

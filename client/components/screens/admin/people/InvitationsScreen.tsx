@@ -12,7 +12,7 @@ import { StatTile } from "@/components/ui/StatTile";
 import { useInviteSchoolMutation, useSchoolInvitationsQuery } from "@/hooks/adminAccounts";
 import { formatCount } from "@/utils/format";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 
 export function InvitationsScreen() {
   const { t } = useTranslation();

@@ -13,9 +13,9 @@ import { showSnackbar } from "@/stores/snackbar";
 import { joinDetails } from "@/utils/format";
 import { navigateBack } from "@/utils/navigation";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
-import { PickRow } from "../shared/PickRow";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
+import { PickRow } from "../common/PickRow";
 
 /** Finds or creates a parent for the route's pupil. */
 export function LinkParentScreen() {

@@ -9,8 +9,8 @@ import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useParentsQuery } from "@/hooks/adminAccounts";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 import { AccountRow } from "./AccountRow";
 
 const FILTER_STATUSES = ["not_invited", "invited", "active", "deactivated"] as const;

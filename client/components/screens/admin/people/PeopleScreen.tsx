@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 import { ParentsSection } from "./ParentsSection";
 import { PupilsSection } from "./PupilsSection";
 

@@ -13,8 +13,8 @@ import { useAdminPupilQuery, useSavePupilMutation } from "@/hooks/adminPupils";
 import { useSchoolOptions, useYearGroupOptions } from "@/hooks/schools";
 import { optionalTextSchema, requiredChoiceSchema, requiredTextSchema } from "@/utils/forms";
 
-import { MissingSchoolsBanner } from "../shared/MissingSchoolsBanner";
-import { RecordLoader } from "../shared/RecordLoader";
+import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
+import { RecordLoader } from "../common/RecordLoader";
 
 const pupilSchema = z.object({
   fullName: requiredTextSchema,

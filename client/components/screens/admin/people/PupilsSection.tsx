@@ -12,8 +12,8 @@ import { useAdminPupilsQuery, type AdminPupilFilter } from "@/hooks/adminPupils"
 import { useSchoolOptions, useYearGroupOptions } from "@/hooks/schools";
 import { joinDetails } from "@/utils/format";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 import { PersonRow } from "./PersonRow";
 
 export function PupilsSection() {

@@ -10,7 +10,7 @@ import { useSaveStaffUserMutation } from "@/hooks/adminAccounts";
 import { useSchoolOptions } from "@/hooks/schools";
 import { emailSchema, requiredTextSchema, translateError } from "@/utils/forms";
 
-import { MissingSchoolsBanner } from "../shared/MissingSchoolsBanner";
+import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
 import { IdentityInputs } from "./IdentityInputs";
 
 const STAFF_ROLES = ["shop", "admin"] as const;

@@ -12,8 +12,8 @@ import { useAdminProductQuery, useProductArchivalMutation } from "@/hooks/adminP
 import { useSchoolOptions } from "@/hooks/schools";
 import { showSnackbar } from "@/stores/snackbar";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
-import { DetailRow } from "../shared/DetailRow";
+import { ConfirmedButton } from "../common/ConfirmedButton";
+import { DetailRow } from "../common/DetailRow";
 import { BarcodesSection } from "./BarcodesSection";
 import { LicencePoolCard } from "./LicencePoolCard";
 import { ProductHeaderCard } from "./ProductHeaderCard";

@@ -14,7 +14,7 @@ import { useAddProductBarcodeMutation, useAdminProductQuery } from "@/hooks/admi
 import { requiredChoiceSchema, requiredTextSchema } from "@/utils/forms";
 
 import { ProductThumbnail } from "../catalogue/ProductThumbnail";
-import { RecordLoader } from "../shared/RecordLoader";
+import { RecordLoader } from "../common/RecordLoader";
 
 export function BarcodeFormScreen() {
   const { t } = useTranslation();

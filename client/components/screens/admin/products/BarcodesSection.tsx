@@ -12,7 +12,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useProductBarcodesQuery, useRemoveProductBarcodeMutation } from "@/hooks/adminProducts";
 import { requestConfirmation } from "@/stores/confirmation";
 
-import { SectionQueryView } from "../shared/SectionQueryView";
+import { SectionQueryView } from "../common/SectionQueryView";
 
 export function BarcodesSection({ product }: { product: Schema<"AdminProduct"> }) {
   const { t } = useTranslation();

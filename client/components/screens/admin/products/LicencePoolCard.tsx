@@ -9,7 +9,7 @@ import { StatTile } from "@/components/ui/StatTile";
 import { useLicencePoolQuery } from "@/hooks/adminProducts";
 import { formatCount } from "@/utils/format";
 
-import { SectionQueryView } from "../shared/SectionQueryView";
+import { SectionQueryView } from "../common/SectionQueryView";
 
 export function LicencePoolCard({ productId }: { productId: string }) {
   const { t } = useTranslation();

@@ -14,8 +14,8 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useAdminProductQuery, useSaveProductMutation } from "@/hooks/adminProducts";
 import { useSchoolOptions, useYearGroupOptions } from "@/hooks/schools";
 
-import { MissingSchoolsBanner } from "../shared/MissingSchoolsBanner";
-import { RecordLoader } from "../shared/RecordLoader";
+import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
+import { RecordLoader } from "../common/RecordLoader";
 import { ProductAreaInputs } from "./ProductAreaInputs";
 import { AREAS, buildProductFormValues, DEFAULT_VAT_RATES, productSchema } from "./productSchema";
 import { SupplierInput } from "./SupplierInput";

@@ -17,7 +17,7 @@ import {
 import { showSnackbar } from "@/stores/snackbar";
 import { formatPrice } from "@/utils/format";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 
 const MAX_IMAGE_MEGABYTES = 5;
 

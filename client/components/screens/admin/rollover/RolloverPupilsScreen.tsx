@@ -12,7 +12,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useRolloverPupilsQuery } from "@/hooks/rollover";
 import { joinDetails } from "@/utils/format";
 
-import { ListControls } from "../shared/ListControls";
+import { ListControls } from "../common/ListControls";
 import { DecisionSheet } from "./DecisionSheet";
 import { OUTCOME_TONES } from "./outcomeTones";
 

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { navigateBack } from "@/utils/navigation";
 
-import { ConfirmedButton } from "../shared/ConfirmedButton";
+import { ConfirmedButton } from "../common/ConfirmedButton";
 
 type DeleteRecordButtonProps = { name: string; onConfirm(): Promise<unknown> };
 

@@ -11,7 +11,7 @@ import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput"
 import { useDeleteSchoolMutation, useSaveSchoolMutation, useSchoolQuery } from "@/hooks/schools";
 import { optionalEmailSchema, optionalPhoneSchema, requiredTextSchema } from "@/utils/forms";
 
-import { RecordLoader } from "../shared/RecordLoader";
+import { RecordLoader } from "../common/RecordLoader";
 import { DeleteRecordButton } from "./DeleteRecordButton";
 
 const schoolSchema = z.object({

@@ -10,8 +10,8 @@ import { useStaffUsersQuery } from "@/hooks/adminAccounts";
 import { joinDetails } from "@/utils/format";
 
 import { AccountRow } from "../people/AccountRow";
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 
 export function StaffScreen() {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import {
 } from "@/hooks/adminSuppliers";
 import { emailSchema, requiredTextSchema } from "@/utils/forms";
 
-import { RecordLoader } from "../shared/RecordLoader";
+import { RecordLoader } from "../common/RecordLoader";
 import { DeleteRecordButton } from "./DeleteRecordButton";
 
 const NOTICE_LANGUAGES = ["es", "en"] as const;

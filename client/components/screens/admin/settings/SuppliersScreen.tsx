@@ -11,8 +11,8 @@ import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useSuppliersQuery } from "@/hooks/adminSuppliers";
 
-import { ListControls } from "../shared/ListControls";
-import { NoMatches } from "../shared/NoMatches";
+import { ListControls } from "../common/ListControls";
+import { NoMatches } from "../common/NoMatches";
 
 export function SuppliersScreen() {
   const { t } = useTranslation();

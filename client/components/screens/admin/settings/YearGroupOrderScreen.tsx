@@ -9,7 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useReorderYearGroupsMutation, useYearGroupsQuery } from "@/hooks/schools";
 import { playTapHaptic } from "@/utils/feedback";
 
-import { RecordLoader } from "../shared/RecordLoader";
+import { RecordLoader } from "../common/RecordLoader";
 
 export function YearGroupOrderScreen() {
   const { t } = useTranslation();
