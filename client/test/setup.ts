@@ -1,14 +1,14 @@
 // NativeWind skips core component registration when NODE_ENV is "test".
 import "react-native-css-interop/dist/runtime/components";
 
-import { cleanup } from "@testing-library/react-native/pure";
+import { cleanupAsync } from "@testing-library/react-native/pure";
 
 import { FakeWebSocket } from "./FakeWebSocket";
 
 globalThis.WebSocket = FakeWebSocket;
 
 // The library's own hook first yields to the event loop, where pending effects run outside act().
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
