@@ -39,3 +39,16 @@ test("a rejection is sent only with a reason", async () => {
   const requests = api.listRequests("POST /staff/returns/return-1/rejection");
   expect(requests.map(({ body }) => body)).toEqual([{ reason: "It has been worn" }]);
 });
+
+test.each([
+  [buildList(), "Returns"],
+  [buildList([DROP_OFF]), "Returns, 1 to receive"],
+  [{ items: Array(9).fill(DROP_OFF), nextCursor: "cursor-1" }, "Returns, 9+ to receive"],
+])("the tab counts the open drop-offs (case %#)", async (page, expectedLabel) => {
+  const api = createStaffApi();
+  api.respond("GET /staff/returns", page);
+
+  await renderStaffApp("/staff", { api });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});

@@ -1,10 +1,14 @@
-import { useApiMutation, usePagedQuery } from "@/api/queryHooks";
+import { useApiMutation, useApiQuery, usePagedQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 
 import { STOCK_PATHS } from "./stock";
 
 export function useDropOffsQuery(state: Schema<"DropOffState">, search: string) {
   return usePagedQuery("/staff/returns", { query: { state, search } });
+}
+
+export function useOpenDropOffsPageQuery(limit: number) {
+  return useApiQuery("/staff/returns", { query: { state: "open", limit } });
 }
 
 export function useReceiveDropOffMutation(id: string) {

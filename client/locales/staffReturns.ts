@@ -1,6 +1,7 @@
 const en = {
   search: "Search by pupil or order",
   state: { open: "To receive", closed: "Finished" },
+  openCount: "{{total}} to receive",
   shopNotEnabled:
     "This shop isn't enabled, so families can't choose to drop items off. You can still finish earlier requests.",
   order: "Order {{number}}",
@@ -70,6 +71,7 @@ const en = {
 const es: typeof en = {
   search: "Buscar por alumno o pedido",
   state: { open: "Por recibir", closed: "Terminadas" },
+  openCount: "{{total}} por recibir",
   shopNotEnabled:
     "Esta tienda no está activada, así que las familias no pueden elegir entregar aquí. Puedes terminar las solicitudes anteriores.",
   order: "Pedido {{number}}",

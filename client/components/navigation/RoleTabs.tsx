@@ -11,7 +11,13 @@ const TAB_BAR_HEIGHT = 56;
 /** An icon that also has an outline form, which the tab shows while it is not selected. */
 type TabIcon = { [Name in IconName]: `${Name}-outline` extends IconName ? Name : never }[IconName];
 
-export type TabDefinition = { routeName: string; titleKey: ParseKeys; icon: TabIcon };
+export type TabDefinition = {
+  routeName: string;
+  titleKey: ParseKeys;
+  icon: TabIcon;
+  /** `description` is what a screen reader says for `text`. */
+  badge?: { text: string; description: string };
+};
 
 export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
   const { t } = useTranslation();
@@ -33,16 +39,23 @@ export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
           lineHeight: 14,
           marginHorizontal: -5,
         },
+        tabBarBadgeStyle: {
+          backgroundColor: resolveColor("brand"),
+          color: resolveColor("on-brand"),
+          fontFamily: "Figtree_600SemiBold",
+          fontSize: 11,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {tabs.map(({ routeName, titleKey, icon }) => (
+      {tabs.map(({ routeName, titleKey, icon, badge }) => (
         <Tabs.Screen
           key={routeName}
           name={routeName}
           options={{
             title: t(titleKey),
-            tabBarAccessibilityLabel: t(titleKey),
+            tabBarBadge: badge?.text,
+            tabBarAccessibilityLabel: badge ? `${t(titleKey)}, ${badge.description}` : t(titleKey),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : `${icon}-outline`}

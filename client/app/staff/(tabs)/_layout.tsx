@@ -1,12 +1,16 @@
-import { RoleTabs, type TabDefinition } from "@/components/navigation/RoleTabs";
-
-const TABS: TabDefinition[] = [
-  { routeName: "index", titleKey: "common.tabs.stock", icon: "shirt" },
-  { routeName: "counter-sale", titleKey: "common.tabs.counterSale", icon: "barcode" },
-  { routeName: "returns", titleKey: "common.tabs.returns", icon: "arrow-undo" },
-  { routeName: "account", titleKey: "common.tabs.account", icon: "person" },
-];
+import { RoleTabs } from "@/components/navigation/RoleTabs";
+import { useReturnsBadge } from "@/components/screens/staff/returns/useReturnsBadge";
 
 export default function StaffTabsLayout() {
-  return <RoleTabs tabs={TABS} />;
+  const badge = useReturnsBadge();
+  return (
+    <RoleTabs
+      tabs={[
+        { routeName: "index", titleKey: "common.tabs.stock", icon: "shirt" },
+        { routeName: "counter-sale", titleKey: "common.tabs.counterSale", icon: "barcode" },
+        { routeName: "returns", titleKey: "common.tabs.returns", icon: "arrow-undo", badge },
+        { routeName: "account", titleKey: "common.tabs.account", icon: "person" },
+      ]}
+    />
+  );
 }
