@@ -17,7 +17,8 @@ type Args = map[string]any
 // ScanAll runs query and returns its rows, never as a nil slice, which JSON would write as null.
 func ScanAll[Row any](query *gorm.DB) ([]Row, error) {
 	rows := []Row{}
-	err := query.Scan(&rows).Error
+	// Unlike Find, Scan renders the statement with its values for the logger, even one that discards it.
+	err := query.Find(&rows).Error
 	return rows, err
 }
 
