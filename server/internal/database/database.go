@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
@@ -34,18 +35,29 @@ func Open(ctx context.Context, databaseURL string, poolSize int, getNow func() t
 	connectionConfig.RuntimeParams["statement_timeout"] = queryTimeout
 	connectionConfig.RuntimeParams["idle_in_transaction_session_timeout"] = queryTimeout
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTextCodecs))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {
 		return nil, errors.Join(NewUnreachableError(err), pool.Close())
 	}
-	return gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+	return gorm.Open(postgres.New(postgres.Config{Conn: batchingPool{pool}}), &gorm.Config{
 		NowFunc:                getNow,
 		SkipDefaultTransaction: true,
 		// GORM's logger prints parameter values, which include licence codes and addresses.
 		Logger: logger.Discard,
 	})
+}
+
+// registerTextCodecs sends UUIDs and arrays in the text format, which uuid.UUID and pq.Array produce.
+// By default pgx parses that text again, to send it in the binary format.
+func registerTextCodecs(_ context.Context, connection *pgx.Conn) error {
+	typeMap := connection.TypeMap()
+	for _, name := range []string{"uuid", "_uuid", "_text", "_int2", "_jsonb", "_bytea", "_timestamptz"} {
+		original, _ := typeMap.TypeForName(name)
+		typeMap.RegisterType(&pgtype.Type{Name: name, OID: original.OID, Codec: &pgtype.TextFormatOnlyCodec{Codec: original.Codec}})
+	}
+	return nil
 }
 
 // NewUnreachableError describes a failed connection on one line.

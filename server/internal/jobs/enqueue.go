@@ -2,13 +2,15 @@
 package jobs
 
 import (
+	"context"
 	"database/sql"
-	"fmt"
 	"sync"
 
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverdatabasesql"
 	"gorm.io/gorm"
+
+	"cabas/internal/database"
 )
 
 // BulkQueue takes low-priority work, so that thousands of invitations delay no order.
@@ -19,6 +21,8 @@ var getInsertClient = sync.OnceValues(func() (*river.Client[*sql.Tx], error) {
 	return river.NewClient(riverdatabasesql.New(nil), &river.Config{})
 })
 
+var jobBatch = &database.Batch[river.InsertManyParams]{Write: insertJobs}
+
 // Enqueue inserts one job for each of args. The jobs commit and roll back with tx.
 func Enqueue[Args river.JobArgs](tx *gorm.DB, args ...Args) error {
 	return EnqueueWithOptions(tx, nil, args...)
@@ -26,21 +30,18 @@ func Enqueue[Args river.JobArgs](tx *gorm.DB, args ...Args) error {
 
 // EnqueueWithOptions is Enqueue with a queue, schedule or attempt limit.
 func EnqueueWithOptions[Args river.JobArgs](tx *gorm.DB, options *river.InsertOpts, args ...Args) error {
-	if len(args) == 0 {
-		return nil
-	}
-	sqlTx, ok := tx.Statement.ConnPool.(*sql.Tx)
-	if !ok {
-		return fmt.Errorf("enqueue kind=%s: tx is not a transaction", args[0].Kind())
-	}
-	client, err := getInsertClient()
-	if err != nil {
-		return err
-	}
 	params := make([]river.InsertManyParams, len(args))
 	for index, jobArgs := range args {
 		params[index] = river.InsertManyParams{Args: jobArgs, InsertOpts: options}
 	}
-	_, err = client.InsertManyFastTx(tx.Statement.Context, sqlTx, params)
+	return jobBatch.Add(tx, params...)
+}
+
+func insertJobs(ctx context.Context, tx *sql.Tx, params []river.InsertManyParams) error {
+	client, err := getInsertClient()
+	if err != nil {
+		return err
+	}
+	_, err = client.InsertManyFastTx(ctx, tx, params)
 	return err
 }
