@@ -35,11 +35,18 @@ func (a SocketAuthorizer) ListAudiences(ctx context.Context, session realtime.Se
 	case api.RoleShop:
 		return append(audiences, realtime.ToSchoolStaff(caller.SchoolID)...), nil
 	}
-	schoolIDs, err := database.ScanAll[uuid.UUID](db.Raw(`
-		SELECT DISTINCT pupils.school_id FROM pupil_parents JOIN pupils ON pupils.id = pupil_parents.pupil_id
-		WHERE pupil_parents.parent_id = ? AND NOT pupils.archived`, caller.AccountID))
-	for _, schoolID := range schoolIDs {
-		audiences = append(audiences, realtime.ToSchoolParents(schoolID)...)
+	pupils, err := database.ScanAll[struct {
+		ID, SchoolID uuid.UUID
+		Archived     bool
+	}](db.Raw(`
+		SELECT pupils.id, pupils.school_id, pupils.archived
+		FROM pupil_parents JOIN pupils ON pupils.id = pupil_parents.pupil_id
+		WHERE pupil_parents.parent_id = ?`, caller.AccountID))
+	for _, pupil := range pupils {
+		audiences = append(audiences, realtime.ToPupilParents(pupil.ID)...)
+		if !pupil.Archived {
+			audiences = append(audiences, realtime.ToSchoolParents(pupil.SchoolID)...)
+		}
 	}
 	return audiences, err
 }

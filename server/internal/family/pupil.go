@@ -95,10 +95,5 @@ func LockLinkedPupils(tx *gorm.DB, parentID uuid.UUID, pupilIDs []uuid.UUID) ([]
 
 // PublishToParents tells every parent of the given pupils that apiPaths are stale.
 func PublishToParents(tx *gorm.DB, pupilIDs []uuid.UUID, apiPaths ...string) error {
-	parentIDs, err := database.ScanAll[uuid.UUID](tx.Raw(
-		`SELECT DISTINCT parent_id FROM pupil_parents WHERE pupil_id = ANY(?)`, pq.Array(pupilIDs)))
-	if err != nil {
-		return err
-	}
-	return realtime.Publish(tx, realtime.ToAccounts(parentIDs...), apiPaths...)
+	return realtime.Publish(tx, realtime.ToPupilParents(pupilIDs...), apiPaths...)
 }

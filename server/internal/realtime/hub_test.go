@@ -133,6 +133,18 @@ func TestUnlinkingAPupilRemovesTheSchoolAudience(t *testing.T) {
 	assert.Empty(t, socket.DrainPaths())
 }
 
+func TestUnlinkedParentHearsNothingAboutThePupil(t *testing.T) {
+	f := apptest.NewFixture(t)
+	book := f.CreateBook("Mathematics 4", 0)
+	socket := f.OtherParent.OpenSocket()
+	f.Admin.Delete("/admin/pupils/" + f.Pupil.ID.String() + "/parents/" + f.OtherParent.ID.String()).RequireSuccess()
+	socket.DrainPaths()
+
+	markOwned(f, book)
+
+	assert.Empty(t, socket.DrainPaths())
+}
+
 func TestListenerReconnectionMakesClientsReconnect(t *testing.T) {
 	f := apptest.NewFixture(t)
 	book := f.CreateBook("Mathematics 4", 0)
