@@ -60,7 +60,7 @@ func Submit(db *gorm.DB, gateway payment.Gateway, parentID uuid.UUID, request ap
 	if err != nil {
 		return describeUnknownOutcome(attempt, err), nil
 	}
-	return describePayment(db, updated, language)
+	return describePayment(updated, language), nil
 }
 
 // reserveOrder writes the payment and its pending order. If the payment cannot be inserted, it reports
@@ -110,13 +110,13 @@ func replayCheckout(db *gorm.DB, gateway payment.Gateway, attempt payment.Paymen
 	case stored.CartHash != attempt.CartHash:
 		return api.CheckoutResult{}, apperror.Conflict("idempotency_key_reused")
 	case stored.Status != payment.StatusPending:
-		return describePayment(db, stored, language)
+		return describePayment(stored, language), nil
 	}
 	updated, err := RefreshPayment(db, gateway, stored.PaymentRef)
 	if err != nil {
 		return describeUnknownOutcome(stored, err), nil
 	}
-	return describePayment(db, updated, language)
+	return describePayment(updated, language), nil
 }
 
 // describeUnknownOutcome answers "pending"; a replay or the reconciliation job finds out the rest.
@@ -125,14 +125,13 @@ func describeUnknownOutcome(pending payment.Payment, cause error) api.CheckoutRe
 	return api.CheckoutResult{Pending: true, AuthorizationURL: pending.AuthorizationURL}
 }
 
-func describePayment(db *gorm.DB, current payment.Payment, language i18n.Language) (api.CheckoutResult, error) {
+func describePayment(current payment.Payment, language i18n.Language) api.CheckoutResult {
 	switch current.Status {
 	case payment.StatusPending:
-		return api.CheckoutResult{Pending: true, AuthorizationURL: current.AuthorizationURL}, nil
+		return api.CheckoutResult{Pending: true, AuthorizationURL: current.AuthorizationURL}
 	case payment.StatusApproved:
-		orderID, err := order.GetIDByPaymentRef(db, current.PaymentRef)
-		return api.CheckoutResult{OrderID: &orderID}, err
+		return api.CheckoutResult{OrderID: current.OrderID}
 	default:
-		return api.CheckoutResult{Declined: true, Reason: language.Translate("decline."+current.DeclineCode, nil)}, nil
+		return api.CheckoutResult{Declined: true, Reason: language.Translate("decline."+current.DeclineCode, nil)}
 	}
 }

@@ -45,7 +45,7 @@ func Cancel(db *gorm.DB, gateway payment.Gateway, parentID uuid.UUID, language i
 	if err != nil {
 		return api.CheckoutResult{}, err
 	}
-	return describePayment(db, closed, language)
+	return describePayment(closed, language), nil
 }
 
 // RefreshPayment asks the gateway about a payment and applies the answer.

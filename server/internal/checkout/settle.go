@@ -79,10 +79,7 @@ func abandonPayment(tx *gorm.DB, current *payment.Payment, status payment.Status
 // approvePayment marks a pending payment's order paid, issues its licences and queues its notices.
 func approvePayment(tx *gorm.DB, current *payment.Payment) error {
 	current.Status = payment.StatusApproved
-	orderID, err := order.GetIDByPaymentRef(tx, current.PaymentRef)
-	if err != nil {
-		return err
-	}
+	orderID := *current.OrderID
 	if err := licence.LockOrderPools(tx, orderID); err != nil {
 		return err
 	}

@@ -2,8 +2,6 @@
 package licence
 
 import (
-	"slices"
-
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
@@ -22,10 +20,23 @@ type fillPendingArgs struct {
 
 func (fillPendingArgs) Kind() string { return "fill_pending_licences" }
 
-type pendingUnit struct {
-	ID        uuid.UUID
-	ProductID uuid.UUID
-}
+// claimCodesClause continues a WITH list whose `units` has id, product_id and created_at. It claims a free code
+// for each unit, oldest first, and lists the units that got one in `claims`.
+const claimCodesClause = `
+	free_codes AS (
+		SELECT codes.id, demand.product_id, row_number() OVER (PARTITION BY demand.product_id ORDER BY codes.id) AS rank
+		FROM (SELECT product_id, count(*) AS unit_count FROM units GROUP BY product_id) demand,
+		LATERAL (
+			SELECT id FROM licence_codes WHERE product_id = demand.product_id AND status = 'free'
+			ORDER BY product_id, id LIMIT demand.unit_count FOR NO KEY UPDATE SKIP LOCKED
+		) codes
+	), claims AS (
+		SELECT ranked_units.id, free_codes.id AS code_id
+		FROM (SELECT *, row_number() OVER (PARTITION BY product_id ORDER BY created_at, id) AS rank FROM units) ranked_units
+		JOIN free_codes USING (product_id, rank)
+	), claimed AS (
+		UPDATE licence_codes SET status = 'assigned', assigned_at = @now WHERE id = ANY(ARRAY(SELECT code_id FROM claims))
+	)`
 
 // RegisterJobs adds the package's job handlers.
 func RegisterJobs(registry *jobs.Registry) {
@@ -56,93 +67,58 @@ func LockOrderPools(tx *gorm.DB, orderID uuid.UUID) error {
 // IssueForOrder creates a licence for each licensed unit of a paid order and gives it a free code, if
 // there is one. The caller holds LockOrderPools.
 func IssueForOrder(tx *gorm.DB, orderID uuid.UUID) error {
-	units, err := database.ScanAll[pendingUnit](tx.Raw(`
-		INSERT INTO licences (order_line_id, product_id, pupil_id, created_at)
-		SELECT lines.id, lines.product_id, lines.pupil_id, ?
-		FROM order_lines lines JOIN products ON products.id = lines.product_id, generate_series(1, lines.qty)
-		WHERE lines.order_id = ? AND products.has_licence
-		RETURNING id, product_id`, tx.NowFunc(), orderID))
+	fillJobs, err := database.ScanAll[fillPendingArgs](tx.Raw(`
+		WITH units AS (
+			SELECT gen_random_uuid() AS id, lines.id AS order_line_id, lines.product_id, lines.pupil_id,
+				CAST(@now AS timestamptz) AS created_at
+			FROM order_lines lines JOIN products ON products.id = lines.product_id, generate_series(1, lines.qty)
+			WHERE lines.order_id = @orderID AND products.has_licence
+		), `+claimCodesClause+`, issued AS (
+			INSERT INTO licences (id, order_line_id, product_id, pupil_id, created_at, code_id)
+			SELECT * FROM units LEFT JOIN claims USING (id)
+			RETURNING product_id, code_id
+		)
+		SELECT DISTINCT product_id FROM issued WHERE code_id IS NULL`,
+		database.Args{"orderID": orderID, "now": tx.NowFunc()}))
 	if err != nil {
 		return err
 	}
-	assignedIDs, err := assignCodes(tx, units)
-	if err != nil {
-		return err
-	}
-
 	// A unit may be pending only because another settlement held the last code and then rolled back.
 	// The job looks again under the exclusive lock, and raises the alert if the pool is really empty.
-	var fillJobs []fillPendingArgs
-	for _, unit := range units {
-		job := fillPendingArgs{ProductID: unit.ProductID}
-		if !slices.Contains(assignedIDs, unit.ID) && !slices.Contains(fillJobs, job) {
-			fillJobs = append(fillJobs, job)
-		}
-	}
 	return jobs.Enqueue(tx, fillJobs...)
 }
 
 // FillPending gives a product's free codes to its pending units, oldest payment first, and updates the
 // product's alert. The caller holds LockPool.
 func FillPending(tx *gorm.DB, productID uuid.UUID) error {
-	units, err := database.ScanAll[pendingUnit](tx.Raw(`
-		SELECT id, product_id FROM licences
-		WHERE product_id = ? AND code_id IS NULL AND voided_at IS NULL ORDER BY created_at, id`, productID))
+	assignedIDs, err := database.ScanAll[uuid.UUID](tx.Raw(`
+		WITH units AS (
+			SELECT id, product_id, created_at FROM licences
+			WHERE product_id = @productID AND code_id IS NULL AND voided_at IS NULL
+		), `+claimCodesClause+`
+		UPDATE licences SET code_id = claims.code_id FROM claims WHERE licences.id = claims.id
+		RETURNING licences.id`, database.Args{"productID": productID, "now": tx.NowFunc()}))
 	if err != nil {
 		return err
 	}
-	assignedIDs, err := assignCodes(tx, units)
+	pool, err := database.ScanOne[struct {
+		ProductName  string
+		PendingCount int
+	}](tx.Raw(`
+		SELECT name AS product_name,
+			(SELECT count(*) FROM licences WHERE product_id = products.id AND code_id IS NULL AND voided_at IS NULL) AS pending_count
+		FROM products WHERE id = ?`, productID))
 	if err != nil {
 		return err
 	}
-	productName, err := database.ScanOne[string](tx.Raw(`SELECT name FROM products WHERE id = ?`, productID))
-	if err != nil {
+	if err := notifyAssigned(tx, assignedIDs, pool.ProductName); err != nil {
 		return err
 	}
-	if err := notifyAssigned(tx, assignedIDs, productName); err != nil {
-		return err
-	}
-	pendingCount := len(units) - len(assignedIDs)
-	if pendingCount == 0 {
+	if pool.PendingCount == 0 {
 		return alert.Resolve(tx, alert.KindLicencesPending, productID)
 	}
-	return alert.Raise(tx, alert.KindLicencesPending, productID, i18n.Params{"Count": pendingCount, "ProductName": productName})
-}
-
-// assignCodes claims a free code for each unit, in the order given, and returns the units that got one.
-func assignCodes(tx *gorm.DB, units []pendingUnit) ([]uuid.UUID, error) {
-	if len(units) == 0 {
-		return nil, nil
-	}
-	unitIDs := make([]uuid.UUID, len(units))
-	productIDs := make([]uuid.UUID, len(units))
-	for index, unit := range units {
-		unitIDs[index], productIDs[index] = unit.ID, unit.ProductID
-	}
-	return database.ScanAll[uuid.UUID](tx.Raw(`
-		WITH units AS (
-			SELECT id, product_id, row_number() OVER (PARTITION BY product_id ORDER BY position) AS rank
-			FROM unnest(CAST(@unitIDs AS uuid[]), CAST(@productIDs AS uuid[]))
-				WITH ORDINALITY AS input (id, product_id, position)
-		), free_codes AS (
-			SELECT codes.id, demand.product_id,
-				row_number() OVER (PARTITION BY demand.product_id ORDER BY codes.id) AS rank
-			FROM (SELECT product_id, count(*) AS unit_count FROM units GROUP BY product_id) demand,
-			LATERAL (
-				SELECT id FROM licence_codes WHERE product_id = demand.product_id AND status = 'free'
-				ORDER BY product_id, id LIMIT demand.unit_count FOR NO KEY UPDATE SKIP LOCKED
-			) codes
-		), assigned AS (
-			UPDATE licences SET code_id = free_codes.id
-			FROM units JOIN free_codes USING (product_id, rank)
-			WHERE licences.id = units.id AND licences.voided_at IS NULL
-			RETURNING licences.id, licences.code_id
-		), claimed AS (
-			UPDATE licence_codes SET status = 'assigned', assigned_at = @now
-			WHERE id = ANY(ARRAY(SELECT code_id FROM assigned))
-		)
-		SELECT id FROM assigned`,
-		database.Args{"unitIDs": pq.Array(unitIDs), "productIDs": pq.Array(productIDs), "now": tx.NowFunc()}))
+	params := i18n.Params{"Count": pool.PendingCount, "ProductName": pool.ProductName}
+	return alert.Raise(tx, alert.KindLicencesPending, productID, params)
 }
 
 func notifyAssigned(tx *gorm.DB, licenceIDs []uuid.UUID, productName string) error {

@@ -39,8 +39,3 @@ func GetByID(db *gorm.DB, orderID uuid.UUID) (api.Order, error) {
 		)) AS events
 		FROM orders WHERE id = ?`, orderID))
 }
-
-// GetIDByPaymentRef returns the id of a payment's order.
-func GetIDByPaymentRef(db *gorm.DB, paymentRef string) (uuid.UUID, error) {
-	return database.ScanOne[uuid.UUID](db.Raw(`SELECT id FROM orders WHERE payment_ref = ?`, paymentRef))
-}

@@ -38,7 +38,11 @@ type Payment struct {
 	ReconcileUntil   *time.Time
 	LateApprovedAt   *time.Time
 	CreatedAt        time.Time
+	// OrderID is nil once the order of an unpaid payment has been deleted.
+	OrderID *uuid.UUID `gorm:"->"`
 }
+
+const paymentQuery = `SELECT *, (SELECT id FROM orders WHERE payment_ref = payments.payment_ref) AS order_id FROM payments`
 
 // InsertPending gives payment its id and reference and stores it. It reports false, and stores nothing,
 // if the parent has already used the idempotency key or has a pending payment.
@@ -53,33 +57,33 @@ func InsertPending(tx *gorm.DB, payment *Payment) (bool, error) {
 // GetByIdempotencyKey returns the payment that a parent started with idempotencyKey.
 func GetByIdempotencyKey(db *gorm.DB, parentID uuid.UUID, idempotencyKey string) (Payment, error) {
 	return database.ScanOne[Payment](db.Raw(
-		`SELECT * FROM payments WHERE parent_id = ? AND idempotency_key = ?`, parentID, idempotencyKey))
+		paymentQuery+` WHERE parent_id = ? AND idempotency_key = ?`, parentID, idempotencyKey))
 }
 
 // Get returns a payment by its id.
 func Get(db *gorm.DB, paymentID uuid.UUID) (Payment, error) {
-	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE id = ?`, paymentID))
+	return database.ScanOne[Payment](db.Raw(paymentQuery+` WHERE id = ?`, paymentID))
 }
 
 // GetByRef returns a payment by the reference that the gateway knows it by.
 func GetByRef(db *gorm.DB, paymentRef string) (Payment, error) {
-	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE payment_ref = ?`, paymentRef))
+	return database.ScanOne[Payment](db.Raw(paymentQuery+` WHERE payment_ref = ?`, paymentRef))
 }
 
 // GetPending returns a parent's pending payment.
 func GetPending(db *gorm.DB, parentID uuid.UUID) (Payment, error) {
-	return database.ScanOne[Payment](db.Raw(`SELECT * FROM payments WHERE parent_id = ? AND status = 'pending'`, parentID))
+	return database.ScanOne[Payment](db.Raw(paymentQuery+` WHERE parent_id = ? AND status = 'pending'`, parentID))
 }
 
 // ListUnreconciled returns the payments whose outcome may still change, oldest first.
 func ListUnreconciled(db *gorm.DB) ([]Payment, error) {
 	return database.ScanAll[Payment](db.Raw(
-		`SELECT * FROM payments WHERE status = 'pending' OR reconcile_until IS NOT NULL ORDER BY created_at`))
+		paymentQuery+` WHERE status = 'pending' OR reconcile_until IS NOT NULL ORDER BY created_at`))
 }
 
 // Lock takes a payment's row lock and returns its current state.
 func Lock(tx *gorm.DB, paymentRef string) (Payment, error) {
-	return database.ScanOne[Payment](tx.Raw(`SELECT * FROM payments WHERE payment_ref = ? FOR NO KEY UPDATE`, paymentRef))
+	return database.ScanOne[Payment](tx.Raw(paymentQuery+` WHERE payment_ref = ? FOR NO KEY UPDATE`, paymentRef))
 }
 
 // SaveState writes the fields of a locked payment that change after it is inserted.
