@@ -5919,6 +5919,8 @@ components:
           type: integer
         lineStatus:
           $ref: "#/components/schemas/OrderStatus"
+        tracking:
+          type: string
     Order:
       type: object
       required:
@@ -5990,8 +5992,6 @@ components:
             supplierId:
               $ref: "#/components/schemas/Id"
             supplierName:
-              type: string
-            tracking:
               type: string
             originalLineId:
               type: string

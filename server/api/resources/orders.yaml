@@ -102,6 +102,7 @@ components:
         qty: { type: integer }
         unitCents: { type: integer }
         lineStatus: { $ref: "#/components/schemas/OrderStatus" }
+        tracking: { type: string }
     Order:
       type: object
       required:
@@ -149,7 +150,6 @@ components:
             pupilId: { $ref: "#/components/schemas/Id" }
             supplierId: { $ref: "#/components/schemas/Id" }
             supplierName: { type: string }
-            tracking: { type: string }
             originalLineId:
               { type: string, format: uuid, description: Set on a zero-price replacement line. }
             refundedQty: { type: integer, description: Counted on the original line. }

@@ -28,7 +28,8 @@ func scanSummaries(db, orders *gorm.DB) ([]api.OrderSummary, error) {
 	// The materialised lookups read each pupil and product once, not once for each line.
 	query := db.Raw(`
 		WITH lines AS (
-			SELECT orders.*, lines.id AS line_id, position, product_id, pupil_id, name, variant, qty, unit_cents, line_status
+			SELECT orders.*, lines.id AS line_id, position, product_id, pupil_id,
+				name, variant, qty, unit_cents, line_status, tracking
 			FROM (?) orders JOIN order_lines lines ON lines.order_id = orders.id AND lines.original_line_id IS NULL
 		), line_pupils AS MATERIALIZED (
 			SELECT id AS pupil_id, full_name FROM pupils WHERE id IN (SELECT pupil_id FROM lines)
@@ -36,7 +37,7 @@ func scanSummaries(db, orders *gorm.DB) ([]api.OrderSummary, error) {
 			SELECT id AS product_id, area, image_id FROM products WHERE id IN (SELECT product_id FROM lines)
 		)
 		SELECT id, number, status, total_cents, created_at,
-			line_id, product_id, full_name, name, area, image_id, variant, qty, unit_cents, line_status
+			line_id, product_id, full_name, name, area, image_id, variant, qty, unit_cents, line_status, tracking
 		FROM lines JOIN line_pupils USING (pupil_id) JOIN line_products USING (product_id)
 		ORDER BY created_at DESC, id DESC, position`, orders)
 
@@ -45,7 +46,7 @@ func scanSummaries(db, orders *gorm.DB) ([]api.OrderSummary, error) {
 	columns := []any{
 		&summary.ID, &summary.Number, &summary.Status, &summary.TotalCents, &summary.CreatedAt,
 		&line.ID, &line.ProductID, &line.PupilName, &line.Name, &line.Area, &line.ImageID,
-		&line.Variant, &line.Qty, &line.UnitCents, &line.LineStatus,
+		&line.Variant, &line.Qty, &line.UnitCents, &line.LineStatus, &line.Tracking,
 	}
 	summaries := []api.OrderSummary{}
 	err := database.ScanEach(query, columns, func() error {

@@ -45,3 +45,13 @@ func TestOrderIsPrivateToItsBuyer(t *testing.T) {
 	f.OtherParent.Get("/orders/"+order.ID.String()).RequireError(http.StatusNotFound, "not_found")
 	assert.Empty(t, apptest.DecodeItems[api.OrderSummary](f.OtherParent.Get("/orders")))
 }
+
+func TestListedOrderHasItsTrackingText(t *testing.T) {
+	f := apptest.NewFixture(t)
+	shipped := f.PlaceShippedOrder(f.NewLine(f.CreateBook("Mathematics 4", 0), 1))
+
+	summaries := apptest.DecodeItems[api.OrderSummary](f.Parent.Get("/orders"))
+
+	require.NotNil(t, shipped.Lines[0].Tracking)
+	assert.Equal(t, shipped.Lines[0].Tracking, summaries[0].Lines[0].Tracking)
+}
