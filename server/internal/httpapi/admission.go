@@ -9,6 +9,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 	"github.com/spf13/cast"
+	"golang.org/x/sync/semaphore"
 
 	"cabas/internal/apperror"
 	"cabas/internal/auth"
@@ -17,6 +18,8 @@ import (
 const (
 	callerKey  = "caller"
 	publicRole = "public"
+	// maxConcurrentRequests applies to each operation apart, so that one that waits on the bank delays no other.
+	maxConcurrentRequests = 128
 )
 
 var errForbidden = apperror.New(http.StatusForbidden, "forbidden")
@@ -25,6 +28,8 @@ var errForbidden = apperror.New(http.StatusForbidden, "forbidden")
 type operation struct {
 	route *routers.Route
 	roles []string
+	// requestQueue admits a rush in its order of arrival. A request that waits there holds little memory.
+	requestQueue *semaphore.Weighted
 }
 
 // indexOperations keys the contract's operations by method and Gin route pattern.
@@ -34,26 +39,47 @@ func indexOperations(contract *openapi3.T) map[string]operation {
 	for path, pathItem := range contract.Paths.Map() {
 		for method, definition := range pathItem.Operations() {
 			operations[method+" "+toGinPattern.Replace(path)] = operation{
-				route: &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: definition},
-				roles: cast.ToStringSlice(definition.Extensions["x-roles"]),
+				route:        &routers.Route{Spec: contract, Path: path, PathItem: pathItem, Method: method, Operation: definition},
+				roles:        cast.ToStringSlice(definition.Extensions["x-roles"]),
+				requestQueue: semaphore.NewWeighted(maxConcurrentRequests),
 			}
 		}
 	}
 	return operations
 }
 
-// admitRequest checks the caller's role, then the input. An operation without roles admits nobody.
-func (h *Handler) admitRequest(c *gin.Context, target operation) error {
+// serveOperation runs the rest of the handler chain if it admits the request.
+func (h *Handler) serveOperation(c *gin.Context, target operation) error {
+	// The body is read before queueing, so that a slow connection delays no other request.
+	if err := bufferJSONBody(c, target.route); err != nil {
+		return err
+	}
 	if !slices.Contains(target.roles, publicRole) {
-		accessToken := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
-		caller, err := auth.Authenticate(h.getDB(c), h.SigningKey, accessToken)
-		if err != nil {
+		if err := target.requestQueue.Acquire(c.Request.Context(), 1); err != nil {
 			return err
 		}
-		if !slices.Contains(target.roles, string(caller.Role)) {
-			return errForbidden
+		defer target.requestQueue.Release(1)
+		if err := h.authorizeCaller(c, target.roles); err != nil {
+			return err
 		}
-		c.Set(callerKey, caller)
 	}
-	return validateRequest(c, target.route)
+	if err := validateRequest(c, target.route); err != nil {
+		return err
+	}
+	c.Next()
+	return nil
+}
+
+// authorizeCaller refuses a caller whose role is not in roles. An operation without roles admits nobody.
+func (h *Handler) authorizeCaller(c *gin.Context, roles []string) error {
+	accessToken := strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
+	caller, err := auth.Authenticate(h.getDB(c), h.SigningKey, accessToken)
+	if err != nil {
+		return err
+	}
+	if !slices.Contains(roles, string(caller.Role)) {
+		return errForbidden
+	}
+	c.Set(callerKey, caller)
+	return nil
 }

@@ -35,7 +35,7 @@ func (h *Handler) Register(router *gin.Engine) error {
 	}
 	operations := indexOperations(contract)
 	group := router.Group("", func(c *gin.Context) {
-		if err := h.admitRequest(c, operations[c.Request.Method+" "+c.FullPath()]); err != nil {
+		if err := h.serveOperation(c, operations[c.Request.Method+" "+c.FullPath()]); err != nil {
 			RespondWithError(c, err)
 		}
 	})

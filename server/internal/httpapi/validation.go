@@ -1,8 +1,10 @@
 package httpapi
 
 import (
+	"bytes"
 	"cmp"
 	"errors"
+	"io"
 	"net/http"
 	"strings"
 
@@ -19,14 +21,31 @@ const maxJSONBodyMegabytes = 1
 
 var errMalformedRequest = apperror.Invalid("malformed_request")
 
+// isUpload reports whether the body is a file. It is streamed to readUploadedFile, which applies that kind
+// of file's own limit.
+func isUpload(route *routers.Route) bool {
+	requestBody := route.Operation.RequestBody
+	return requestBody != nil && requestBody.Value.Content.Get("multipart/form-data") != nil
+}
+
+// bufferJSONBody reads any body but an upload into memory.
+func bufferJSONBody(c *gin.Context, route *routers.Route) error {
+	if c.Request.Body == http.NoBody || isUpload(route) {
+		return nil
+	}
+	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyMegabytes<<20))
+	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+		return newTooLargeError(maxJSONBodyMegabytes)
+	}
+	if err != nil {
+		return errMalformedRequest
+	}
+	c.Request.Body = io.NopCloser(bytes.NewReader(body))
+	return nil
+}
+
 // validateRequest checks a request against the contract; the generated code enforces no constraint.
 func validateRequest(c *gin.Context, route *routers.Route) error {
-	// An upload is streamed to readUploadedFile, which applies that kind of file's own limit.
-	requestBody := route.Operation.RequestBody
-	isUpload := requestBody != nil && requestBody.Value.Content.Get("multipart/form-data") != nil
-	if !isUpload {
-		c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyMegabytes<<20)
-	}
 	pathParams := make(map[string]string, len(c.Params))
 	for _, param := range c.Params {
 		pathParams[param.Key] = param.Value
@@ -37,15 +56,12 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 		Route:      route,
 		Options: &openapi3filter.Options{
 			MultiError:         true,
-			ExcludeRequestBody: isUpload,
+			ExcludeRequestBody: isUpload(route),
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 		},
 	})
 	if err == nil {
 		return nil
-	}
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return newTooLargeError(maxJSONBodyMegabytes)
 	}
 
 	// The text of err quotes the request, passwords included, so it is neither sent nor logged.
