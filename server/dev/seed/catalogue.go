@@ -108,7 +108,7 @@ func (s *seeder) seedSuppliesAndUniforms() error {
 	return nil
 }
 
-// createProduct adds a product for every school, with its image and, if it has a licence, its codes.
+// createProduct adds a product for every school, with its codes if it has a licence.
 func (s *seeder) createProduct(input api.ProductInput, supplierName, imageName string) error {
 	input.SupplierID = s.suppliers[supplierName]
 	input.SchoolIDs = slices.Collect(maps.Values(s.schools))
@@ -116,18 +116,25 @@ func (s *seeder) createProduct(input api.ProductInput, supplierName, imageName s
 	if err != nil {
 		return fmt.Errorf("create product name=%q: %w", input.Name, err)
 	}
-	s.products[product.Name] = product
+	s.products[product.Name], s.imageNames[product.ID] = product, imageName
 
 	if product.HasLicence && product.Name != bookWithEmptyPool {
-		if _, err := licence.AddCodes(s.rewindClock(60), product.ID, generateCodes()); err != nil {
+		_, err = licence.AddCodes(s.rewindClock(60), product.ID, generateCodes())
+	}
+	return err
+}
+
+func (s *seeder) seedImages() error {
+	for productID, imageName := range s.imageNames {
+		image, err := imageFiles.ReadFile("images/" + imageName + ".png")
+		if err != nil {
+			return err
+		}
+		if err := catalogue.SetProductImage(s.tx, productID, image); err != nil {
 			return err
 		}
 	}
-	image, err := imageFiles.ReadFile("images/" + imageName + ".png")
-	if err != nil {
-		return err
-	}
-	return catalogue.SetProductImage(s.tx, product.ID, image)
+	return nil
 }
 
 func (s *seeder) addToBookLists(book api.AdminProduct, yearGroup string, isRequired bool) error {

@@ -23,10 +23,16 @@ type seeder struct {
 	accounts map[string]uuid.UUID
 	// pupils is keyed by full name.
 	pupils map[string]uuid.UUID
+	// imageNames is keyed by product id.
+	imageNames map[uuid.UUID]string
 }
 
 // EnsureSeeded seeds a database that has no school yet, in one transaction.
 func EnsureSeeded(db *gorm.DB, gateway payment.Gateway) error {
+	return runSteps(db, gateway, (*seeder).seedRecords, (*seeder).seedImages)
+}
+
+func runSteps(db *gorm.DB, gateway payment.Gateway, steps ...func(*seeder) error) error {
 	return db.Transaction(func(tx *gorm.DB) error {
 		if err := tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('seed'))`).Error; err != nil {
 			return err
@@ -38,29 +44,38 @@ func EnsureSeeded(db *gorm.DB, gateway payment.Gateway) error {
 		s := &seeder{
 			tx: tx, gateway: gateway,
 			schools: map[string]uuid.UUID{}, suppliers: map[string]uuid.UUID{}, products: map[string]api.AdminProduct{},
-			accounts: map[string]uuid.UUID{}, pupils: map[string]uuid.UUID{},
+			accounts: map[string]uuid.UUID{}, pupils: map[string]uuid.UUID{}, imageNames: map[uuid.UUID]string{},
 		}
-		for _, step := range []func() error{
-			s.seedSchools,
-			s.seedSuppliers,
-			s.seedBooks,
-			s.seedSuppliesAndUniforms,
-			s.seedLogins,
-			s.seedFamilies,
-			s.seedOrders,
-			s.seedReturns,
-			s.seedActivities,
-			s.seedShop,
-			s.seedAlerts,
-			s.seedAccountStatuses,
-			s.discardMail,
-		} {
-			if err := step(); err != nil {
+		for _, step := range steps {
+			if err := step(s); err != nil {
 				return err
 			}
 		}
 		return nil
 	})
+}
+
+func (s *seeder) seedRecords() error {
+	for _, step := range []func() error{
+		s.seedSchools,
+		s.seedSuppliers,
+		s.seedBooks,
+		s.seedSuppliesAndUniforms,
+		s.seedLogins,
+		s.seedFamilies,
+		s.seedOrders,
+		s.seedReturns,
+		s.seedActivities,
+		s.seedShop,
+		s.seedAlerts,
+		s.seedAccountStatuses,
+		s.discardMail,
+	} {
+		if err := step(); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // rewindClock returns the transaction with its clock set back by dayCount days.

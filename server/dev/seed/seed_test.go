@@ -1,4 +1,4 @@
-package seed_test
+package seed
 
 import (
 	"testing"
@@ -8,7 +8,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"cabas/dev/apptest"
-	"cabas/dev/seed"
 )
 
 // The seed derives its dates from the clock. On 31 August changes are closed and no term is running.
@@ -17,7 +16,8 @@ func TestSeedSucceedsOnTheLastDayOfAugust(t *testing.T) {
 	now := time.Date(2027, time.August, 31, 21, 0, 0, 0, time.UTC)
 	server.SetClock(now)
 
-	require.NoError(t, seed.EnsureSeeded(server.DB, server.Gateway))
+	// The images depend on no date, and resizing them under the race detector takes a minute.
+	require.NoError(t, runSteps(server.DB, server.Gateway, (*seeder).seedRecords))
 
 	assert.Positive(t, server.CountRows("enrolments"))
 	assert.Zero(t, server.CountRows("activities WHERE ends_on < ?", now))
