@@ -5,11 +5,9 @@ package redsys
 import (
 	"bytes"
 	"context"
-	"encoding/json"
 	"fmt"
 	"io"
 	"net/http"
-	"slices"
 	"strings"
 
 	"cabas/internal/i18n"
@@ -51,52 +49,6 @@ func NewGateway(settings Settings, publicURL string) (*Gateway, error) {
 func (g *Gateway) Charge(_ context.Context, charge payment.Charge) (payment.ChargeResult, error) {
 	authorizationURL := g.buildPageURL(redirectRoute, charge.PaymentRef, charge.Language)
 	return payment.ChargeResult{Outcome: payment.OutcomePending, AuthorizationURL: authorizationURL}, nil
-}
-
-// Refund implements payment.Gateway.
-func (g *Gateway) Refund(ctx context.Context, paymentRef string, amountCents int) (payment.RefundResult, error) {
-	request, err := g.signRequest(g.buildParameters(typeRefund, paymentRef, amountCents))
-	if err != nil {
-		return payment.RefundResult{}, err
-	}
-	requestBody, err := json.Marshal(request)
-	if err != nil {
-		return payment.RefundResult{}, err
-	}
-	responseBody, err := g.sendRequest(ctx, refundPath, http.Header{"Content-Type": {"application/json"}}, requestBody)
-	if err != nil {
-		return payment.RefundResult{}, err
-	}
-	return g.parseRefundResponse(responseBody, paymentRef, amountCents)
-}
-
-func (g *Gateway) parseRefundResponse(body []byte, paymentRef string, amountCents int) (payment.RefundResult, error) {
-	var response struct {
-		signedMessage
-		ErrorCode string `json:"errorCode"`
-	}
-	switch err := json.Unmarshal(body, &response); {
-	case err != nil:
-		return payment.RefundResult{}, fmt.Errorf("parse refund response: %w", err)
-	case slices.Contains(internalErrorCodes, response.ErrorCode):
-		return payment.RefundResult{}, fmt.Errorf("bank failed with error_code=%s", response.ErrorCode)
-	case response.ErrorCode != "":
-		return payment.RefundResult{RefusalCode: response.ErrorCode}, nil
-	}
-	result, err := g.verifyResult(response.signedMessage)
-	if err != nil {
-		return payment.RefundResult{}, err
-	}
-	code, isDecided := result.parseResponseCode()
-	switch {
-	case result.PaymentRef != paymentRef || result.AmountCents != amountCents || !isDecided || code <= maxApprovedCode:
-		return payment.RefundResult{}, fmt.Errorf("inconclusive refund response: payment_ref=%s amount_cents=%d code=%s",
-			result.PaymentRef, result.AmountCents, result.ResponseCode)
-	case code == refundedCode:
-		return payment.RefundResult{IsRefunded: true}, nil
-	default:
-		return payment.RefundResult{RefusalCode: result.ResponseCode}, nil
-	}
 }
 
 func (g *Gateway) sendRequest(ctx context.Context, path string, header http.Header, body []byte) ([]byte, error) {

@@ -1,11 +1,11 @@
 package redsys
 
 import (
-	"crypto/hmac"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
 	"strconv"
+	"strings"
 )
 
 const (
@@ -47,15 +47,12 @@ func (g *Gateway) buildParameters(transactionType, paymentRef string, amountCent
 func (g *Gateway) signRequest(parameters map[string]string) (signedMessage, error) {
 	content, err := json.Marshal(parameters)
 	encoded := base64.RawURLEncoding.EncodeToString(content)
-	signature := g.signer.signParameters(parameters["DS_MERCHANT_ORDER"], encoded)
-	return signedMessage{SignatureVersion: parametersSignatureVersion, Parameters: encoded, Signature: signature}, err
+	signature := g.signer.signSHA512(parameters["DS_MERCHANT_ORDER"], encoded)
+	return signedMessage{SignatureVersion: versionSHA512V2, Parameters: encoded, Signature: signature}, err
 }
 
 // verifyResult returns the operation in message, if the bank signed it for this merchant and in euros.
 func (g *Gateway) verifyResult(message signedMessage) (operation, error) {
-	if message.SignatureVersion != parametersSignatureVersion {
-		return operation{}, fmt.Errorf("unsupported signature_version=%.20q", message.SignatureVersion)
-	}
 	content, err := base64.RawURLEncoding.DecodeString(normalizeBase64(message.Parameters))
 	if err != nil {
 		return operation{}, fmt.Errorf("decode Ds_MerchantParameters: %w", err)
@@ -64,11 +61,12 @@ func (g *Gateway) verifyResult(message signedMessage) (operation, error) {
 	if err := json.Unmarshal(content, &result); err != nil {
 		return operation{}, fmt.Errorf("parse Ds_MerchantParameters: %w", err)
 	}
-	expectedSignature := g.signer.signParameters(result.PaymentRef, message.Parameters)
-	if !hmac.Equal([]byte(expectedSignature), []byte(normalizeBase64(message.Signature))) {
-		return operation{}, fmt.Errorf("invalid signature for payment_ref=%.12q", result.PaymentRef)
+	if err := g.signer.verifySignature(result.PaymentRef, message); err != nil {
+		return operation{}, err
 	}
-	if result.MerchantCode != g.settings.MerchantCode || result.Currency != currencyEuro {
+	// The merchant code is a number, which may be written with or without leading zeros.
+	isOwnMerchant := strings.TrimLeft(result.MerchantCode, "0") == strings.TrimLeft(g.settings.MerchantCode, "0")
+	if !isOwnMerchant || result.Currency != currencyEuro {
 		return operation{}, fmt.Errorf("payment_ref=%s has unexpected merchant_code=%s or currency=%s",
 			result.PaymentRef, result.MerchantCode, result.Currency)
 	}

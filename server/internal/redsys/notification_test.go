@@ -106,6 +106,7 @@ func TestSignedNotificationWithOtherValuesPaysNothing(t *testing.T) {
 		{"Ds_TransactionType", fakebank.TypeRefund, http.StatusOK},
 		{"Ds_Response", "", http.StatusOK},
 		{"Ds_Response", "9999", http.StatusOK},
+		{"Ds_Response", "9930", http.StatusOK},
 		{"Ds_Response", "0913", http.StatusOK},
 	} {
 		parameters := f.buildApproval()
@@ -113,6 +114,16 @@ func TestSignedNotificationWithOtherValuesPaysNothing(t *testing.T) {
 		assert.Equal(t, testCase.expectedStatus, f.postNotification(terminal.SignResult(parameters)), testCase)
 	}
 	assert.True(t, f.replayCheckout().Pending)
+}
+
+func TestMerchantCodeMatchesWithALeadingZero(t *testing.T) {
+	f := newBankFixture(t)
+	approval := f.buildApproval()
+	approval["Ds_MerchantCode"] = "0" + terminal.MerchantCode
+
+	f.postNotification(terminal.SignResult(approval))
+
+	assert.Equal(t, 1, f.countPaidOrders())
 }
 
 func TestWrongAmountAfterCancellationRefundsNothing(t *testing.T) {

@@ -12,7 +12,6 @@ import (
 
 const (
 	stateFinished    = "F"
-	stateInProgress  = "P"
 	noOperationsCode = "XML0024"
 )
 
@@ -53,21 +52,25 @@ func (g *Gateway) QueryCharge(ctx context.Context, paymentRef string) (payment.C
 // QueryRefundedCents implements payment.Gateway.
 func (g *Gateway) QueryRefundedCents(ctx context.Context, paymentRef string) (int, error) {
 	refunds, err := g.listOperations(ctx, paymentRef, typeRefund)
+	if err != nil {
+		return 0, err
+	}
 	refundedCents := 0
 	for _, refund := range refunds {
-		if refund.State == stateInProgress {
-			return 0, fmt.Errorf("payment_ref=%s has a refund in progress at the bank", paymentRef)
-		}
-		if code, _ := refund.parseResponseCode(); code == refundedCode && refund.State == stateFinished {
+		result, _ := refund.toRefundResult()
+		switch {
+		case refund.State != stateFinished && result.RefusalCode == "":
+			return 0, fmt.Errorf("payment_ref=%s has an unfinished refund in state=%q", paymentRef, refund.State)
+		case result.IsRefunded:
 			refundedCents += refund.AmountCents
 		}
 	}
-	return refundedCents, err
+	return refundedCents, nil
 }
 
 func (g *Gateway) listOperations(ctx context.Context, paymentRef, transactionType string) ([]operation, error) {
 	versionXML := fmt.Sprintf(monitorFormat, g.settings.MerchantCode, g.settings.Terminal, paymentRef)
-	envelope := fmt.Appendf(nil, envelopeFormat, versionXML, g.signer.signQuery(paymentRef, versionXML), querySignatureVersion)
+	envelope := fmt.Appendf(nil, envelopeFormat, versionXML, g.signer.signSHA256(paymentRef, versionXML), versionSHA256V1)
 	header := http.Header{"Content-Type": {"text/xml; charset=utf-8"}, "SOAPAction": {"consultaOperaciones"}}
 	body, err := g.sendRequest(ctx, queryPath, header, envelope)
 	if err != nil {

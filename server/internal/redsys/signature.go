@@ -9,19 +9,22 @@ import (
 	"crypto/sha256"
 	"crypto/sha512"
 	"encoding/base64"
+	"errors"
 	"fmt"
 	"strings"
 )
 
 const (
-	parametersSignatureVersion = "HMAC_SHA512_V2"
-	querySignatureVersion      = "HMAC_SHA256_V1"
+	versionSHA512V2 = "HMAC_SHA512_V2"
+	// versionSHA512V1 differs from versionSHA512V2 only in its Base64 padding.
+	versionSHA512V1 = "HMAC_SHA512_V1"
+	versionSHA256V1 = "HMAC_SHA256_V1"
 )
 
 // signer derives a key for each order by encrypting its reference with the terminal's secret.
 type signer struct {
-	parametersCipher cipher.Block
-	queryCipher      cipher.Block
+	aesCipher       cipher.Block
+	tripleDESCipher cipher.Block
 }
 
 func newSigner(secretKey string) (signer, error) {
@@ -29,30 +32,51 @@ func newSigner(secretKey string) (signer, error) {
 	if err != nil {
 		return signer{}, fmt.Errorf("decode REDSYS_SECRET_KEY: %w", err)
 	}
-	queryCipher, err := des.NewTripleDESCipher(decodedKey)
+	tripleDESCipher, err := des.NewTripleDESCipher(decodedKey)
 	if err != nil {
 		return signer{}, fmt.Errorf("use REDSYS_SECRET_KEY: %w", err)
 	}
 	// HMAC_SHA512_V2 uses the secret's first 16 characters as they are, not decoded.
-	parametersCipher, err := aes.NewCipher([]byte(secretKey[:aes.BlockSize]))
-	return signer{parametersCipher: parametersCipher, queryCipher: queryCipher}, err
+	aesCipher, err := aes.NewCipher([]byte(secretKey[:aes.BlockSize]))
+	return signer{aesCipher: aesCipher, tripleDESCipher: tripleDESCipher}, err
 }
 
-// signParameters returns the HMAC_SHA512_V2 signature of encodedParameters.
-func (s signer) signParameters(paymentRef, encodedParameters string) string {
+// signSHA512 returns the HMAC_SHA512_V2 signature of content.
+func (s signer) signSHA512(paymentRef, content string) string {
 	paddingSize := aes.BlockSize - len(paymentRef)%aes.BlockSize
-	orderKey := encryptRef(s.parametersCipher, paymentRef, bytes.Repeat([]byte{byte(paddingSize)}, paddingSize))
+	orderKey := encryptRef(s.aesCipher, paymentRef, bytes.Repeat([]byte{byte(paddingSize)}, paddingSize))
 	mac := hmac.New(sha512.New, []byte(base64.StdEncoding.EncodeToString(orderKey)))
-	mac.Write([]byte(encodedParameters))
+	mac.Write([]byte(content))
 	return base64.RawURLEncoding.EncodeToString(mac.Sum(nil))
 }
 
-// signQuery returns the HMAC_SHA256_V1 signature of a status query's Version element.
-func (s signer) signQuery(paymentRef, versionXML string) string {
+// signSHA256 returns the HMAC_SHA256_V1 signature of content.
+func (s signer) signSHA256(paymentRef, content string) string {
 	paddingSize := (des.BlockSize - len(paymentRef)%des.BlockSize) % des.BlockSize
-	mac := hmac.New(sha256.New, encryptRef(s.queryCipher, paymentRef, make([]byte, paddingSize)))
-	mac.Write([]byte(versionXML))
+	mac := hmac.New(sha256.New, encryptRef(s.tripleDESCipher, paymentRef, make([]byte, paddingSize)))
+	mac.Write([]byte(content))
 	return base64.StdEncoding.EncodeToString(mac.Sum(nil))
+}
+
+// verifySignature checks message in the version that it names, which the terminal's configuration may decide.
+func (s signer) verifySignature(paymentRef string, message signedMessage) error {
+	// HMAC_SHA256_V1 derives an empty key from an empty reference.
+	if paymentRef == "" {
+		return errors.New("message has no Ds_Order")
+	}
+	var expectedSignature string
+	switch message.SignatureVersion {
+	case versionSHA512V2, versionSHA512V1:
+		expectedSignature = s.signSHA512(paymentRef, message.Parameters)
+	case versionSHA256V1:
+		expectedSignature = s.signSHA256(paymentRef, message.Parameters)
+	default:
+		return fmt.Errorf("unsupported signature_version=%.20q", message.SignatureVersion)
+	}
+	if !hmac.Equal([]byte(normalizeBase64(expectedSignature)), []byte(normalizeBase64(message.Signature))) {
+		return fmt.Errorf("invalid signature for payment_ref=%.12q", paymentRef)
+	}
+	return nil
 }
 
 // encryptRef runs CBC with a zero IV, as both signature versions prescribe.
