@@ -2,6 +2,7 @@ package importer
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -11,8 +12,14 @@ import (
 	"cabas/internal/spreadsheet"
 )
 
-// shapeSampleSize is the number of leading rows from which the usual shape of a file's codes is taken.
-const shapeSampleSize = 200
+const (
+	// shapeSampleSize is the number of leading rows from which the usual shape of a file's codes is taken.
+	shapeSampleSize = 200
+	// minUniformCodeCount is the number of codes that must share a format before a value can break it.
+	minUniformCodeCount = 3
+)
+
+var alphanumeric = regexp.MustCompile(`[\pL\pN]`)
 
 // otherDataLayout holds the titles that say that a column has something other than codes.
 var otherDataLayout = slices.Concat(familyLayout, productLayout, bookListLayout, spreadsheet.Layout{{
@@ -25,6 +32,8 @@ var otherDataLayout = slices.Concat(familyLayout, productLayout, bookListLayout,
 type heading struct {
 	rowNumber int
 	text      string
+	// doubtfulRowNumber is the row of a first code that could as well be a heading, or 0.
+	doubtfulRowNumber int
 }
 
 // findHeading inspects the rows of a file without a known header, so that a title does not reach a pupil
@@ -40,7 +49,10 @@ func findHeading(rows []spreadsheet.Row, language i18n.Language) (heading, error
 			return heading{}, apperror.Invalid("column_missing").
 				WithParams(i18n.Params{"Row": rows[index].Number, "Column": codeColumn.GetTitle(language)})
 		}
-		if value != "" && !isHeading(value, sample) {
+		if value != "" && !readsAsWords(value, sample) && !breaksFormat(value, sample[index+1:]) {
+			if isUnusual(value, sample, lacksDigit) {
+				last.doubtfulRowNumber = rows[index].Number
+			}
 			break
 		}
 		last = heading{rowNumber: rows[index].Number, text: cmp.Or(value, last.text)}
@@ -48,20 +60,41 @@ func findHeading(rows []spreadsheet.Row, language i18n.Language) (heading, error
 	return last, nil
 }
 
-func isHeading(value string, sample []string) bool {
-	// A trait is unusual if value has it and at least half of the sample does not.
-	isUnusual := func(hasTrait func(string) bool) bool {
-		withoutTrait := slices.DeleteFunc(slices.Clone(sample), hasTrait)
-		return hasTrait(value) && len(withoutTrait)*2 >= len(sample)
-	}
+func readsAsWords(value string, sample []string) bool {
 	hasUniqueLength := !slices.ContainsFunc(sample, func(other string) bool {
 		return other != value && len(other) == len(value)
 	})
-	return isUnusual(hasSpace) ||
-		(isUnusual(lacksDigit) && (hasUniqueLength || isUnusual(hasLowercase))) ||
-		(isUnusual(hasLowercase) && hasUniqueLength && (hasSpace(value) || lacksDigit(value)))
+	hasUnusualCase := isUnusual(value, sample, hasLowercase)
+	return isUnusual(value, sample, hasSpace) ||
+		(isUnusual(value, sample, lacksDigit) && (hasUniqueLength || hasUnusualCase)) ||
+		(hasUnusualCase && hasUniqueLength && (hasSpace(value) || lacksDigit(value)))
 }
 
+// isUnusual reports whether value has a trait that at least half of sample lacks.
+func isUnusual(value string, sample []string, hasTrait func(string) bool) bool {
+	withoutTrait := slices.DeleteFunc(slices.Clone(sample), hasTrait)
+	return hasTrait(value) && len(withoutTrait)*2 >= len(sample)
+}
+
+// breaksFormat reports whether the values below share a length and punctuation, or an alphabet, and value does
+// not, as "LOTE2027" above "AB12-CD34".
+func breaksFormat(value string, valuesBelow []string) bool {
+	codes := slices.DeleteFunc(slices.Clone(valuesBelow), func(code string) bool {
+		return code == "" || footerText.MatchString(code)
+	})
+	if len(codes) < minUniformCodeCount {
+		return false
+	}
+	hasOneMask := !slices.ContainsFunc(codes, func(code string) bool { return buildMask(code) != buildMask(codes[0]) })
+	return (hasOneMask && buildMask(value) != buildMask(codes[0])) ||
+		(hasLetter(value) && !slices.ContainsFunc(codes, hasLetter)) ||
+		(hasLowercase(value) && !slices.ContainsFunc(codes, hasLowercase))
+}
+
+// buildMask turns "AB12-CD34" into "****-****".
+func buildMask(value string) string { return alphanumeric.ReplaceAllString(value, "*") }
+
+func hasLetter(value string) bool    { return strings.ContainsFunc(value, unicode.IsLetter) }
 func hasSpace(value string) bool     { return strings.ContainsFunc(value, unicode.IsSpace) }
 func hasLowercase(value string) bool { return strings.ContainsFunc(value, unicode.IsLower) }
 func lacksDigit(value string) bool   { return !strings.ContainsFunc(value, unicode.IsDigit) }

@@ -110,6 +110,9 @@ func (p *licenceCodePlan) addRow(row *rowParser) outcome {
 		date := calendar.DateOf(importedAt.In(p.location))
 		return outcome{api.RowNoteKindDuplicate, message{"code_known", i18n.Params{"Date": date}}}
 	}
+	if row.Number == p.heading.doubtfulRowNumber {
+		row.warn("code_may_be_heading", i18n.Params{"Value": code})
+	}
 	p.newCodes = append(p.newCodes, code)
 	return newCreatedOutcome(code)
 }

@@ -94,6 +94,39 @@ func TestUnknownHeadingAboveTheCodesIsNamed(t *testing.T) {
 	assert.Equal(t, new("Batch"), apptest.Decode[api.ImportResult](response).UnknownHeading)
 }
 
+func TestHeadingThatBreaksTheFormatOfTheCodesIsNamed(t *testing.T) {
+	f := apptest.NewFixture(t)
+	book := f.CreateBook("Workbook 4", 0)
+	for expectedHeading, codes := range map[string]string{
+		"LOTE2027":  "AB12CD\nEF34GH\nJK56LM\nTotal: 3\n",
+		"WB4-2027A": "AB12-CD34\nEF56-GH78\nJK90-LM12\n",
+		"SERIAL":    "104857\n209715\n419430\n",
+		"Batch1":    "AB12CD\nEF34GH\nJK56LM\n",
+	} {
+		result := apptest.Decode[api.ImportResult](f.ImportCodes(book, expectedHeading+"\n"+codes))
+
+		assert.Equal(t, &expectedHeading, result.UnknownHeading)
+	}
+}
+
+func TestCodesOfSeveralFormatsHaveNoHeading(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	result := apptest.Decode[api.ImportResult](f.ImportCodes(f.CreateBook("Workbook 4", 0), "A-9\nA-10\nA-11\nA-100\n"))
+
+	assert.Equal(t, 4, result.CreatedCount)
+}
+
+func TestFirstCodeThatMayBeAHeadingIsImportedWithAWarning(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	result := apptest.Decode[api.ImportResult](f.ImportCodes(f.CreateBook("Workbook 4", 0), "SERIAL\nAB12CD\nEF34GH\nJK56LM\n"))
+
+	assert.Contains(t, result.RowNotes, api.RowNote{
+		Row: 1, Kind: api.RowNoteKindWarning, Message: "“SERIAL” is read as a code. If it is a heading, change it to “Code”.",
+	})
+}
+
 func TestDuplicateCodesSayWhereTheyWereSeen(t *testing.T) {
 	f := apptest.NewFixture(t)
 
