@@ -34,6 +34,7 @@ export async function startServerProcess({
     ...process.env,
     DATABASE_URL: buildDatabaseUrl(databaseName),
     DATABASE_POOL_SIZE: "6",
+    DEFAULT_LANGUAGE: "en",
     HTTP_ADDRESS: address,
     PUBLIC_URL: url,
     ...env,

@@ -18,7 +18,7 @@ import (
 )
 
 func newCreateAdminCommand() *cobra.Command {
-	input := auth.NewAccount{Role: api.RoleAdmin, Language: i18n.English}
+	input := auth.NewAccount{Role: api.RoleAdmin}
 	command := &cobra.Command{
 		Use:   "create-admin --email EMAIL --name NAME",
 		Short: "Create an administrator and print the link that sets the password",
@@ -52,6 +52,7 @@ func createAdmin(ctx context.Context, input auth.NewAccount) (linkURL string, er
 	if err != nil {
 		return "", err
 	}
+	input.Language = settings.DefaultLanguage
 	account, err := auth.CreateAccount(db, input)
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
 		return "", fmt.Errorf("--email=%q: %s", input.Email, refusal.TranslateMessage(i18n.English))

@@ -50,7 +50,7 @@ func StartWithGateway(t testing.TB, chooseGateway func(fake *fakegateway.Gateway
 	httpServer := httptest.NewUnstartedServer(nil)
 	server := &Server{T: t, URL: "http://" + httpServer.Listener.Addr().String(), Clock: &devclock.Clock{}, Mail: StartMailCatcher(t)}
 
-	settings, err := config.Load(map[string]any{"DATABASE_URL": "unused"})
+	settings, err := config.Load(map[string]any{"DATABASE_URL": "unused", "DEFAULT_LANGUAGE": "en"})
 	require.NoError(t, err)
 	settings.DatabaseURL, settings.DatabasePoolSize, settings.PublicURL = CreateDatabase(t), poolSize, server.URL
 	settings.SMTPHost, settings.SMTPPort, settings.SMTPSecurity = "127.0.0.1", server.Mail.Port, "none"

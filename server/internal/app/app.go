@@ -63,7 +63,7 @@ func OpenDatabase(ctx context.Context, settings config.Config, getNow func() tim
 	if err := migrations.Apply(ctx, migrationPool); err != nil {
 		return nil, err
 	}
-	return db, school.EnsureCurrentYear(db)
+	return db, school.EnsureDefaults(db, settings.DefaultLanguage)
 }
 
 // New opens the database and builds the routes and job handlers.

@@ -12,24 +12,27 @@ import (
 
 	"github.com/go-playground/validator/v10"
 	"github.com/spf13/viper"
+
+	"cabas/internal/i18n"
 )
 
 // Config holds the validated settings. docs/configuration.md describes each variable.
 type Config struct {
-	DatabaseURL      string   `mapstructure:"DATABASE_URL" validate:"required"`
-	DatabasePoolSize int      `mapstructure:"DATABASE_POOL_SIZE" validate:"min=4"`
-	HTTPAddress      string   `mapstructure:"HTTP_ADDRESS" validate:"required"`
-	PublicURL        string   `mapstructure:"PUBLIC_URL" validate:"required,http_url"`
-	TrustedProxies   []string `mapstructure:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
-	TimeZone         string   `mapstructure:"TIME_ZONE" validate:"required,timezone"`
-	SMTPHost         string   `mapstructure:"SMTP_HOST" validate:"required"`
-	SMTPPort         int      `mapstructure:"SMTP_PORT" validate:"min=1,max=65535"`
-	SMTPSecurity     string   `mapstructure:"SMTP_SECURITY" validate:"oneof=starttls tls none"`
-	SMTPUsername     string   `mapstructure:"SMTP_USERNAME"`
-	SMTPPassword     string   `mapstructure:"SMTP_PASSWORD"`
-	MailFrom         string   `mapstructure:"MAIL_FROM" validate:"omitempty,email"`
-	PrivacyURL       string   `mapstructure:"PRIVACY_URL" validate:"omitempty,http_url"`
-	TermsURL         string   `mapstructure:"TERMS_URL" validate:"omitempty,http_url"`
+	DatabaseURL      string        `mapstructure:"DATABASE_URL" validate:"required"`
+	DatabasePoolSize int           `mapstructure:"DATABASE_POOL_SIZE" validate:"min=4"`
+	HTTPAddress      string        `mapstructure:"HTTP_ADDRESS" validate:"required"`
+	PublicURL        string        `mapstructure:"PUBLIC_URL" validate:"required,http_url"`
+	TrustedProxies   []string      `mapstructure:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
+	TimeZone         string        `mapstructure:"TIME_ZONE" validate:"required,timezone"`
+	DefaultLanguage  i18n.Language `mapstructure:"DEFAULT_LANGUAGE" validate:"oneof=es en"`
+	SMTPHost         string        `mapstructure:"SMTP_HOST" validate:"required"`
+	SMTPPort         int           `mapstructure:"SMTP_PORT" validate:"min=1,max=65535"`
+	SMTPSecurity     string        `mapstructure:"SMTP_SECURITY" validate:"oneof=starttls tls none"`
+	SMTPUsername     string        `mapstructure:"SMTP_USERNAME"`
+	SMTPPassword     string        `mapstructure:"SMTP_PASSWORD"`
+	MailFrom         string        `mapstructure:"MAIL_FROM" validate:"omitempty,email"`
+	PrivacyURL       string        `mapstructure:"PRIVACY_URL" validate:"omitempty,http_url"`
+	TermsURL         string        `mapstructure:"TERMS_URL" validate:"omitempty,http_url"`
 
 	Location *time.Location `mapstructure:"-" validate:"-"`
 }
@@ -39,6 +42,7 @@ var productionDefaults = map[string]any{
 	"HTTP_ADDRESS":       ":8080",
 	"PUBLIC_URL":         "http://localhost:8080",
 	"TIME_ZONE":          "Europe/Madrid",
+	"DEFAULT_LANGUAGE":   "es",
 	"SMTP_HOST":          "localhost",
 	"SMTP_PORT":          587,
 	"SMTP_SECURITY":      "starttls",

@@ -56,8 +56,3 @@ func Get(db *gorm.DB, schoolID uuid.UUID) (api.School, error) {
 func List(db *gorm.DB) ([]api.School, error) {
 	return database.ScanAll[api.School](db.Raw(`SELECT * FROM schools ORDER BY name`))
 }
-
-// ListYears returns the school years, latest first.
-func ListYears(db *gorm.DB) ([]api.SchoolYear, error) {
-	return database.ScanAll[api.SchoolYear](db.Raw(`SELECT * FROM school_years ORDER BY start_year DESC`))
-}

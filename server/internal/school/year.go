@@ -2,24 +2,17 @@ package school
 
 import (
 	"errors"
-	"time"
 
 	"gorm.io/gorm"
 
+	"cabas/api"
 	"cabas/internal/apperror"
 	"cabas/internal/database"
 )
 
-// EnsureCurrentYear gives a new database its first school year. Books go on sale in June, so from
-// that month on it is the year that starts in September.
-func EnsureCurrentYear(db *gorm.DB) error {
-	now := db.NowFunc()
-	startYear := now.Year()
-	if now.Month() < time.June {
-		startYear--
-	}
-	return db.Exec(`INSERT INTO school_years (start_year, status) VALUES (?, 'current') ON CONFLICT DO NOTHING`,
-		startYear).Error
+// ListYears returns the school years, latest first.
+func ListYears(db *gorm.DB) ([]api.SchoolYear, error) {
+	return database.ScanAll[api.SchoolYear](db.Raw(`SELECT * FROM school_years ORDER BY start_year DESC`))
 }
 
 // ResolveOpenYear returns startYear if it is the current or the draft school year, and for nil the current one.

@@ -38,13 +38,14 @@ func main() {
 
 func runServer(ctx context.Context) error {
 	settings, err := config.Load(map[string]any{
-		"DATABASE_URL":  devdatabase.DefaultURL,
-		"SMTP_HOST":     "127.0.0.1",
-		"SMTP_PORT":     1025,
-		"SMTP_SECURITY": "none",
-		"MAIL_FROM":     "store@cabas.example",
-		"PRIVACY_URL":   "https://cabas.example/privacy",
-		"TERMS_URL":     "https://cabas.example/terms",
+		"DATABASE_URL":     devdatabase.DefaultURL,
+		"DEFAULT_LANGUAGE": "en", // The seed is in English.
+		"SMTP_HOST":        "127.0.0.1",
+		"SMTP_PORT":        1025,
+		"SMTP_SECURITY":    "none",
+		"MAIL_FROM":        "store@cabas.example",
+		"PRIVACY_URL":      "https://cabas.example/privacy",
+		"TERMS_URL":        "https://cabas.example/terms",
 	})
 	if err != nil {
 		return err
