@@ -6,12 +6,16 @@ import (
 	"database/sql"
 	"net/url"
 	"testing"
+	"time"
 
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"cabas/dev/devdatabase"
+	"cabas/internal/app"
+	"cabas/internal/config"
 	"cabas/migrations"
 )
 
@@ -32,7 +36,7 @@ func CreateDatabase(t testing.TB) string {
 	serverURL, err := url.Parse(devdatabase.GetURL())
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
-	config := pgtestdb.Config{
+	serverConfig := pgtestdb.Config{
 		DriverName: "pgx",
 		Host:       serverURL.Hostname(),
 		Port:       cmp.Or(serverURL.Port(), "5432"),
@@ -43,5 +47,16 @@ func CreateDatabase(t testing.TB) string {
 
 		ForceTerminateConnections: true,
 	}
-	return pgtestdb.Custom(t, config, migrator{}).URL()
+	return pgtestdb.Custom(t, serverConfig, migrator{}).URL()
+}
+
+// OpenDatabase opens a new database with the production defaults, and runs no server or worker on it.
+func OpenDatabase(t testing.TB) *gorm.DB {
+	t.Helper()
+	settings, err := config.Load(map[string]any{"DATABASE_URL": "unused"})
+	require.NoError(t, err)
+	settings.DatabaseURL = CreateDatabase(t)
+	db, err := app.OpenDatabase(t.Context(), settings, time.Now)
+	require.NoError(t, err)
+	return db
 }

@@ -33,11 +33,12 @@ func EnsureSeeded(db *gorm.DB, gateway payment.Gateway) error {
 }
 
 func runSteps(db *gorm.DB, gateway payment.Gateway, steps ...func(*seeder) error) error {
-	return db.Transaction(func(tx *gorm.DB) error {
+	isSeeded := false
+	err := db.Transaction(func(tx *gorm.DB) (err error) {
 		if err := tx.Exec(`SELECT pg_advisory_xact_lock(hashtext('seed'))`).Error; err != nil {
 			return err
 		}
-		isSeeded, err := database.ScanOne[bool](tx.Raw(`SELECT EXISTS (SELECT FROM schools)`))
+		isSeeded, err = database.ScanOne[bool](tx.Raw(`SELECT EXISTS (SELECT FROM schools)`))
 		if err != nil || isSeeded {
 			return err
 		}
@@ -53,6 +54,10 @@ func runSteps(db *gorm.DB, gateway payment.Gateway, steps ...func(*seeder) error
 		}
 		return nil
 	})
+	if err != nil || isSeeded {
+		return err
+	}
+	return discardMail(db)
 }
 
 func (s *seeder) seedRecords() error {
@@ -69,7 +74,6 @@ func (s *seeder) seedRecords() error {
 		s.seedShop,
 		s.seedAlerts,
 		s.seedAccountStatuses,
-		s.discardMail,
 	} {
 		if err := step(); err != nil {
 			return err
@@ -83,9 +87,10 @@ func (s *seeder) rewindClock(dayCount int) *gorm.DB {
 	return s.tx.Session(&gorm.Session{NowFunc: func() time.Time { return s.tx.NowFunc().AddDate(0, 0, -dayCount) }})
 }
 
-// discardMail drops the mail of the seeded past, so that the mail catcher starts empty.
-func (s *seeder) discardMail() error {
-	return s.tx.Exec(`
+// discardMail drops the mail of the seeded past, so that the mail catcher starts empty. It follows the
+// commit, which is when a transaction's jobs are inserted.
+func discardMail(db *gorm.DB) error {
+	return db.Exec(`
 		DELETE FROM river_job WHERE kind LIKE 'mail%';
 		UPDATE supplier_notices SET sent_at = created_at`).Error
 }

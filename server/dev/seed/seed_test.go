@@ -7,7 +7,10 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"cabas/api"
 	"cabas/dev/apptest"
+	"cabas/internal/auth"
+	"cabas/internal/i18n"
 )
 
 // The seed derives its dates from the clock. On 31 August changes are closed and no term is running.
@@ -21,4 +24,20 @@ func TestSeedSucceedsOnTheLastDayOfAugust(t *testing.T) {
 
 	assert.Positive(t, server.CountRows("enrolments"))
 	assert.Zero(t, server.CountRows("activities WHERE ends_on < ?", now))
+}
+
+func TestSeedLeavesNoMailQueued(t *testing.T) {
+	db := apptest.OpenDatabase(t)
+
+	err := runSteps(db, nil, func(s *seeder) error {
+		_, err := auth.InviteAccount(s.tx, auth.NewAccount{
+			Role: api.RoleParent, FullName: "Elena Ferrer", Email: "elena@cabas.example", Language: i18n.English,
+		})
+		return err
+	})
+
+	require.NoError(t, err)
+	var jobCount int64
+	require.NoError(t, db.Table("river_job").Count(&jobCount).Error)
+	assert.Zero(t, jobCount)
 }
