@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import type { Schema } from "@/api/types";
 import { ORDER_STATUS_TONES, OrderStatusBadge } from "@/components/badges/OrderStatusBadge";
 import { AppText } from "@/components/ui/AppText";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
@@ -33,16 +33,13 @@ export function AdminOrdersScreen() {
           placeholder={t("adminOrders.search")}
           onSearch={setSearch}
         />
-        <ChipRow accessibilityLabel={t("orders.filter")}>
-          {[undefined, ...STATUSES].map((option) => (
-            <Chip
-              key={option ?? "all"}
-              label={option ? t(`orders.status.${option}`) : t("common.all")}
-              isSelected={option === status}
-              onSelect={() => setStatus(option)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          accessibilityLabel={t("orders.filter")}
+          options={STATUSES}
+          getLabel={(option) => t(`orders.status.${option}`)}
+          value={status}
+          onChange={setStatus}
+        />
       </ListControls>
       <QueryList
         isJoined

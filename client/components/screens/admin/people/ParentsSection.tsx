@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { SearchInput } from "@/components/ui/SearchInput";
@@ -24,21 +24,13 @@ export function ParentsSection() {
     <>
       <ListControls>
         <SearchInput placeholder={t("adminSettings.searchNameOrEmail")} onSearch={setSearch} />
-        <ChipRow accessibilityLabel={t("adminPeople.parents.statusFilter")}>
-          <Chip
-            label={t("common.all")}
-            isSelected={!status}
-            onSelect={() => setStatus(undefined)}
-          />
-          {FILTER_STATUSES.map((option) => (
-            <Chip
-              key={option}
-              label={t(`adminPeople.status.${option}`)}
-              isSelected={option === status}
-              onSelect={() => setStatus(option)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          accessibilityLabel={t("adminPeople.parents.statusFilter")}
+          options={FILTER_STATUSES}
+          getLabel={(option) => t(`adminPeople.status.${option}`)}
+          value={status}
+          onChange={setStatus}
+        />
       </ListControls>
       <QueryList
         isJoined

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
 import { Badge } from "@/components/ui/Badge";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
@@ -16,7 +16,7 @@ import { ListControls } from "../common/ListControls";
 import { DecisionSheet } from "./DecisionSheet";
 import { OUTCOME_TONES } from "./outcomeTones";
 
-const OUTCOME_FILTERS = [undefined, "repeat", "leave", "finish"] as const;
+const FILTER_OUTCOMES = ["repeat", "leave", "finish"] as const;
 
 export function RolloverPupilsScreen() {
   const { t } = useTranslation();
@@ -30,16 +30,13 @@ export function RolloverPupilsScreen() {
     <Screen title={t("rollover.pupils.title")}>
       <ListControls>
         <SearchInput placeholder={t("rollover.pupils.search")} onSearch={setSearch} />
-        <ChipRow accessibilityLabel={t("rollover.pupils.filter")}>
-          {OUTCOME_FILTERS.map((filter) => (
-            <Chip
-              key={filter ?? "all"}
-              label={filter ? t(`rollover.outcomes.${filter}_other`) : t("common.all")}
-              isSelected={filter === outcome}
-              onSelect={() => setOutcome(filter)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          accessibilityLabel={t("rollover.pupils.filter")}
+          options={FILTER_OUTCOMES}
+          getLabel={(option) => t(`rollover.outcomes.${option}_other`)}
+          value={outcome}
+          onChange={setOutcome}
+        />
       </ListControls>
       <QueryList
         isJoined

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IconTile } from "@/components/ui/IconTile";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { ListRow } from "@/components/ui/ListRow";
@@ -15,7 +15,7 @@ import { useStockMovesQuery } from "@/hooks/stock";
 import { formatDateTime, getFirstName, joinDetails } from "@/utils/format";
 import { formatDelta, formatItemName } from "@/utils/stockItems";
 
-const REASON_FILTERS = [undefined, "sale", "delivery", "adjust", "return"] as const;
+const FILTER_REASONS = ["sale", "delivery", "adjust", "return"] as const;
 
 const REASON_TILES = {
   sale: { icon: "receipt-outline", tone: "neutral" },
@@ -32,16 +32,13 @@ export function StockMovesScreen() {
   return (
     <Screen title={t("stock.history.title")}>
       <View className="px-4 pb-3">
-        <ChipRow accessibilityLabel={t("stock.reason.label")}>
-          {REASON_FILTERS.map((option) => (
-            <Chip
-              key={option ?? "all"}
-              label={option ? t(`stock.reason.${option}`) : t("common.all")}
-              isSelected={option === reason}
-              onSelect={() => setReason(option)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          accessibilityLabel={t("stock.reason.label")}
+          options={FILTER_REASONS}
+          getLabel={(option) => t(`stock.reason.${option}`)}
+          value={reason}
+          onChange={setReason}
+        />
       </View>
       <QueryList
         isJoined
