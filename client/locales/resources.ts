@@ -4,7 +4,10 @@ import { addresses } from "./addresses";
 import { adminActivities } from "./adminActivities";
 import { adminCatalogue } from "./adminCatalogue";
 import { adminOrders } from "./adminOrders";
+import { adminPayments } from "./adminPayments";
 import { adminPeople } from "./adminPeople";
+import { adminProblems } from "./adminProblems";
+import { adminReturns } from "./adminReturns";
 import { adminSettings } from "./adminSettings";
 import { auth } from "./auth";
 import { bookList } from "./bookList";
@@ -31,7 +34,10 @@ const features = {
   adminActivities,
   adminCatalogue,
   adminOrders,
+  adminPayments,
   adminPeople,
+  adminProblems,
+  adminReturns,
   adminSettings,
   auth,
   bookList,

@@ -16,7 +16,7 @@ test("overview, alerts and orders", async ({ page, openApp, capture, t }) => {
   await capture("admin-alerts");
   await getButton(page, "Steel water bottle").click();
   await capture("admin-order-problem");
-  await getButton(page, t("adminOrders.problem.refund.label")).click();
+  await getButton(page, t("adminProblems.refund.label")).click();
   await capture("admin-order-problem-refund");
   await closeSheet();
   await navigateBack(page, t);

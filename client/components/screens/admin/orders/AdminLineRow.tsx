@@ -10,7 +10,7 @@ import { useReplaceLicenceMutation } from "@/hooks/adminOrders";
 import { formatDate, formatPrice, joinDetails } from "@/utils/format";
 
 import { describeOrderLine } from "../../parent/orders/describeOrderLine";
-import { ConfirmedActionButton } from "./cardParts";
+import { ConfirmedActionButton } from "./ConfirmedActionButton";
 
 type AdminLineRowProps = {
   line: Schema<"OrderLine">;

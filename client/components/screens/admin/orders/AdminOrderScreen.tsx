@@ -16,7 +16,7 @@ import { describeAddress } from "@/utils/address";
 import { formatList, formatPrice, joinDetails } from "@/utils/format";
 
 import { groupShipments } from "../../parent/orders/ShipmentCard";
-import { BuyerRow } from "./cardParts";
+import { BuyerRow } from "./BuyerRow";
 import { HistorySection } from "./HistorySection";
 import { NoticeRow } from "./NoticeRow";
 import { ProblemCard } from "./ProblemCard";
@@ -45,7 +45,7 @@ function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
   const { t } = useTranslation();
   const { order, buyer } = detail;
   const openPayment = () => router.push(`/admin/payments/${detail.paymentId}`);
-  const reviewPayment = { label: t("adminOrders.payment.review"), onPress: openPayment };
+  const reviewPayment = { label: t("adminPayments.review"), onPress: openPayment };
   const alertedNotices = detail.notices.filter((notice) => notice.hasFailed || notice.isOverdue);
   const otherNotices = detail.notices.filter((notice) => !alertedNotices.includes(notice));
   const actionEntries = detail.actions.map((action) => ({
@@ -58,16 +58,12 @@ function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
   return (
     <>
       {order.status === "pending_payment" && (
-        <Banner
-          tone="warning"
-          message={t("adminOrders.payment.isPending")}
-          action={reviewPayment}
-        />
+        <Banner tone="warning" message={t("adminPayments.isPending")} action={reviewPayment} />
       )}
       {detail.hasUnresolvedRefund && (
         <Banner
           tone="danger"
-          message={t("adminOrders.payment.hasUnresolvedRefund")}
+          message={t("adminPayments.hasUnresolvedRefund")}
           action={reviewPayment}
         />
       )}
@@ -95,11 +91,11 @@ function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
         />
         <ListRow
           leading={<IconTile icon="card-outline" />}
-          title={t("adminOrders.payment.title")}
+          title={t("adminPayments.title")}
           subtitle={joinDetails(
             order.paymentRef,
             order.refunds.length > 0 &&
-              t("adminOrders.payment.refundCount", { count: order.refunds.length }),
+              t("adminPayments.refundCount", { count: order.refunds.length }),
           )}
           trailing={<AppText variant="price">{formatPrice(order.totalCents)}</AppText>}
           onPress={openPayment}

@@ -21,7 +21,9 @@ import type { Tone } from "@/theme/tones";
 import { formatPrice } from "@/utils/format";
 
 import { DetailRow } from "../common/DetailRow";
-import { ButtonRow, BuyerRow, ConfirmedActionButton } from "./cardParts";
+import { ButtonRow } from "./ButtonRow";
+import { BuyerRow } from "./BuyerRow";
+import { ConfirmedActionButton } from "./ConfirmedActionButton";
 import { HistorySection } from "./HistorySection";
 import { RefundCard } from "./RefundCard";
 
@@ -40,26 +42,28 @@ export function AdminPaymentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const paymentQuery = useAdminPaymentQuery(id);
   return (
-    <Screen title={t("adminOrders.payment.title")}>
+    <Screen title={t("adminPayments.title")}>
       <QueryView query={paymentQuery}>
         {(payment) => (
           <ScrollBody onRefresh={paymentQuery.refetch}>
             <PaymentSummary payment={payment} />
             {payment.status === "pending" && <PaymentDecisions payment={payment} />}
-            {payment.refunds.length > 0 && <SectionHeading title={t("adminOrders.refund.title")} />}
+            {payment.refunds.length > 0 && (
+              <SectionHeading title={t("adminPayments.refund.title")} />
+            )}
             {payment.refunds.map((refund) => (
               <RefundCard key={refund.id} refund={refund} />
             ))}
             <HistorySection
               entries={[
                 {
-                  label: t("adminOrders.history.paymentStarted"),
+                  label: t("adminPayments.history.started"),
                   actorName: payment.buyer.fullName,
                   createdAt: payment.createdAt,
                 },
                 ...payment.actions.map((action) => ({
                   ...action,
-                  label: t(`adminOrders.history.payment.${action.kind}`),
+                  label: t(`adminPayments.history.${action.kind}`),
                 })),
               ]}
             />
@@ -78,10 +82,10 @@ function PaymentSummary({ payment }: PaymentProps) {
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 p-3.5">
         <AppText variant="title">{formatPrice(payment.amountCents)}</AppText>
         <View>
-          <Badge tone={STATUS_TONES[status]} label={t(`adminOrders.payment.status.${status}`)} />
+          <Badge tone={STATUS_TONES[status]} label={t(`adminPayments.status.${status}`)} />
         </View>
       </View>
-      <DetailRow label={t("adminOrders.payment.reference")} value={payment.paymentRef} />
+      <DetailRow label={t("adminPayments.reference")} value={payment.paymentRef} />
       <BuyerRow buyer={payment.buyer} />
       {!!orderId && (
         <ListRow
@@ -101,25 +105,25 @@ function PaymentDecisions({ payment }: PaymentProps) {
   const textOptions = { returnObjects: true, amount: formatPrice(payment.amountCents) } as const;
   return (
     <Card>
-      <Banner tone="warning" message={t("adminOrders.payment.pendingHelp")} />
+      <Banner tone="warning" message={t("adminPayments.pendingHelp")} />
       <Button
         icon="refresh"
-        label={t("adminOrders.payment.requery")}
+        label={t("adminPayments.requery")}
         isBusy={requery.isPending}
         onPress={() =>
           requery.mutate("requery", {
-            onSuccess: () => showSnackbar({ message: t("adminOrders.payment.requeried") }),
+            onSuccess: () => showSnackbar({ message: t("adminPayments.requeried") }),
           })
         }
       />
       <ButtonRow>
         <ConfirmedActionButton
-          {...t("adminOrders.payment.markPaid", textOptions)}
+          {...t("adminPayments.markPaid", textOptions)}
           variant="tonal"
           onConfirm={() => decide.mutateAsync("mark_paid")}
         />
         <ConfirmedActionButton
-          {...t("adminOrders.payment.markNotPaid", textOptions)}
+          {...t("adminPayments.markNotPaid", textOptions)}
           variant="danger"
           onConfirm={() => decide.mutateAsync("mark_not_paid")}
         />

@@ -12,7 +12,7 @@ import { useAdminReturnsQuery } from "@/hooks/adminOrders";
 
 import { ListControls } from "../common/ListControls";
 import { NoMatches } from "../common/NoMatches";
-import { ReturnSummary } from "./ReturnCard";
+import { ReturnSummary } from "./ReturnSummary";
 
 const STATES = ["open", "closed"] as const;
 
@@ -27,7 +27,7 @@ export function AdminReturnsScreen() {
         <SegmentedControl<typeof state>
           options={STATES.map((value) => ({
             value,
-            label: t(`adminOrders.returns.${value}.label`),
+            label: t(`adminReturns.${value}.label`),
           }))}
           value={state}
           onChange={setState}
@@ -48,8 +48,8 @@ export function AdminReturnsScreen() {
           ) : (
             <IllustratedMessage
               illustration="polo"
-              title={t(`adminOrders.returns.${state}.empty`)}
-              message={t("adminOrders.returns.emptyMessage")}
+              title={t(`adminReturns.${state}.empty`)}
+              message={t("adminReturns.emptyMessage")}
             />
           )
         }

@@ -9,7 +9,7 @@ import { RowContent } from "@/components/ui/ListRow";
 import { useResendNoticeMutation } from "@/hooks/adminOrders";
 import { formatDateTime, joinDetails } from "@/utils/format";
 
-import { ConfirmedActionButton } from "./cardParts";
+import { ConfirmedActionButton } from "./ConfirmedActionButton";
 
 export function NoticeRow({ notice }: { notice: Schema<"AdminNotice"> }) {
   const { t } = useTranslation();

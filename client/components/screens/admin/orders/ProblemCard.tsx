@@ -11,7 +11,8 @@ import { useDecideProblemMutation } from "@/hooks/adminOrders";
 import { formatDate, formatPrice, joinDetails } from "@/utils/format";
 
 import { describeOrderLine } from "../../parent/orders/describeOrderLine";
-import { ButtonRow, Note } from "./cardParts";
+import { ButtonRow } from "./ButtonRow";
+import { Note } from "./Note";
 import { TextActionButton } from "./TextActionButton";
 
 type ProblemProps = { problem: Schema<"OrderProblem">; line: Schema<"OrderLine"> };
@@ -23,14 +24,11 @@ export function ProblemCard({ problem, line }: ProblemProps) {
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="label">
-          {joinDetails(
-            t(`adminOrders.problem.kind.${problem.kind}`),
-            formatDate(problem.createdAt),
-          )}
+          {joinDetails(t(`adminProblems.kind.${problem.kind}`), formatDate(problem.createdAt))}
         </AppText>
         <Badge
           tone={isOpen ? "warning" : "neutral"}
-          label={t(`adminOrders.problem.status.${problem.status}`)}
+          label={t(`adminProblems.status.${problem.status}`)}
         />
       </View>
       <View className="flex-row items-center gap-3">
@@ -41,7 +39,7 @@ export function ProblemCard({ problem, line }: ProblemProps) {
         />
       </View>
       {!!problem.description && (
-        <Note label={t("adminOrders.problem.description")} text={problem.description} />
+        <Note label={t("adminProblems.description")} text={problem.description} />
       )}
       {!!problem.reply && <Note label={t("adminOrders.reply")} text={problem.reply} />}
       {isOpen && <ProblemDecisions problem={problem} line={line} />}
@@ -59,19 +57,19 @@ function ProblemDecisions({ problem, line }: ProblemProps) {
   return (
     <ButtonRow>
       <TextActionButton
-        {...t("adminOrders.problem.refund", { returnObjects: true, amount })}
+        {...t("adminProblems.refund", { returnObjects: true, amount })}
         variant="tonal"
         onSubmit={(reply) => decide.mutateAsync({ decision: "refund", reply })}
       />
       {hasShipped && (
         <TextActionButton
-          {...t("adminOrders.problem.resend", { returnObjects: true })}
+          {...t("adminProblems.resend", { returnObjects: true })}
           variant="tonal"
           onSubmit={(reply) => decide.mutateAsync({ decision: "resend", reply })}
         />
       )}
       <TextActionButton
-        {...t("adminOrders.problem.decline", { returnObjects: true })}
+        {...t("adminProblems.decline", { returnObjects: true })}
         isRequired
         variant="danger"
         onSubmit={(reply) => decide.mutateAsync({ decision: "decline", reply })}

@@ -10,7 +10,8 @@ import { useDecideRefundMutation } from "@/hooks/adminOrders";
 import type { Tone } from "@/theme/tones";
 import { formatDate, formatPrice, joinDetails } from "@/utils/format";
 
-import { ButtonRow, ConfirmedActionButton } from "./cardParts";
+import { ButtonRow } from "./ButtonRow";
+import { ConfirmedActionButton } from "./ConfirmedActionButton";
 
 const STATUS_TONES: Record<Schema<"AdminRefundStatus">, Tone> = {
   queued: "info",
@@ -31,12 +32,15 @@ export function RefundCard({ refund }: { refund: Schema<"AdminRefund"> }) {
         <RowContent
           title={amount}
           subtitle={joinDetails(
-            refund.name ?? t("adminOrders.refund.latePayment"),
+            refund.name ?? t("adminPayments.refund.latePayment"),
             formatDate(refund.createdAt),
           )}
           trailing={
             <View>
-              <Badge tone={STATUS_TONES[status]} label={t(`adminOrders.refund.status.${status}`)} />
+              <Badge
+                tone={STATUS_TONES[status]}
+                label={t(`adminPayments.refund.status.${status}`)}
+              />
             </View>
           }
         />
@@ -45,16 +49,16 @@ export function RefundCard({ refund }: { refund: Schema<"AdminRefund"> }) {
         <>
           <Banner
             tone={STATUS_TONES[status]}
-            message={t(`adminOrders.refund.help.${status}`, { refusalCode })}
+            message={t(`adminPayments.refund.help.${status}`, { refusalCode })}
           />
           <ButtonRow>
             <ConfirmedActionButton
-              {...t("adminOrders.refund.retry", { returnObjects: true, amount })}
+              {...t("adminPayments.refund.retry", { returnObjects: true, amount })}
               variant="primary"
               onConfirm={() => decide.mutateAsync("retry")}
             />
             <ConfirmedActionButton
-              {...t("adminOrders.refund.markRefunded", { returnObjects: true, amount })}
+              {...t("adminPayments.refund.markRefunded", { returnObjects: true, amount })}
               variant="tonal"
               onConfirm={() => decide.mutateAsync("mark_refunded")}
             />

@@ -15,7 +15,8 @@ import { sumValues } from "@/utils/collections";
 import { formatList, formatPrice, joinDetails } from "@/utils/format";
 
 import { AdminLineRow } from "./AdminLineRow";
-import { ButtonRow, ConfirmedActionButton } from "./cardParts";
+import { ButtonRow } from "./ButtonRow";
+import { ConfirmedActionButton } from "./ConfirmedActionButton";
 import { TextActionButton } from "./TextActionButton";
 
 type OrderLine = Schema<"OrderLine">;
