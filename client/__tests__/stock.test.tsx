@@ -55,3 +55,14 @@ test("a school without a shop is told so", async () => {
 
   expect(await screen.findByText("This shop isn't enabled")).toBeOnTheScreen();
 });
+
+test("the form of the next item starts afresh", async () => {
+  await renderStaffApp("/staff");
+  await pressControl("Polo · M: 5 on hand");
+  await enterText("Quantity", "12");
+
+  // The sheet is still mounted, as it is when a scan arrives while it slides away.
+  await pressControl("Polo · L: 1 on hand, running low");
+
+  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1");
+});

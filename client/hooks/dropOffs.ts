@@ -3,6 +3,8 @@ import type { Schema } from "@/api/types";
 
 import { STOCK_PATHS } from "./stock";
 
+export type DropOff = Schema<"DropOff">;
+
 export function useDropOffsQuery(state: Schema<"DropOffState">, search: string) {
   return usePagedQuery("/staff/returns", { query: { state, search } });
 }

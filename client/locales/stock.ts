@@ -7,7 +7,7 @@ const en = {
   onlyLeft_zero: "None left in this size",
   onlyLeft_one: "Only {{count}} left in this size",
   onlyLeft_other: "Only {{count}} left in this size",
-  filter: { label: "Stock level", all: "All", low: "Running low", empty: "Sold out" },
+  filter: { label: "Stock level", low: "Running low", empty: "Sold out" },
   sizeLabel: {
     normal: "{{name}}: {{onHand}} on hand",
     low: "{{name}}: {{onHand}} on hand, running low",
@@ -91,7 +91,7 @@ const es: typeof en = {
   onlyLeft_zero: "No queda nada de esta talla",
   onlyLeft_one: "Solo queda {{count}} de esta talla",
   onlyLeft_other: "Solo quedan {{count}} de esta talla",
-  filter: { label: "Nivel de existencias", all: "Todo", low: "Queda poco", empty: "Agotado" },
+  filter: { label: "Nivel de existencias", low: "Queda poco", empty: "Agotado" },
   sizeLabel: {
     normal: "{{name}}: {{onHand}} en tienda",
     low: "{{name}}: {{onHand}} en tienda, queda poco",

@@ -8,7 +8,7 @@ type ChipFilterProps<Value> = {
   getLabel(option: Value): string;
   /** Undefined selects "All". */
   value: Value | undefined;
-  onChange(value: Value | undefined): void;
+  onChange(value: NoInfer<Value> | undefined): void;
 };
 
 /** A line of chips that narrows a list to one option, led by "All". */

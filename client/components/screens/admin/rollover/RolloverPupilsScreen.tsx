@@ -9,11 +9,12 @@ import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
+import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
 import { useRolloverPupilsQuery } from "@/hooks/rollover";
 import { joinDetails } from "@/utils/format";
 
 import { ListControls } from "../common/ListControls";
-import { DecisionSheet } from "./DecisionSheet";
+import { DecisionOptions } from "./DecisionOptions";
 import { OUTCOME_TONES } from "./outcomeTones";
 
 const FILTER_OUTCOMES = ["repeat", "leave", "finish"] as const;
@@ -22,9 +23,7 @@ export function RolloverPupilsScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
   const [outcome, setOutcome] = useState<Schema<"RolloverOutcome">>();
-  // The pupil outlives isSheetOpen, so that the sheet has content while it closes.
-  const [selectedPupil, setSelectedPupil] = useState<Schema<"RolloverPupil">>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const decisionSheet = useSheetSubject<Schema<"RolloverPupil">>();
   const pupilsQuery = useRolloverPupilsQuery({ search, outcome });
   return (
     <Screen title={t("rollover.pupils.title")}>
@@ -52,10 +51,7 @@ export function RolloverPupilsScreen() {
                 tone={OUTCOME_TONES[pupil.outcome]}
               />
             }
-            onPress={() => {
-              setSelectedPupil(pupil);
-              setIsSheetOpen(true);
-            }}
+            onPress={() => decisionSheet.open(pupil)}
           />
         )}
         empty={
@@ -66,13 +62,9 @@ export function RolloverPupilsScreen() {
           />
         }
       />
-      {selectedPupil && (
-        <DecisionSheet
-          pupil={selectedPupil}
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
+      <SubjectSheet title={decisionSheet.subject?.fullName ?? ""} sheet={decisionSheet}>
+        {(pupil) => <DecisionOptions pupil={pupil} onChosen={decisionSheet.close} />}
+      </SubjectSheet>
     </Screen>
   );
 }

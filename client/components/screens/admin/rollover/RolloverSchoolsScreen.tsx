@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
+import { SelectChip } from "@/components/ui/FilterChips";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
-import { SelectInput } from "@/components/ui/SelectInput";
 import { useFinalYearGroupMutation, useRolloverQuery } from "@/hooks/rollover";
 import { useYearGroupsQuery } from "@/hooks/schools";
 
@@ -16,13 +16,10 @@ export function RolloverSchoolsScreen() {
   return (
     <Screen title={t("rollover.schools.title")}>
       <QueryList
+        isJoined
         query={{ ...rolloverQuery, data: rolloverQuery.data?.schools }}
         getKey={(school) => school.id}
-        renderItem={(school) => (
-          <Card>
-            <FinalYearGroupInput school={school} />
-          </Card>
-        )}
+        renderItem={(school) => <SchoolRow school={school} />}
         header={<AppText variant="secondary">{t("rollover.schools.explanation")}</AppText>}
         empty={
           <IllustratedMessage
@@ -36,17 +33,23 @@ export function RolloverSchoolsScreen() {
   );
 }
 
-function FinalYearGroupInput({ school }: { school: Schema<"RolloverSchool"> }) {
+function SchoolRow({ school }: { school: Schema<"RolloverSchool"> }) {
   const { t } = useTranslation();
   const yearGroups = useYearGroupsQuery().data ?? [{ name: school.finalYearGroup }];
   const finalYearGroupMutation = useFinalYearGroupMutation(school.id);
   return (
-    <SelectInput
-      label={school.name}
-      hint={t("rollover.schools.finisherCount", { count: school.finisherCount })}
-      options={yearGroups.map(({ name }) => ({ value: name, label: name }))}
-      value={school.finalYearGroup}
-      onChange={(yearGroup) => finalYearGroupMutation.mutate(yearGroup)}
+    <ListRow
+      title={school.name}
+      subtitle={t("rollover.schools.finisherCount", { count: school.finisherCount })}
+      trailing={
+        <SelectChip
+          isRequired
+          label={school.name}
+          options={yearGroups.map(({ name }) => ({ value: name, label: name }))}
+          value={school.finalYearGroup}
+          onChange={(yearGroup) => yearGroup && finalYearGroupMutation.mutate(yearGroup)}
+        />
+      }
     />
   );
 }

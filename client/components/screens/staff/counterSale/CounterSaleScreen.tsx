@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, View } from "react-native";
+import { Keyboard, ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
@@ -59,7 +59,13 @@ export function CounterSaleScreen() {
           )
         }
       >
-        <View className="gap-3 px-4 pb-3">
+        {/* With large text this part scrolls, which leaves the lines some room. */}
+        <ScrollView
+          className="max-h-[70%] shrink-0 grow-0"
+          contentContainerClassName="gap-3 px-4 pb-3"
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {/* The results take the viewfinder's room, or the keyboard would cover them. */}
           {!isSearching && (
             <ItemScanner isPaused={isChoosingPayment || !!pendingSale} onItem={addUnit} />
@@ -71,7 +77,7 @@ export function CounterSaleScreen() {
               onSearch={setSearch}
             />
           )}
-        </View>
+        </ScrollView>
         {isSearching ? <SearchResults search={search} onSelect={addSearchResult} /> : <SaleLines />}
         <Sheet
           title={t("counterSale.paymentTitle")}

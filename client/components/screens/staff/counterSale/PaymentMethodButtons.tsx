@@ -5,12 +5,9 @@ import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 
-type PaymentMethod = Schema<"CounterPaymentMethod">;
+import { PAYMENT_METHOD_TILES } from "../paymentMethodTiles";
 
-export const PAYMENT_METHOD_TILES = {
-  cash: { icon: "cash-outline", tone: "brand" },
-  card: { icon: "card-outline", tone: "info" },
-} as const;
+type PaymentMethod = Schema<"CounterPaymentMethod">;
 
 export function PaymentMethodButtons({ onSelect }: { onSelect(method: PaymentMethod): void }) {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QuantityStepper } from "@/components/ui/QuantityStepper";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -29,14 +30,11 @@ export function SaleLines() {
   if (lines.length === 0) {
     return (
       <ScrollBody>
-        <View className="items-center gap-1 px-6 pt-10">
-          <AppText role="heading" variant="section" className="text-center">
-            {t("counterSale.empty.title")}
-          </AppText>
-          <AppText className="text-center text-foreground-muted">
-            {t("counterSale.empty.message")}
-          </AppText>
-        </View>
+        <IllustratedMessage
+          illustration="polo"
+          title={t("counterSale.empty.title")}
+          message={t("counterSale.empty.message")}
+        />
       </ScrollBody>
     );
   }

@@ -1,17 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import type { DropOff } from "@/hooks/dropOffs";
 import { formatDate, joinDetails } from "@/utils/format";
 
-import { ItemSummary } from "../ItemSummary";
-
-export type DropOff = Schema<"DropOff">;
+import { DropOffSummary } from "./DropOffSummary";
 
 const CLOSED_STATUS_TONES = {
   received: "info",
@@ -20,25 +18,6 @@ const CLOSED_STATUS_TONES = {
   rejected: "danger",
   withdrawn: "neutral",
 } as const;
-
-/** The item, how many units, and what the family asked for. */
-export function DropOffSummary({ dropOff }: { dropOff: DropOff }) {
-  const { t } = useTranslation();
-  const { kind, qty, variant, newVariant } = dropOff;
-
-  function describeRequest() {
-    if (kind === "return") return t("staffReturns.kind.refund");
-    if (newVariant === variant) return t("staffReturns.kind.replacement");
-    return t("staffReturns.kind.exchange", { variant: newVariant });
-  }
-
-  return (
-    <ItemSummary
-      item={dropOff}
-      subtitle={joinDetails(t("staffReturns.unitCount", { count: qty }), describeRequest())}
-    />
-  );
-}
 
 type DropOffCardProps = { dropOff: DropOff; onReceive(): void; onReject(): void };
 

@@ -6,12 +6,12 @@ import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { useReceiveDropOffMutation } from "@/hooks/dropOffs";
+import { useReceiveDropOffMutation, type DropOff } from "@/hooks/dropOffs";
 import { showSnackbar } from "@/stores/snackbar";
 import { playSuccessHaptic } from "@/utils/feedback";
 import { formatPrice } from "@/utils/format";
 
-import { DropOffSummary, type DropOff } from "./DropOffCard";
+import { DropOffSummary } from "./DropOffSummary";
 
 export function ReceiveDropOffForm({ dropOff, onSaved }: { dropOff: DropOff; onSaved(): void }) {
   const { t } = useTranslation();

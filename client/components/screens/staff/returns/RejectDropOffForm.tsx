@@ -6,11 +6,11 @@ import { z } from "zod";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FormTextInput } from "@/components/ui/FormTextInput";
-import { useRejectDropOffMutation } from "@/hooks/dropOffs";
+import { useRejectDropOffMutation, type DropOff } from "@/hooks/dropOffs";
 import { showSnackbar } from "@/stores/snackbar";
 import { requiredTextSchema } from "@/utils/forms";
 
-import { DropOffSummary, type DropOff } from "./DropOffCard";
+import { DropOffSummary } from "./DropOffSummary";
 
 const rejectionSchema = z.object({ reason: requiredTextSchema });
 

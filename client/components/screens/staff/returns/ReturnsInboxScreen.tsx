@@ -9,12 +9,11 @@ import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { Sheet } from "@/components/ui/Sheet";
-import { useDropOffsQuery } from "@/hooks/dropOffs";
+import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
+import { useDropOffsQuery, type DropOff } from "@/hooks/dropOffs";
 import { useStaffShopQuery } from "@/hooks/stock";
 
-import { useSheetSubject } from "../useSheetSubject";
-import { DropOffCard, type DropOff } from "./DropOffCard";
+import { DropOffCard } from "./DropOffCard";
 import { ReceiveDropOffForm } from "./ReceiveDropOffForm";
 import { RejectDropOffForm } from "./RejectDropOffForm";
 
@@ -60,24 +59,18 @@ export function ReturnsInboxScreen() {
           />
         }
       />
-      <Sheet
+      <SubjectSheet
         title={t("staffReturns.receive.title", { number: receiveSheet.subject?.number })}
-        isOpen={receiveSheet.isOpen}
-        onClose={receiveSheet.close}
+        sheet={receiveSheet}
       >
-        {receiveSheet.subject && (
-          <ReceiveDropOffForm dropOff={receiveSheet.subject} onSaved={receiveSheet.close} />
-        )}
-      </Sheet>
-      <Sheet
+        {(dropOff) => <ReceiveDropOffForm dropOff={dropOff} onSaved={receiveSheet.close} />}
+      </SubjectSheet>
+      <SubjectSheet
         title={t("staffReturns.reject.title", { number: rejectSheet.subject?.number })}
-        isOpen={rejectSheet.isOpen}
-        onClose={rejectSheet.close}
+        sheet={rejectSheet}
       >
-        {rejectSheet.subject && (
-          <RejectDropOffForm dropOff={rejectSheet.subject} onSaved={rejectSheet.close} />
-        )}
-      </Sheet>
+        {(dropOff) => <RejectDropOffForm dropOff={dropOff} onSaved={rejectSheet.close} />}
+      </SubjectSheet>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { StatTile } from "@/components/ui/StatTile";
 import { sumValues } from "@/utils/collections";
 import { formatPrice, joinDetails } from "@/utils/format";
 
-import { PAYMENT_METHOD_TILES } from "../counterSale/PaymentMethodButtons";
+import { PAYMENT_METHOD_TILES } from "../paymentMethodTiles";
 
 function getNetCents({ salesCents, refundsCents }: Schema<"CounterMethodTotal">) {
   return salesCents - refundsCents;

@@ -12,14 +12,13 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { Sheet } from "@/components/ui/Sheet";
+import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
 import { useCounterSaleQuery } from "@/hooks/counterSales";
 import { formatDateTime, formatPrice, joinDetails } from "@/utils/format";
 import { formatItemName } from "@/utils/stockItems";
 
-import { PAYMENT_METHOD_TILES } from "../counterSale/PaymentMethodButtons";
 import { ItemSummary } from "../ItemSummary";
-import { useSheetSubject } from "../useSheetSubject";
+import { PAYMENT_METHOD_TILES } from "../paymentMethodTiles";
 import { SaleReturnForm } from "./SaleReturnForm";
 
 type SaleLine = Schema<"CounterSaleLine">;
@@ -57,19 +56,9 @@ export function SaleDetailScreen() {
                 </RowGroup>
               </>
             )}
-            <Sheet
-              title={t("counterSale.return.title")}
-              isOpen={returnSheet.isOpen}
-              onClose={returnSheet.close}
-            >
-              {returnSheet.subject && (
-                <SaleReturnForm
-                  sale={sale}
-                  line={returnSheet.subject}
-                  onSaved={returnSheet.close}
-                />
-              )}
-            </Sheet>
+            <SubjectSheet title={t("counterSale.return.title")} sheet={returnSheet}>
+              {(line) => <SaleReturnForm sale={sale} line={line} onSaved={returnSheet.close} />}
+            </SubjectSheet>
           </ScrollBody>
         )}
       </QueryView>

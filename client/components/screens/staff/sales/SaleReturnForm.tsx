@@ -18,9 +18,9 @@ import { playSuccessHaptic } from "@/utils/feedback";
 import { formatPrice } from "@/utils/format";
 import { formatItemName } from "@/utils/stockItems";
 
-import { PAYMENT_METHOD_TILES } from "../counterSale/PaymentMethodButtons";
 import { MAX_LINE_QTY } from "../counterSale/useSaleDraft";
 import { ItemSummary } from "../ItemSummary";
+import { PAYMENT_METHOD_TILES } from "../paymentMethodTiles";
 
 type SaleReturnFormProps = {
   sale: Schema<"CounterSale">;

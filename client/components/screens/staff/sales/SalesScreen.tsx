@@ -16,7 +16,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useCounterSalesQuery, useCounterTotalsQuery } from "@/hooks/counterSales";
 import { formatDateTime, formatPrice, formatTime, joinDetails } from "@/utils/format";
 
-import { PAYMENT_METHOD_TILES } from "../counterSale/PaymentMethodButtons";
+import { PAYMENT_METHOD_TILES } from "../paymentMethodTiles";
 import { DayTotals } from "./DayTotals";
 
 export function SalesScreen() {

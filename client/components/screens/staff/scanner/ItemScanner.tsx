@@ -2,11 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
-import { Sheet } from "@/components/ui/Sheet";
+import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
 import { useBarcodeLookupMutation, type StockItem } from "@/hooks/stock";
 import { playErrorHaptic, playTapHaptic } from "@/utils/feedback";
 
-import { useSheetSubject } from "../useSheetSubject";
 import { createRepeatFilter } from "./createRepeatFilter";
 import { LinkBarcodeForm } from "./LinkBarcodeForm";
 import { Viewfinder } from "./Viewfinder";
@@ -51,17 +50,17 @@ export function ItemScanner({ isPaused, onItem }: ItemScannerProps) {
           action={{ label: t("stock.barcode.link"), onPress: () => linkSheet.open(unknownBarcode) }}
         />
       )}
-      <Sheet title={t("stock.barcode.link")} isOpen={linkSheet.isOpen} onClose={linkSheet.close}>
-        {linkSheet.subject !== undefined && (
+      <SubjectSheet title={t("stock.barcode.link")} sheet={linkSheet}>
+        {(barcode) => (
           <LinkBarcodeForm
-            barcode={linkSheet.subject}
+            barcode={barcode}
             onLinked={(item) => {
               linkSheet.close();
               acceptItem(item);
             }}
           />
         )}
-      </Sheet>
+      </SubjectSheet>
     </>
   );
 }

@@ -67,7 +67,7 @@ function SizeTile({ item, onPress }: { item: StockItem; onPress(): void }) {
       onPress={onPress}
       className={`max-w-28 grow basis-11 items-center rounded-xl py-1.5 active:opacity-60 ${tone.background}`}
     >
-      <AppText variant="caption" className={`text-center ${tone.text}`}>
+      <AppText variant="caption" className={`text-center text-[11px] ${tone.text}`}>
         {variant ? t("common.size", { variant }) : t("stock.oneSize")}
       </AppText>
       <View className="flex-row items-center gap-0.5">

@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import type { Schema } from "@/api/types";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { Chip } from "@/components/ui/Chip";
 import { FormTextInput } from "@/components/ui/FormTextInput";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { WrappedChips } from "@/components/ui/WrappedChips";
 import { useStockItemsQuery, useStockMoveMutation, type StockItem } from "@/hooks/stock";
 import { showSnackbar } from "@/stores/snackbar";
 import { playSuccessHaptic } from "@/utils/feedback";
@@ -75,7 +76,7 @@ export function StockMoveForm({ item, onSaved }: { item: StockItem; onSaved(): v
       <QtyInput itemName={name} qty={qty} hasError={!!problem} onChange={setQty} />
       {problem && <Banner tone="danger" message={problem} />}
       <InputFrame label={t("stock.reason.label")}>
-        <ChipRow accessibilityLabel={t("stock.reason.label")}>
+        <WrappedChips accessibilityLabel={t("stock.reason.label")}>
           {(isAddition ? ADDITION_REASONS : REMOVAL_REASONS).map((option) => (
             <Chip
               key={option}
@@ -84,7 +85,7 @@ export function StockMoveForm({ item, onSaved }: { item: StockItem; onSaved(): v
               onSelect={() => setAdditionReason(option)}
             />
           ))}
-        </ChipRow>
+        </WrappedChips>
       </InputFrame>
       <FormTextInput
         control={noteForm.control}

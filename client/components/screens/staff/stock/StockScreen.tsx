@@ -3,34 +3,32 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IconButton } from "@/components/ui/IconButton";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
-import { Sheet } from "@/components/ui/Sheet";
+import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
 import { useStockProductsQuery, type StockItem } from "@/hooks/stock";
-import { formatItemName } from "@/utils/stockItems";
 
 import { EnabledShopGuard } from "../EnabledShopGuard";
 import { ItemScanner } from "../scanner/ItemScanner";
-import { useSheetSubject } from "../useSheetSubject";
 import { NoStockMatch } from "./NoStockMatch";
 import { StockCard } from "./StockCard";
 import { StockMoveForm } from "./StockMoveForm";
 
-const LEVEL_FILTERS = ["all", "low", "empty"] as const;
+const FILTER_LEVELS = ["low", "empty"] as const;
 
 export function StockScreen() {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const [levelFilter, setLevelFilter] = useState<(typeof LEVEL_FILTERS)[number]>("all");
+  const [level, setLevel] = useState<(typeof FILTER_LEVELS)[number]>();
   const [isScanning, setIsScanning] = useState(false);
   const moveSheet = useSheetSubject<StockItem>();
   const productsQuery = useStockProductsQuery(search);
   const products = productsQuery.data?.filter(
-    (sizes) => levelFilter === "all" || sizes.some((item) => item.level === levelFilter),
+    (sizes) => !level || sizes.some((item) => item.level === level),
   );
 
   return (
@@ -56,16 +54,13 @@ export function StockScreen() {
         <View className="gap-3 px-4 pb-3">
           {isScanning && <ItemScanner isPaused={moveSheet.isOpen} onItem={moveSheet.open} />}
           <SearchInput placeholder={t("stock.search")} onSearch={setSearch} />
-          <ChipRow accessibilityLabel={t("stock.filter.label")}>
-            {LEVEL_FILTERS.map((filter) => (
-              <Chip
-                key={filter}
-                label={t(`stock.filter.${filter}`)}
-                isSelected={filter === levelFilter}
-                onSelect={() => setLevelFilter(filter)}
-              />
-            ))}
-          </ChipRow>
+          <ChipFilter
+            accessibilityLabel={t("stock.filter.label")}
+            options={FILTER_LEVELS}
+            getLabel={(option) => t(`stock.filter.${option}`)}
+            value={level}
+            onChange={setLevel}
+          />
         </View>
         <QueryList
           query={{ ...productsQuery, data: products }}
@@ -83,7 +78,7 @@ export function StockScreen() {
             />
           )}
           empty={
-            search || levelFilter !== "all" ? (
+            search || level ? (
               <NoStockMatch />
             ) : (
               <IllustratedMessage
@@ -94,16 +89,9 @@ export function StockScreen() {
             )
           }
         />
-        <Sheet title={t("stock.move.title")} isOpen={moveSheet.isOpen} onClose={moveSheet.close}>
-          {moveSheet.subject && (
-            // A scan can reopen the sheet before it has unmounted the previous item's form.
-            <StockMoveForm
-              key={formatItemName(moveSheet.subject)}
-              item={moveSheet.subject}
-              onSaved={moveSheet.close}
-            />
-          )}
-        </Sheet>
+        <SubjectSheet title={t("stock.move.title")} sheet={moveSheet}>
+          {(item) => <StockMoveForm item={item} onSaved={moveSheet.close} />}
+        </SubjectSheet>
       </Screen>
     </EnabledShopGuard>
   );
