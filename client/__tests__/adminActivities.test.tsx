@@ -1,12 +1,21 @@
-import { screen } from "expo-router/testing-library";
+import { router } from "expo-router";
+import { act, screen } from "expo-router/testing-library";
 
 import { buildActivity, createActivitiesApi } from "@/test/activityFixtures";
 import { buildList } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
-import { enterText, pressControl, renderApp } from "@/test/renderApp";
+import { advanceTimers, enterText, pressControl, renderApp } from "@/test/renderApp";
 
 const ACTIVITY_URL = "/admin/activities/activity-1";
+
+const STATEMENT_TOTAL = {
+  activityId: "activity-1",
+  activityName: "Robotics",
+  category: "technology",
+  pupilCount: 2,
+  totalCents: 7600,
+};
 
 describeQueryStates("Administrator's activities", {
   url: "/admin/activities",
@@ -66,14 +75,7 @@ test("archiving warns of the enrolments that it ends", async () => {
 
 test("the statement exports the month on screen", async () => {
   const api = createActivitiesApi();
-  const total = {
-    activityId: "activity-1",
-    activityName: "Robotics",
-    category: "technology",
-    pupilCount: 2,
-    totalCents: 7600,
-  };
-  api.respond("GET /admin/activity-statement", buildList([total]));
+  api.respond("GET /admin/activity-statement", buildList([STATEMENT_TOTAL]));
   api.respond("GET /admin/activity-statement/export", new ArrayBuffer(1));
   const { files } = renderApp("/admin/activities/statement", { api, account: ADMIN });
 
@@ -85,4 +87,34 @@ test("the statement exports the month on screen", async () => {
   expect(files.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ name: `activities-${month}.xlsx` }),
   );
+});
+
+test("the statement is fetched again after a pupil is removed", async () => {
+  const api = createActivitiesApi();
+  const entry = { id: "enrolment-1", slotId: "slot-1", pupilName: "Lucía", status: "enrolled" };
+  api.respond(`GET ${ACTIVITY_URL}/roster`, buildList([entry]));
+  api.respond("POST /admin/enrolments/enrolment-1/cancellation", {});
+  api.respond("GET /admin/activity-statement", buildList([STATEMENT_TOTAL]));
+  renderApp("/admin/activities/statement", { api, account: ADMIN });
+  await screen.findByText(/2 pupils/);
+  await act(async () => router.push(`${ACTIVITY_URL}/roster?slotId=slot-1`));
+  api.respond("GET /admin/activity-statement", buildList([{ ...STATEMENT_TOTAL, pupilCount: 1 }]));
+
+  await pressControl(/^Remove Lucía/);
+  await pressControl("Remove");
+  await pressControl("Back");
+
+  expect(await screen.findByText(/1 pupil$/)).toBeOnTheScreen();
+});
+
+test("the edit form waits for a stale activity to be fetched again", async () => {
+  const api = createActivitiesApi();
+  renderApp(ACTIVITY_URL, { api, account: ADMIN });
+  await screen.findByText("Robotics");
+  await advanceTimers(60_000);
+  api.respond(`GET ${ACTIVITY_URL}`, buildActivity({ name: "Robotics II" }));
+
+  await pressControl("Edit");
+
+  expect(await screen.findByDisplayValue("Robotics II")).toBeOnTheScreen();
 });

@@ -1,12 +1,20 @@
+import { File } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { openURL } from "expo-linking";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
-import { ADMIN_PRODUCT, createAdministrationApi } from "@/test/administrationFixtures";
+import {
+  ADMIN_PARENT,
+  ADMIN_PRODUCT,
+  createAdministrationApi,
+} from "@/test/administrationFixtures";
 import { buildList } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
 import { enterText, pressControl, renderApp } from "@/test/renderApp";
 
+jest.mock("expo-file-system", () => ({ File: jest.fn() }));
+jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openURL: jest.fn() }));
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
   launchImageLibraryAsync: jest.fn(),
@@ -94,10 +102,25 @@ test("a product that becomes a book loses its sizes and takes the book VAT rate"
   });
 });
 
-test("a photo over the size limit is not uploaded", async () => {
+/** Makes the picker return a copy of copySize bytes, with the original's size as Android reports it. */
+function mockPickedPhoto({ originalSize, copySize }) {
   jest
     .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({ assets: [{ uri: "file:///photo.jpg", fileSize: 6_000_000 }] });
+    .mockResolvedValue({ assets: [{ uri: "file:///photo.jpg", fileSize: originalSize }] });
+  jest.mocked(File).mockImplementation(() => ({ size: copySize }));
+}
+
+test("a photo that compression brings under the size limit is uploaded", async () => {
+  mockPickedPhoto({ originalSize: 8_000_000, copySize: 2_000_000 });
+  renderAdminApp("/admin/products/polo", { "POST /admin/products/polo/image": {} });
+
+  await pressControl("Add a photo");
+
+  expect(await screen.findByText("Photo saved")).toBeOnTheScreen();
+});
+
+test("a photo over the size limit is not uploaded", async () => {
+  mockPickedPhoto({ originalSize: 8_000_000, copySize: 6_000_000 });
   const api = renderAdminApp("/admin/products/polo");
 
   await pressControl("Add a photo");
@@ -171,6 +194,26 @@ test("an existing parent is linked after a confirmation", async () => {
   await act(async () => fireEvent.press(screen.getAllByText("Link").at(-1)));
 
   expect(api.listRequests("PUT /admin/pupils/pupil-1/parents/parent-1")).toHaveLength(1);
+});
+
+test("a parent's phone number opens the dialler", async () => {
+  jest.mocked(openURL).mockResolvedValue(true);
+  renderAdminApp("/admin/people/parent-1", {
+    "GET /admin/accounts/parent-1": { ...ADMIN_PARENT, phone: "600 555 101" },
+  });
+
+  await pressControl("Phone: 600 555 101", "link");
+
+  expect(openURL).toHaveBeenCalledWith("tel:600555101");
+});
+
+test("a contact detail is copied on a device that cannot open it", async () => {
+  jest.mocked(openURL).mockRejectedValue(new Error("No app handles the URL"));
+  renderAdminApp("/admin/people/parent-1");
+
+  await pressControl(/^Email/, "link");
+
+  expect(await screen.findByText("Copied")).toBeOnTheScreen();
 });
 
 test("a cancelled anonymisation sends nothing", async () => {

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { screen } from "expo-router/testing-library";
 
-import { buildRefusal, createFakeApi } from "@/test/fakeApi";
+import { ADMIN_PUPIL, createAdministrationApi } from "@/test/administrationFixtures";
+import { buildList, buildRefusal, createFakeApi } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
 import { pressControl, renderApp } from "@/test/renderApp";
@@ -34,13 +35,17 @@ function buildResult(overrides = {}) {
   };
 }
 
-async function pickProductFile(response, size = 100) {
-  const api = createFakeApi();
-  api.respond(IMPORT_ROUTE, response);
+function mockPickedFile(size = 100) {
   jest.mocked(getDocumentAsync).mockResolvedValue({
     canceled: false,
-    assets: [{ uri: "file:///products.csv", name: "products.csv", size, lastModified: 0 }],
+    assets: [{ uri: "file:///import.csv", name: "import.csv", size, lastModified: 0 }],
   });
+}
+
+async function pickProductFile(response, size?) {
+  const api = createFakeApi();
+  api.respond(IMPORT_ROUTE, response);
+  mockPickedFile(size);
   renderApp("/admin/imports/products", { api, account: ADMIN });
   await pressControl("Choose a file");
   return api;
@@ -124,4 +129,20 @@ test("the template opens in the share sheet", async () => {
   await pressControl("Get the template");
 
   expect(files.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: "Families.xlsx" }));
+});
+
+test("the pupil list shows the families that were just imported", async () => {
+  const api = createAdministrationApi();
+  api.respond("GET /admin/pupils", buildList());
+  api.respond("POST /admin/imports/families", buildResult());
+  mockPickedFile();
+  renderApp("/admin/pupils", { api, account: ADMIN });
+  await pressControl("Import families");
+  await pressControl("Choose a file");
+  api.respond("GET /admin/pupils", buildList([ADMIN_PUPIL]));
+
+  await pressControl(/^Import 3/);
+  await pressControl("Done");
+
+  expect(await screen.findByText(ADMIN_PUPIL.fullName)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { buildList } from "@/test/fakeApi";
+import { buildList, createDeferred } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import {
   buildAlertPage,
@@ -9,7 +9,7 @@ import {
   renderOverviewApp,
 } from "@/test/overviewFixtures";
 import { describeQueryStates } from "@/test/queryStates";
-import { pressControl } from "@/test/renderApp";
+import { pressControl, setOnline } from "@/test/renderApp";
 
 describeQueryStates("Overview", {
   account: ADMIN,
@@ -38,6 +38,25 @@ test("an unfinished first step opens its screen", async () => {
   await pressControl(/Add a supplier/);
 
   expect(screen).toHavePathname("/admin/suppliers");
+});
+
+test("the book list step opens the catalogue at its book lists", async () => {
+  renderOverviewApp("/admin", {
+    "GET /admin/setup-progress": { ...COMPLETE_SETUP, hasBookList: false },
+  });
+
+  await pressControl(/Fill a book list/);
+
+  expect(await screen.findByRole("tab", { name: "Book lists" })).toBeSelected();
+});
+
+test("a report that has not loaded stops its skeleton when the device goes offline", async () => {
+  renderOverviewApp("/admin", { "GET /admin/reports/sales": createDeferred().promise });
+  await screen.findByText("Nothing needs you");
+
+  await setOnline(false);
+
+  expect(screen.queryByRole("progressbar")).not.toBeOnTheScreen();
 });
 
 test("a school with one incomplete pupil is not shown as 100%", async () => {

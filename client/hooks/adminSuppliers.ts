@@ -16,7 +16,7 @@ export function useSaveSupplierMutation(id?: string) {
       id
         ? api.sendRequest("put", "/admin/suppliers/{id}", { path: { id }, body })
         : api.sendRequest("post", "/admin/suppliers", { body }),
-    invalidates: ["/admin/suppliers", "/admin/products"],
+    invalidates: ["/admin/suppliers", "/admin/products", "/admin/orders"],
     isErrorShownInline: true,
   });
 }

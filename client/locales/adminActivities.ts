@@ -85,7 +85,6 @@ const en = {
       "Its {{count}} enrolment and its waiting lists end today, and the families are told. Restoring it won't bring them back.",
     endsEnrolments_other:
       "Its {{count}} enrolments and its waiting lists end today, and the families are told. Restoring it won't bring them back.",
-    confirm: "Archive",
     done: "Activity archived",
     restore: "Restore activity",
     restored: "Activity restored",
@@ -189,7 +188,7 @@ const es: typeof en = {
     description: "Descripción (opcional)",
     price: "Precio al mes (€)",
     priceHint: "Los alumnos ya inscritos conservan su precio.",
-    yearGroups: "Cursos",
+    yearGroups: "Niveles",
     dates: "Fechas",
     startsOn: "Primer día",
     endsOn: "Último día",
@@ -224,7 +223,6 @@ const es: typeof en = {
       "Su inscripción ({{count}}) y sus listas de espera terminan hoy, y se avisa a las familias. Al restaurarla no se recuperan.",
     endsEnrolments_other:
       "Sus {{count}} inscripciones y sus listas de espera terminan hoy, y se avisa a las familias. Al restaurarla no se recuperan.",
-    confirm: "Archivar",
     done: "Actividad archivada",
     restore: "Restaurar actividad",
     restored: "Actividad restaurada",
@@ -246,7 +244,7 @@ const es: typeof en = {
     title: "Inscribir a un alumno",
     search: "Buscar alumnos",
     alreadyEnrolled: "Ya tiene plaza",
-    otherYearGroup: "No se ofrece a este curso",
+    otherYearGroup: "No se ofrece a este nivel",
     noMatchTitle: "Ningún alumno coincide",
     noMatchMessage: "Solo se puede inscribir a alumnos de {{school}}. Revisa lo que has escrito.",
   },

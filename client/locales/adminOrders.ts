@@ -1,5 +1,7 @@
 const en = {
   search: "Number, parent or pupil",
+  order: "Order",
+  refunded: "{{amount}} refunded",
   noOrders: "Orders appear here as soon as a family buys.",
   forPupils: "For {{names}}",
   openRequests: "Open requests",
@@ -45,10 +47,12 @@ const en = {
   },
   notice: {
     title: "Supplier notices",
-    alerted: "Waiting on a supplier",
+    alerted: "Notices to follow up",
     number: "Notice {{number}}",
     unsent: "Not sent yet",
-    failed: "We couldn't email {{noticeEmail}}. Check the address.",
+    editEmail: "Change email",
+    failed:
+      "We couldn't email {{noticeEmail}}. We keep trying, but check that the address is right.",
     overdue:
       "Not shipped after 7 days. Remind the supplier, or mark the items shipped or cancel them below.",
     kind: {
@@ -70,6 +74,7 @@ const en = {
     title: "History",
     automatic: "Automatic",
     placed: "Order placed",
+    sentToSupplier: "Sent to supplier",
     order: {
       shipped: "Shipped",
       delivered: "Delivered",
@@ -94,6 +99,8 @@ const en = {
 
 const es: typeof en = {
   search: "Número, familiar o alumno",
+  order: "Pedido",
+  refunded: "{{amount}} reembolsados",
   noOrders: "Los pedidos aparecen aquí en cuanto una familia compra.",
   forPupils: "Para {{names}}",
   openRequests: "Solicitudes abiertas",
@@ -139,10 +146,12 @@ const es: typeof en = {
   },
   notice: {
     title: "Avisos a proveedores",
-    alerted: "A la espera de un proveedor",
+    alerted: "Avisos por revisar",
     number: "Aviso {{number}}",
     unsent: "Sin enviar",
-    failed: "No hemos podido escribir a {{noticeEmail}}. Revisa la dirección.",
+    editEmail: "Cambiar correo",
+    failed:
+      "No hemos podido escribir a {{noticeEmail}}. Lo seguimos intentando, pero revisa la dirección.",
     overdue:
       "Sin enviar tras 7 días. Recuérdaselo al proveedor, o marca abajo los artículos como enviados o cancélalos.",
     kind: {
@@ -164,6 +173,7 @@ const es: typeof en = {
     title: "Historial",
     automatic: "Automático",
     placed: "Pedido realizado",
+    sentToSupplier: "Enviado al proveedor",
     order: {
       shipped: "Enviado",
       delivered: "Entregado",

@@ -1,6 +1,7 @@
 const en = {
   title: "Payment",
   reference: "Bank reference",
+  copyReference: "Copy the bank reference",
   review: "Review",
   isPending: "The bank hasn't confirmed this payment.",
   hasUnresolvedRefund: "A refund needs checking.",
@@ -72,6 +73,7 @@ const en = {
 const es: typeof en = {
   title: "Pago",
   reference: "Referencia",
+  copyReference: "Copiar la referencia",
   review: "Revisar",
   isPending: "El banco no ha confirmado este pago.",
   hasUnresolvedRefund: "Hay que revisar un reembolso.",

@@ -1,8 +1,9 @@
 const en = {
+  search: "Number, item or name",
   open: { label: "Open", empty: "No open returns" },
   closed: { label: "Closed", empty: "No closed returns" },
   emptyMessage: "Families ask for returns and exchanges from their orders.",
-  held: "To decide",
+  needsDecision: "To decide",
   heldMessage: "The book is back, but its licence code was viewed after the request.",
   handler: {
     shop: "Handled by the {{schoolName}} shop",
@@ -40,10 +41,11 @@ const en = {
 };
 
 const es: typeof en = {
+  search: "Número, artículo o nombre",
   open: { label: "Abiertas", empty: "No hay devoluciones abiertas" },
   closed: { label: "Cerradas", empty: "No hay devoluciones cerradas" },
   emptyMessage: "Las familias piden devoluciones y cambios desde sus pedidos.",
-  held: "Por decidir",
+  needsDecision: "Por decidir",
   heldMessage: "El libro ha llegado, pero su código se vio después de la solicitud.",
   handler: {
     shop: "La gestiona la tienda de {{schoolName}}",

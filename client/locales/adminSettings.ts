@@ -1,4 +1,5 @@
 const en = {
+  invalidForm: "Check the details marked in red.",
   name: "Name",
   email: "Email",
   emailOptional: "Email (optional)",
@@ -66,6 +67,7 @@ const en = {
   },
   yearGroups: {
     title: "Year groups",
+    all: "Every year group",
     add: "Add a year group",
     new: "New year group",
     newHint: "It goes last. You can change the order afterwards.",
@@ -80,6 +82,7 @@ const en = {
 };
 
 const es: typeof en = {
+  invalidForm: "Revisa los datos marcados en rojo.",
   name: "Nombre",
   email: "Correo",
   emailOptional: "Correo electrónico (opcional)",
@@ -147,6 +150,7 @@ const es: typeof en = {
   },
   yearGroups: {
     title: "Niveles",
+    all: "Todos los niveles",
     add: "Añadir un nivel",
     new: "Nuevo nivel",
     newHint: "Se añade al final. Después puedes cambiar el orden.",

@@ -15,7 +15,7 @@ const en = {
       hasSchool: { title: "Add your schools", subtitle: "With their contact details" },
       hasSupplier: { title: "Add a supplier", subtitle: "They get each order by email" },
       hasProduct: { title: "Add a product", subtitle: "Books, supplies and uniforms" },
-      hasBookList: { title: "Fill a book list", subtitle: "In Catalogue, under Book lists" },
+      hasBookList: { title: "Fill a book list", subtitle: "The books of each year group" },
       hasPupil: {
         title: "Import your families",
         subtitle: "Pupils and parents, from a spreadsheet",
@@ -30,19 +30,16 @@ const en = {
     today: "Today",
     byDay: "Sales by day",
     note: "VAT included, before refunds.",
-    split: "Online {{online}} · Counter\u00a0{{counter}}",
+    split: "Online {{online}}\nCounter {{counter}}",
   },
   books: {
     title: "Pupils with every required book",
     percent: "{{percent}}%",
     noList: "No pupils with a list yet",
   },
-  links: {
-    orders: { title: "Orders", subtitle: "Find one, ship it or refund it" },
-    returns: { title: "Returns", subtitle: "Every school's returns and exchanges" },
-    export: { title: "Accounting export", subtitle: "Sales and refunds with VAT" },
-  },
+  shortcuts: { orders: "Orders", returns: "Returns", export: "Accounting" },
   export: {
+    title: "Accounting export",
     contents: "An Excel workbook",
     description:
       "One row for each item sold or refunded, online or at a school shop, with its net amount and VAT.",
@@ -80,7 +77,7 @@ const es: typeof en = {
       hasProduct: { title: "Añade un producto", subtitle: "Libros, material y uniformes" },
       hasBookList: {
         title: "Completa una lista de libros",
-        subtitle: "En las listas del Catálogo",
+        subtitle: "Los libros de cada nivel",
       },
       hasPupil: { title: "Importa las familias", subtitle: "Desde una hoja de cálculo" },
       hasInvitedParent: {
@@ -96,19 +93,16 @@ const es: typeof en = {
     today: "Hoy",
     byDay: "Ventas por día",
     note: "IVA incluido, sin descontar reembolsos.",
-    split: "En línea {{online}} · Mostrador\u00a0{{counter}}",
+    split: "En línea {{online}}\nMostrador {{counter}}",
   },
   books: {
     title: "Alumnos con todos los libros obligatorios",
     percent: "{{percent}}\u00a0%",
     noList: "Aún sin alumnos con lista",
   },
-  links: {
-    orders: { title: "Pedidos", subtitle: "Buscar, enviar o reembolsar" },
-    returns: { title: "Devoluciones", subtitle: "Devoluciones y cambios de todos los colegios" },
-    export: { title: "Exportación contable", subtitle: "Ventas y reembolsos con IVA" },
-  },
+  shortcuts: { orders: "Pedidos", returns: "Devoluciones", export: "Contabilidad" },
   export: {
+    title: "Exportación contable",
     contents: "Un libro de Excel",
     description:
       "Una fila por artículo vendido o reembolsado, en línea o en la tienda del colegio, con su base imponible y su IVA.",

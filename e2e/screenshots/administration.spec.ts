@@ -12,6 +12,9 @@ test("catalogue", async ({ page, openApp, capture, t }) => {
   await getButton(page, t("adminCatalogue.product.edit")).click();
   await capture("admin-product-form");
   await navigateBack(page, t);
+  await getButton(page, t("adminCatalogue.barcodes.add")).click();
+  await capture("admin-barcode-form");
+  await navigateBack(page, t);
   await navigateBack(page, t);
 
   await openTab(page, t("adminCatalogue.sections.licences"));
@@ -31,7 +34,7 @@ test("catalogue", async ({ page, openApp, capture, t }) => {
   await capture("admin-book-list-copy");
 });
 
-test("people and settings", async ({ page, openApp, capture, t }) => {
+test("people", async ({ page, openApp, capture, t }) => {
   await openApp("admin", "/admin/pupils");
   await page.getByRole("searchbox").waitFor();
   await capture("admin-pupils");
@@ -55,9 +58,11 @@ test("people and settings", async ({ page, openApp, capture, t }) => {
   await capture("admin-parents");
   await getButton(page, t("adminPeople.invitations.title")).click();
   await capture("admin-invitations");
-  await navigateBack(page, t);
+});
 
-  await openTab(page, t("common.tabs.more"));
+test("settings", async ({ page, openApp, capture, t }) => {
+  await openApp("admin", "/admin/more");
+  await getButton(page, t("adminSettings.more.account")).waitFor();
   await capture("admin-more");
   await getButton(page, t("adminSettings.more.rows.schools.subtitle")).click();
   await capture("admin-schools");
@@ -81,6 +86,9 @@ test("people and settings", async ({ page, openApp, capture, t }) => {
   await capture("admin-year-groups");
   await getButton(page, t("adminSettings.yearGroups.reorder")).click();
   await capture("admin-year-group-order");
+  await navigateBack(page, t);
+  await getButton(page, t("adminSettings.yearGroups.add")).click();
+  await capture("admin-year-group-form");
 });
 
 test("empty database", async ({ page, openApp, server, capture, t }) => {

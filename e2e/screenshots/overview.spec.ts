@@ -25,19 +25,20 @@ test("overview, alerts and orders", async ({ page, openApp, capture, t }) => {
   await navigateBack(page, t);
   await navigateBack(page, t);
 
-  await getButton(page, t("overview.links.returns.subtitle")).click();
+  await getButton(page, t("overview.shortcuts.returns")).click();
   await capture("admin-returns");
   await getButton(page, "School backpack").click();
   await capture("admin-order-return");
   await navigateBack(page, t);
   await navigateBack(page, t);
 
-  await getButton(page, t("overview.links.export.subtitle")).click();
+  await getButton(page, t("overview.shortcuts.export")).click();
   await capture("admin-accounting-export");
   await navigateBack(page, t);
+  await page.getByText("Valdeluz").scrollIntoViewIfNeeded();
   await capture("admin-overview-reports");
 
-  await getButton(page, t("overview.links.orders.subtitle")).click();
+  await getButton(page, t("overview.shortcuts.orders")).click();
   await capture("admin-orders");
   await getButton(page, t("adminOrders.forPupils", { names: "Marc Ferrer" }))
     .last()

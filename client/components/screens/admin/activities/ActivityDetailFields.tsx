@@ -57,7 +57,7 @@ export function ActivityDetailFields({
         control={control}
         name="yearGroups"
         label={t("adminActivities.form.yearGroups")}
-        placeholder={t("activities.allYearGroups")}
+        placeholder={t("adminSettings.yearGroups.all")}
         options={yearGroupOptions}
       />
     </>

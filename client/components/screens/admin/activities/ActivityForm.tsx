@@ -9,6 +9,7 @@ import { FormTextInput } from "@/components/ui/FormTextInput";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useSaveActivityMutation } from "@/hooks/adminActivities";
 
+import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
 import { ActivityDetailFields } from "./ActivityDetailFields";
 import { activitySchema, type ActivityFormValues } from "./activitySchema";
 import { DateTimeField } from "./DateTimeField";
@@ -32,8 +33,10 @@ export function ActivityForm({ activityId, defaultValues }: ActivityFormProps) {
       form={form}
       submitLabel={t("adminActivities.form.save")}
       successMessage={t("adminActivities.form.saved")}
+      invalidMessage={t("adminSettings.invalidForm")}
       onSubmit={(input) => saveActivity.mutateAsync(input)}
     >
+      <MissingSchoolsBanner />
       <ActivityDetailFields control={control} isNew={!activityId} />
 
       <SectionHeading title={t("adminActivities.form.dates")} />

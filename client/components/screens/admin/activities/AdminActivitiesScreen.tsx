@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { ActivityHeader } from "@/components/cards/ActivityHeader";
@@ -15,6 +14,7 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useAdminActivitiesQuery } from "@/hooks/adminActivities";
 import { useSchoolOptions } from "@/hooks/schools";
 
+import { ListControls } from "../common/ListControls";
 import { SlotOccupancy } from "./SlotOccupancy";
 
 const STATUSES = ["published", "draft", "ended", "archived"] as const;
@@ -43,7 +43,7 @@ export function AdminActivitiesScreen() {
         </>
       }
     >
-      <View className="gap-3 px-4 pb-3">
+      <ListControls>
         <SearchInput placeholder={t("adminActivities.search")} onSearch={setSearch} />
         <FilterChipRow>
           <SelectChip
@@ -63,7 +63,7 @@ export function AdminActivitiesScreen() {
             onChange={(value) => setStatus(value ?? "published")}
           />
         </FilterChipRow>
-      </View>
+      </ListControls>
       <QueryList
         query={activitiesQuery}
         getKey={(activity) => activity.id}

@@ -111,7 +111,7 @@ function ActivitySummary({ activity }: { activity: Schema<"AdminActivity"> }) {
         />
         <ActivityFact
           icon="people-outline"
-          text={formatList(activity.yearGroups) || t("activities.allYearGroups")}
+          text={formatList(activity.yearGroups) || t("adminSettings.yearGroups.all")}
         />
         <ActivityFact
           icon="swap-horizontal-outline"

@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { QueryView } from "@/components/ui/QueryView";
-import { Screen } from "@/components/ui/Screen";
 import { useAdminActivityQuery } from "@/hooks/adminActivities";
 
+import { RecordLoader } from "../common/RecordLoader";
 import { ActivityForm } from "./ActivityForm";
 import { toFormValues } from "./activitySchema";
 
@@ -12,11 +11,9 @@ export function EditActivityScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const activityQuery = useAdminActivityQuery(id);
-  if (activityQuery.data)
-    return <ActivityForm activityId={id} defaultValues={toFormValues(activityQuery.data)} />;
   return (
-    <Screen title={t("adminActivities.edit")}>
-      <QueryView query={activityQuery}>{() => null}</QueryView>
-    </Screen>
+    <RecordLoader title={t("adminActivities.edit")} query={activityQuery}>
+      {(activity) => <ActivityForm activityId={id} defaultValues={toFormValues(activity)} />}
+    </RecordLoader>
   );
 }

@@ -6,6 +6,8 @@ import { AppText } from "@/components/ui/AppText";
 import { formatSlot } from "@/utils/activities";
 import { joinDetails } from "@/utils/format";
 
+import { ProgressBar } from "../common/ProgressBar";
+
 export function SlotOccupancy({ slot }: { slot: Schema<"ActivitySlot"> }) {
   const { t } = useTranslation();
   const { capacity, remainingCapacity, waitingCount } = slot;
@@ -22,12 +24,7 @@ export function SlotOccupancy({ slot }: { slot: Schema<"ActivitySlot"> }) {
           )}
         </AppText>
       </View>
-      <View aria-hidden className="h-2 overflow-hidden rounded-full bg-surface-muted">
-        <View
-          className={`h-2 rounded-full ${isFull ? "bg-warning" : "bg-brand"}`}
-          style={{ width: `${(heldCount / capacity) * 100}%` }}
-        />
-      </View>
+      <ProgressBar percent={(heldCount / capacity) * 100} tone={isFull ? "warning" : "brand"} />
     </View>
   );
 }

@@ -3,10 +3,13 @@ import { z } from "zod";
 
 import type { Schema } from "@/api/types";
 import { DATE_TIME_CODECS } from "@/utils/dateTime";
-import { formatPriceInput, priceSchema, requiredTextSchema, translateError } from "@/utils/forms";
-
-const requiredError = translateError("common.validation.required");
-const choiceSchema = z.string().min(1, requiredError);
+import {
+  formatPriceInput,
+  priceSchema,
+  requiredChoiceSchema,
+  requiredTextSchema,
+  translateError,
+} from "@/utils/forms";
 
 function buildIntegerSchema(min: number, max: number, error: ReturnType<typeof translateError>) {
   return z
@@ -21,8 +24,8 @@ const slotSchema = z
   .object({
     id: z.string().optional(),
     weekdays: z.array(z.number()).min(1, translateError("adminActivities.form.weekdaysRequired")),
-    start: choiceSchema,
-    end: choiceSchema,
+    start: requiredChoiceSchema,
+    end: requiredChoiceSchema,
     capacity: buildIntegerSchema(1, 1000, translateError("adminActivities.form.capacityInvalid")),
   })
   .refine(({ start, end }) => !end || end > start, {
@@ -32,14 +35,14 @@ const slotSchema = z
 
 export const activitySchema = z
   .object({
-    schoolId: choiceSchema,
+    schoolId: requiredChoiceSchema,
     name: requiredTextSchema,
     description: z.string().trim().max(2000, translateError("common.validation.tooLong")),
     category: z.custom<Schema<"ActivityCategory">>(),
     monthlyCents: priceSchema,
     yearGroups: z.array(z.string()),
-    startsOn: choiceSchema,
-    endsOn: choiceSchema,
+    startsOn: requiredChoiceSchema,
+    endsOn: requiredChoiceSchema,
     hasOpeningTime: z.boolean(),
     opensOn: z.string(),
     opensTime: z.string(),
@@ -58,7 +61,7 @@ export const activitySchema = z
   })
   .refine(({ hasOpeningTime, opensOn }) => !hasOpeningTime || opensOn, {
     path: ["opensOn"],
-    ...requiredError,
+    ...translateError("common.validation.required"),
   })
   .transform(({ hasOpeningTime, opensOn, opensTime, ...input }): Schema<"ActivityInput"> => ({
     ...input,

@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
-import { IconTile } from "@/components/ui/IconTile";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { ListRow } from "@/components/ui/ListRow";
 import { QueryList } from "@/components/ui/QueryList";
@@ -117,7 +116,6 @@ function ListSummary({ listKey, entries }: { listKey: Schema<"BookListKey">; ent
   return (
     <RowGroup>
       <ListRow
-        leading={<IconTile icon="library-outline" tone="brand" />}
         title={joinDetails(school?.name, formatSchoolYear(listKey.schoolYear))}
         subtitle={describeBookCounts(requiredCount, onSaleEntries.length - requiredCount)}
         trailing={

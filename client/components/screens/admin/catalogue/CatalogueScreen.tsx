@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -17,7 +16,8 @@ type Section = (typeof SECTIONS)[number];
 
 export function CatalogueScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<Section>("products");
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? "products";
   return (
     <Screen
       isTab
@@ -37,7 +37,7 @@ export function CatalogueScreen() {
             label: t(`adminCatalogue.sections.${value}`),
           }))}
           value={section}
-          onChange={setSection}
+          onChange={(value) => router.setParams({ section: value })}
         />
       </ListControls>
       {section === "products" && <ProductsSection />}

@@ -3,6 +3,8 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 
+import { ProgressBar } from "../common/ProgressBar";
+
 type UploadProgressProps = { fraction: number; isCommitting?: boolean };
 
 export function UploadProgress({ fraction, isCommitting = false }: UploadProgressProps) {
@@ -22,9 +24,7 @@ export function UploadProgress({ fraction, isCommitting = false }: UploadProgres
       aria-valuenow={percent}
       className="gap-2 py-1"
     >
-      <View className="h-2 overflow-hidden rounded-full bg-surface-muted">
-        <View className="h-2 rounded-full bg-brand" style={{ width: `${percent}%` }} />
-      </View>
+      <ProgressBar percent={percent} />
       <AppText variant="secondary">{label}</AppText>
     </View>
   );

@@ -6,11 +6,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ROW_CLASSES, RowContent } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
-import { useReplaceLicenceMutation } from "@/hooks/adminOrders";
-import { formatDate, formatPrice, joinDetails } from "@/utils/format";
+import { formatPrice, joinDetails } from "@/utils/format";
 
 import { describeOrderLine } from "../../parent/orders/describeOrderLine";
-import { ConfirmedActionButton } from "./ConfirmedActionButton";
+import { LicenceRow } from "./LicenceRow";
 
 type AdminLineRowProps = {
   line: Schema<"OrderLine">;
@@ -52,44 +51,8 @@ export function AdminLineRow({ line, licences, selection }: AdminLineRowProps) {
         <View className={ROW_CLASSES}>{content}</View>
       )}
       {licences.map((licence) => (
-        <LicenceRow key={licence.id} licence={licence} />
+        <LicenceRow key={licence.id} licence={licence} productId={line.productId} />
       ))}
-    </View>
-  );
-}
-
-function LicenceRow({
-  licence: { id, codeSuffix, viewedAt, canReplace },
-}: {
-  licence: Schema<"AdminLicence">;
-}) {
-  const { t } = useTranslation();
-  const replaceLicence = useReplaceLicenceMutation(id);
-  return (
-    <View className="mx-3.5 mb-3 min-h-11 flex-row items-center gap-2.5 rounded-xl bg-canvas py-1.5 pl-3">
-      <Icon name="key-outline" color={codeSuffix ? "brand" : "warning"} />
-      <View className="flex-1">
-        <AppText variant="label">
-          {codeSuffix
-            ? t("adminOrders.licence.code", { codeSuffix })
-            : t("adminOrders.licence.pending")}
-        </AppText>
-        {!!codeSuffix && (
-          <AppText variant="caption">
-            {viewedAt
-              ? t("adminOrders.licence.viewed", { date: formatDate(viewedAt) })
-              : t("adminOrders.licence.notViewed")}
-          </AppText>
-        )}
-      </View>
-      {canReplace && (
-        <ConfirmedActionButton
-          {...t("adminOrders.licence.replace", { returnObjects: true })}
-          variant="text"
-          className="px-3"
-          onConfirm={() => replaceLicence.mutateAsync()}
-        />
-      )}
     </View>
   );
 }

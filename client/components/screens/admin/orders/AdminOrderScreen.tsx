@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
-import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -13,12 +12,12 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAdminOrderQuery } from "@/hooks/adminOrders";
 import { describeAddress } from "@/utils/address";
-import { formatList, formatPrice, joinDetails } from "@/utils/format";
+import { joinDetails } from "@/utils/format";
 
 import { groupShipments } from "../../parent/orders/ShipmentCard";
-import { BuyerRow } from "./BuyerRow";
-import { HistorySection } from "./HistorySection";
 import { NoticeRow } from "./NoticeRow";
+import { OrderHistory } from "./OrderHistory";
+import { OrderSummary } from "./OrderSummary";
 import { ProblemCard } from "./ProblemCard";
 import { ReturnCard } from "./ReturnCard";
 import { ShipmentSection } from "./ShipmentSection";
@@ -29,7 +28,7 @@ export function AdminOrderScreen() {
   const orderQuery = useAdminOrderQuery(id);
   const number = orderQuery.data?.order.number;
   return (
-    <Screen title={number ? t("orders.number", { number }) : ""}>
+    <Screen title={number ? t("orders.number", { number }) : t("adminOrders.order")}>
       <QueryView query={orderQuery}>
         {(detail) => (
           <ScrollBody onRefresh={orderQuery.refetch}>
@@ -43,18 +42,11 @@ export function AdminOrderScreen() {
 
 function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
   const { t } = useTranslation();
-  const { order, buyer } = detail;
+  const { order } = detail;
   const openPayment = () => router.push(`/admin/payments/${detail.paymentId}`);
   const reviewPayment = { label: t("adminPayments.review"), onPress: openPayment };
   const alertedNotices = detail.notices.filter((notice) => notice.hasFailed || notice.isOverdue);
   const otherNotices = detail.notices.filter((notice) => !alertedNotices.includes(notice));
-  const actionEntries = detail.actions.map((action) => ({
-    ...action,
-    label: t(`adminOrders.history.order.${action.kind}`),
-    detail: formatList(
-      order.lines.filter((line) => action.lineIds.includes(line.id)).map((line) => line.name),
-    ),
-  }));
   return (
     <>
       {order.status === "pending_payment" && (
@@ -67,9 +59,7 @@ function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
           action={reviewPayment}
         />
       )}
-      <RowGroup>
-        <BuyerRow buyer={buyer} />
-      </RowGroup>
+      <OrderSummary detail={detail} />
       <RequestCards order={order} isOpen title={t("adminOrders.openRequests")} />
       <NoticeSection notices={alertedNotices} title={t("adminOrders.notice.alerted")} />
       <SectionHeading title={t("adminOrders.lines.title")} />
@@ -97,20 +87,10 @@ function OrderSections({ detail }: { detail: Schema<"AdminOrder"> }) {
             order.refunds.length > 0 &&
               t("adminPayments.refundCount", { count: order.refunds.length }),
           )}
-          trailing={<AppText variant="price">{formatPrice(order.totalCents)}</AppText>}
           onPress={openPayment}
         />
       </RowGroup>
-      <HistorySection
-        entries={[
-          {
-            label: t("adminOrders.history.placed"),
-            actorName: buyer.fullName,
-            createdAt: order.createdAt,
-          },
-          ...actionEntries,
-        ]}
-      />
+      <OrderHistory detail={detail} />
     </>
   );
 }

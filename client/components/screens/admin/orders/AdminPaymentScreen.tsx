@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
-import { AppText } from "@/components/ui/AppText";
+import { CopyableValue } from "@/components/cards/CopyableValue";
 import { Badge } from "@/components/ui/Badge";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -18,9 +18,10 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAdminPaymentQuery, useDecidePaymentMutation } from "@/hooks/adminOrders";
 import { showSnackbar } from "@/stores/snackbar";
 import type { Tone } from "@/theme/tones";
-import { formatPrice } from "@/utils/format";
+import { copyToClipboard } from "@/utils/feedback";
+import { formatDateTime, formatPrice } from "@/utils/format";
 
-import { DetailRow } from "../common/DetailRow";
+import { AmountHeader } from "./AmountHeader";
 import { ButtonRow } from "./ButtonRow";
 import { BuyerRow } from "./BuyerRow";
 import { ConfirmedActionButton } from "./ConfirmedActionButton";
@@ -76,16 +77,22 @@ export function AdminPaymentScreen() {
 
 function PaymentSummary({ payment }: PaymentProps) {
   const { t } = useTranslation();
-  const { status, orderId, orderNumber } = payment;
+  const { status, paymentRef, orderId, orderNumber } = payment;
   return (
     <RowGroup>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 p-3.5">
-        <AppText variant="title">{formatPrice(payment.amountCents)}</AppText>
-        <View>
-          <Badge tone={STATUS_TONES[status]} label={t(`adminPayments.status.${status}`)} />
-        </View>
+      <AmountHeader
+        amountCents={payment.amountCents}
+        badge={<Badge tone={STATUS_TONES[status]} label={t(`adminPayments.status.${status}`)} />}
+        caption={formatDateTime(payment.createdAt)}
+      />
+      <View className="p-3.5">
+        <CopyableValue
+          label={t("adminPayments.reference")}
+          value={paymentRef}
+          copyLabel={t("adminPayments.copyReference")}
+          onCopy={() => copyToClipboard(paymentRef, t("common.copied"))}
+        />
       </View>
-      <DetailRow label={t("adminPayments.reference")} value={payment.paymentRef} />
       <BuyerRow buyer={payment.buyer} />
       {!!orderId && (
         <ListRow

@@ -24,6 +24,7 @@ export function AdminReturnsScreen() {
   return (
     <Screen title={t("common.tabs.returns")}>
       <ListControls>
+        <SearchInput placeholder={t("adminReturns.search")} onSearch={setSearch} />
         <SegmentedControl<typeof state>
           options={STATES.map((value) => ({
             value,
@@ -32,7 +33,6 @@ export function AdminReturnsScreen() {
           value={state}
           onChange={setState}
         />
-        <SearchInput placeholder={t("adminOrders.search")} onSearch={setSearch} />
       </ListControls>
       <QueryList
         query={returnsQuery}

@@ -1,16 +1,14 @@
 import { router } from "expo-router";
 
 import type { Schema } from "@/api/types";
-import { ListRow } from "@/components/ui/ListRow";
 
-import { PersonAvatar } from "../people/PersonAvatar";
+import { PersonRow } from "../people/PersonRow";
 
 export function BuyerRow({ buyer }: { buyer: Schema<"AdminBuyer"> }) {
   return (
-    <ListRow
-      leading={<PersonAvatar person={buyer} />}
-      title={buyer.fullName}
-      subtitle={[buyer.email, buyer.phone].filter(Boolean).join("\n")}
+    <PersonRow
+      person={buyer}
+      subtitle={buyer.email}
       onPress={() => router.push(`/admin/people/${buyer.id}`)}
     />
   );

@@ -4,11 +4,13 @@ import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { RowContent } from "@/components/ui/ListRow";
 import { useResendNoticeMutation } from "@/hooks/adminOrders";
 import { formatDateTime, joinDetails } from "@/utils/format";
 
+import { ButtonRow } from "./ButtonRow";
 import { ConfirmedActionButton } from "./ConfirmedActionButton";
 
 export function NoticeRow({ notice }: { notice: Schema<"AdminNotice"> }) {
@@ -33,22 +35,28 @@ export function NoticeRow({ notice }: { notice: Schema<"AdminNotice"> }) {
         />
       </View>
       {hasFailed && (
-        <Banner
-          tone="danger"
-          message={t("adminOrders.notice.failed", { noticeEmail })}
-          action={{
-            label: t("common.edit"),
-            onPress: () => router.push(`/admin/suppliers/${notice.supplierId}`),
-          }}
-        />
+        <Banner tone="danger" message={t("adminOrders.notice.failed", { noticeEmail })} />
       )}
       {isOverdue && <Banner tone="warning" message={t("adminOrders.notice.overdue")} />}
-      {notice.canResend && (
-        <ConfirmedActionButton
-          {...t("adminOrders.notice.resend", { returnObjects: true, noticeEmail })}
-          variant="outline"
-          onConfirm={() => resendNotice.mutateAsync()}
-        />
+      {(hasFailed || notice.canResend) && (
+        <ButtonRow>
+          {hasFailed && (
+            <Button
+              isSmall
+              variant="tonal"
+              className="grow"
+              label={t("adminOrders.notice.editEmail")}
+              onPress={() => router.push(`/admin/suppliers/${notice.supplierId}`)}
+            />
+          )}
+          {notice.canResend && (
+            <ConfirmedActionButton
+              {...t("adminOrders.notice.resend", { returnObjects: true, noticeEmail })}
+              variant="outline"
+              onConfirm={() => resendNotice.mutateAsync()}
+            />
+          )}
+        </ButtonRow>
       )}
     </View>
   );

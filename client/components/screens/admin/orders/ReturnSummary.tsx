@@ -11,14 +11,15 @@ import { formatDate, joinDetails } from "@/utils/format";
 export function ReturnSummary({ request }: { request: Schema<"ReturnRequest"> }) {
   const { t } = useTranslation();
   const { kind, number, handler, qty, name, variant, schoolName, supplierName } = request;
+  const needsDecision = request.isHeld || (handler === "admin" && request.status === "requested");
   return (
     <>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <AppText variant="label">
           {joinDetails(t(`returns.numbered.${kind}`, { number }), formatDate(request.createdAt))}
         </AppText>
-        {request.isHeld ? (
-          <Badge tone="warning" label={t("adminReturns.held")} />
+        {needsDecision ? (
+          <Badge tone="info" icon="alert-circle" label={t("adminReturns.needsDecision")} />
         ) : (
           <ReturnStatusBadge status={request.status} />
         )}

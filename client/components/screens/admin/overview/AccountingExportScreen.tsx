@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { Chip } from "@/components/ui/Chip";
 import { DateTimeInput } from "@/components/ui/DateTimeInput";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
@@ -10,6 +10,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { WrappedChips } from "@/components/ui/WrappedChips";
 import { useShareDownloadMutation } from "@/hooks/files";
 import { DATE_TIME_CODECS } from "@/utils/dateTime";
 
@@ -48,7 +49,7 @@ export function AccountingExportScreen() {
 
   return (
     <Screen
-      title={t("overview.links.export.title")}
+      title={t("overview.export.title")}
       footer={
         <Button
           icon="share-outline"
@@ -68,7 +69,7 @@ export function AccountingExportScreen() {
           />
         </RowGroup>
         <SectionHeading title={t("overview.export.period")} />
-        <ChipRow accessibilityLabel={t("overview.export.period")}>
+        <WrappedChips accessibilityLabel={t("overview.export.period")}>
           {PRESETS.map((preset) => {
             const { from, to } = getPresetPeriod(preset);
             return (
@@ -80,7 +81,7 @@ export function AccountingExportScreen() {
               />
             );
           })}
-        </ChipRow>
+        </WrappedChips>
         <DateTimeInput
           mode="date"
           label={t("overview.export.from")}

@@ -1,5 +1,6 @@
 import { router, type Href } from "expo-router";
 import { Pressable, View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
@@ -37,12 +38,14 @@ export function AlertRow({
     <Pressable
       role="button"
       onPress={() => router.push(getResolutionHref(alert))}
-      className={`${ROW_CLASSES} active:opacity-60`}
+      className={twMerge(ROW_CLASSES, "active:opacity-60", isDetailed && "items-start")}
     >
       <IconTile {...ALERT_TILES[alert.kind]} />
       <View className="flex-1">
-        <AppText variant="strong">{alert.title}</AppText>
-        <AppText variant="secondary" numberOfLines={isDetailed ? undefined : 2}>
+        <AppText variant="strong" numberOfLines={isDetailed ? undefined : 2}>
+          {alert.title}
+        </AppText>
+        <AppText variant="secondary" numberOfLines={isDetailed ? undefined : 1}>
           {alert.body}
         </AppText>
         {isDetailed && (
@@ -51,7 +54,7 @@ export function AlertRow({
           </AppText>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} color="foreground-muted" />
+      {!isDetailed && <Icon name="chevron-forward" size={18} color="foreground-muted" />}
     </Pressable>
   );
 }

@@ -5,6 +5,8 @@ import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 
+import { ProgressBar } from "../common/ProgressBar";
+
 type SchoolCompletion = Schema<"SchoolBookCompletion">;
 
 /** Rounds down, so that 100% means every pupil. */
@@ -31,11 +33,8 @@ export function BookCompletionCard({ schools }: { schools: SchoolCompletion[] })
             </AppText>
           ) : (
             <>
-              <View className="h-2 flex-1 overflow-hidden rounded-full bg-surface-muted">
-                <View
-                  className="h-2 rounded-full bg-brand"
-                  style={{ width: `${getPercent(school)}%` }}
-                />
+              <View className="flex-1">
+                <ProgressBar percent={getPercent(school)} />
               </View>
               <AppText variant="label" className="min-w-11 text-right">
                 {t("overview.books.percent", { percent: getPercent(school) })}

@@ -15,7 +15,7 @@ const STEPS: { name: keyof SetupProgress; href: Href }[] = [
   { name: "hasSchool", href: "/admin/schools" },
   { name: "hasSupplier", href: "/admin/suppliers" },
   { name: "hasProduct", href: "/admin/products/new" },
-  { name: "hasBookList", href: "/admin/catalogue" },
+  { name: "hasBookList", href: "/admin/catalogue?section=bookLists" },
   { name: "hasPupil", href: "/admin/imports/families" },
   { name: "hasInvitedParent", href: "/admin/invitations" },
 ];
@@ -53,7 +53,7 @@ export function FirstSteps({ progress }: { progress: SetupProgress }) {
             leading={<Icon name="ellipse-outline" size={24} color="foreground-muted" />}
             title={t(`overview.setup.steps.${name}.title`)}
             subtitle={t(`overview.setup.steps.${name}.subtitle`)}
-            onPress={() => router.push(href)}
+            onPress={() => router.navigate(href)}
           />
         ),
       )}

@@ -1,17 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { router, useFocusEffect, type Href } from "expo-router";
+import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { invalidatePaths } from "@/api/queryKeys";
-import type { Schema } from "@/api/types";
-import { Button } from "@/components/ui/Button";
-import type { IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { IconTile } from "@/components/ui/IconTile";
-import { ListRow } from "@/components/ui/ListRow";
 import { QueryView } from "@/components/ui/QueryView";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
@@ -21,22 +15,16 @@ import {
   useSalesReportQuery,
   useSetupProgressQuery,
 } from "@/hooks/overview";
-import { formatCount } from "@/utils/format";
 
 import { SectionQueryView } from "../common/SectionQueryView";
-import { AlertRow } from "./AlertRow";
 import { BookCompletionCard } from "./BookCompletionCard";
 import { FirstSteps, isSetupComplete } from "./FirstSteps";
+import { LatestAlerts } from "./LatestAlerts";
 import { SalesCard } from "./SalesCard";
+import { Shortcuts } from "./Shortcuts";
 
 /** These have no live events, because every sale would make each administrator recompute them. */
 const REPORT_PATHS = ["/admin/reports", "/admin/setup-progress"];
-
-const LINKS: { name: "orders" | "returns" | "export"; icon: IconName; href: Href }[] = [
-  { name: "orders", icon: "receipt-outline", href: "/admin/orders" },
-  { name: "returns", icon: "arrow-undo-outline", href: "/admin/returns" },
-  { name: "export", icon: "download-outline", href: "/admin/accounting-export" },
-];
 
 export function OverviewScreen() {
   const { t } = useTranslation();
@@ -67,6 +55,7 @@ export function OverviewScreen() {
         query={alertsQuery}
         skeleton={
           <>
+            <SkeletonBlock className="h-[72px]" />
             <SkeletonBlock className="h-[136px]" />
             <SkeletonBlock className="h-[212px]" />
             <SkeletonBlock className="h-[240px]" />
@@ -77,6 +66,7 @@ export function OverviewScreen() {
           <ScrollBody
             onRefresh={() => invalidatePaths(queryClient, [...REPORT_PATHS, "/admin/alerts"])}
           >
+            <Shortcuts />
             {(alerts.totalCount > 0 || !isSettingUp) && <LatestAlerts alerts={alerts} />}
             {isSettingUp && <FirstSteps progress={setupProgress} />}
             <SectionQueryView query={salesQuery}>
@@ -85,45 +75,9 @@ export function OverviewScreen() {
             <SectionQueryView query={completionQuery}>
               {(schools) => schools.length > 0 && <BookCompletionCard schools={schools} />}
             </SectionQueryView>
-            <RowGroup>
-              {LINKS.map(({ name, icon, href }) => (
-                <ListRow
-                  key={name}
-                  leading={<IconTile icon={icon} tone="brand" />}
-                  title={t(`overview.links.${name}.title`)}
-                  subtitle={t(`overview.links.${name}.subtitle`)}
-                  onPress={() => router.push(href)}
-                />
-              ))}
-            </RowGroup>
           </ScrollBody>
         )}
       </QueryView>
     </Screen>
-  );
-}
-
-function LatestAlerts({ alerts: { items, totalCount } }: { alerts: Schema<"AlertPage"> }) {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      {items.map((alert) => (
-        <AlertRow key={alert.id} alert={alert} />
-      ))}
-      {totalCount === 0 && (
-        <ListRow
-          leading={<IconTile icon="checkmark-done-outline" tone="brand" />}
-          title={t("overview.alerts.empty.title")}
-          subtitle={t("overview.alerts.empty.message")}
-        />
-      )}
-      {totalCount > items.length && (
-        <Button
-          variant="text"
-          label={t("overview.alerts.seeAll", { total: formatCount(totalCount) })}
-          onPress={() => router.push("/admin/alerts")}
-        />
-      )}
-    </RowGroup>
   );
 }

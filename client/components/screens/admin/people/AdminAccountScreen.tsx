@@ -17,6 +17,7 @@ import { formatDateTime, joinDetails } from "@/utils/format";
 
 import { DetailRow } from "../common/DetailRow";
 import { AccountActions } from "./AccountActions";
+import { ContactRow } from "./ContactRow";
 import { PersonCard } from "./PersonCard";
 import { PersonRow } from "./PersonRow";
 import { useUnlinkConfirmation } from "./useUnlinkConfirmation";
@@ -80,8 +81,8 @@ function AccountCard({ account }: AccountProps) {
   const { email, phone, schoolName, status, invitedAt } = account;
   return (
     <PersonCard person={account} badge={<AccountStatusBadge status={status} />}>
-      <DetailRow label={t("adminSettings.email")} value={email} />
-      {phone && <DetailRow label={t("adminSettings.phone")} value={phone} />}
+      <ContactRow channel="email" value={email} />
+      {phone && <ContactRow channel="phone" value={phone} />}
       {schoolName && <DetailRow label={t("adminSettings.school")} value={schoolName} />}
       {status === "invited" && invitedAt && (
         <DetailRow label={t("adminPeople.invitation.sentAt")} value={formatDateTime(invitedAt)} />

@@ -7,15 +7,12 @@ import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchInput } from "@/components/ui/SearchInput";
 import { useParentsQuery } from "@/hooks/adminAccounts";
-import { useAdminPupilsQuery, useParentLinkMutation } from "@/hooks/adminPupils";
-import { requestConfirmation } from "@/stores/confirmation";
-import { showSnackbar } from "@/stores/snackbar";
+import { useAdminPupilsQuery } from "@/hooks/adminPupils";
 import { joinDetails } from "@/utils/format";
-import { navigateBack } from "@/utils/navigation";
 
 import { ListControls } from "../common/ListControls";
 import { NoMatches } from "../common/NoMatches";
-import { PickRow } from "../common/PickRow";
+import { LinkOption } from "./LinkOption";
 
 /** Finds or creates a parent for the route's pupil. */
 export function LinkParentScreen() {
@@ -92,47 +89,5 @@ export function LinkPupilScreen() {
         empty={<NoMatches />}
       />
     </Screen>
-  );
-}
-
-type LinkOptionProps = {
-  person: { id: string; fullName: string };
-  subtitle: string;
-  link: { pupilId: string; parentId: string };
-  isLinked: boolean;
-};
-
-function LinkOption({ person, subtitle, link, isLinked }: LinkOptionProps) {
-  const { t } = useTranslation();
-  const setLink = useParentLinkMutation();
-
-  // A wrong link shows a child's data to a stranger at once, which Undo could not take back.
-  async function confirmLink() {
-    const isConfirmed = await requestConfirmation({
-      title: t("adminPeople.link.title", { name: person.fullName }),
-      message: `${subtitle}\n\n${t("adminPeople.link.message")}`,
-      confirmLabel: t("adminPeople.link.action"),
-    });
-    if (isConfirmed) setLink.mutate({ ...link, isLinked: true }, { onSuccess: finishLink });
-  }
-
-  function finishLink() {
-    showSnackbar({ message: t("adminPeople.link.done") });
-    navigateBack();
-  }
-
-  return (
-    <PickRow
-      title={person.fullName}
-      subtitle={subtitle}
-      isPicked={isLinked}
-      pickedLabel={t("adminPeople.link.linked")}
-      action={{
-        label: t("adminPeople.link.action"),
-        accessibilityLabel: t("adminPeople.link.linkName", { name: person.fullName }),
-        isBusy: setLink.isPending,
-        onPress: confirmLink,
-      }}
-    />
   );
 }

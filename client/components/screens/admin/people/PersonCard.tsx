@@ -11,7 +11,7 @@ type PersonCardProps = PropsWithChildren<{
   badge: ReactNode;
 }>;
 
-/** The top of a person's screen. Its children are DetailRows. */
+/** The top of a person's screen. Its children are its rows. */
 export function PersonCard({ person, badge, children }: PersonCardProps) {
   return (
     <RowGroup>

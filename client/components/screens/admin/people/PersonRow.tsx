@@ -29,15 +29,11 @@ export function PersonRow({ person, subtitle, badge, onPress, onUnlink }: Person
       >
         <PersonAvatar person={person} />
         <View className="flex-1">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <AppText variant="strong" className="shrink">
-              {person.fullName}
-            </AppText>
-            {badge}
-          </View>
+          <AppText variant="strong">{person.fullName}</AppText>
           <AppText variant="secondary" numberOfLines={1}>
             {subtitle}
           </AppText>
+          {!!badge && <View className="mt-1 items-start">{badge}</View>}
         </View>
         {!onUnlink && <Icon name="chevron-forward" size={18} color="foreground-muted" />}
       </Pressable>

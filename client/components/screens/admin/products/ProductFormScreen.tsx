@@ -54,7 +54,7 @@ function ProductForm({ product }: { product?: Schema<"AdminProduct"> }) {
       form={form}
       submitLabel={t("adminCatalogue.product.save")}
       successMessage={t("adminCatalogue.product.saved")}
-      invalidMessage={t("adminCatalogue.product.invalid")}
+      invalidMessage={t("adminSettings.invalidForm")}
       onSubmit={(input) => saveProduct.mutateAsync({ ...input, archived: product?.archived })}
       onSaved={product ? undefined : ({ id }) => router.replace(`/admin/products/${id}`)}
     >
@@ -126,7 +126,7 @@ function ProductForm({ product }: { product?: Schema<"AdminProduct"> }) {
         control={control}
         name="yearGroups"
         label={t("adminSettings.yearGroups.title")}
-        placeholder={t("adminCatalogue.product.everyYearGroup")}
+        placeholder={t("adminSettings.yearGroups.all")}
         options={yearGroupOptions}
       />
 

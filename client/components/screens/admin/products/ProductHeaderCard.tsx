@@ -1,7 +1,3 @@
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-} from "expo-image-picker";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,18 +14,9 @@ import { showSnackbar } from "@/stores/snackbar";
 import { formatPrice } from "@/utils/format";
 
 import { ConfirmedButton } from "../common/ConfirmedButton";
+import { pickImage } from "./pickImage";
 
 const MAX_IMAGE_MEGABYTES = 5;
-
-async function pickImage() {
-  const { assets } = await launchImageLibraryAsync({
-    mediaTypes: "images",
-    // Compression brings a camera photo under the size limit, and the server does not read HEIC.
-    quality: 0.6,
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  return assets?.[0];
-}
 
 /** A product's name, price and image, with the buttons that change the image. */
 export function ProductHeaderCard({ product }: { product: Schema<"AdminProduct"> }) {
@@ -38,23 +25,17 @@ export function ProductHeaderCard({ product }: { product: Schema<"AdminProduct">
   const removeImage = useRemoveProductImageMutation(product.id);
 
   async function replaceImage() {
-    const asset = await pickImage().catch(() =>
+    const image = await pickImage().catch(() =>
       showSnackbar({ message: t("adminCatalogue.image.unreadable") }),
     );
-    if (!asset) return;
-    if ((asset.fileSize ?? 0) > MAX_IMAGE_MEGABYTES * 2 ** 20) {
+    if (!image) return;
+    if (image.size > MAX_IMAGE_MEGABYTES * 2 ** 20) {
       showSnackbar({ message: t("adminCatalogue.image.tooLarge", { limit: MAX_IMAGE_MEGABYTES }) });
       return;
     }
-    uploadImage.mutate(
-      {
-        uri: asset.uri,
-        name: asset.fileName ?? "image",
-        mimeType: asset.mimeType,
-        file: asset.file,
-      },
-      { onSuccess: () => showSnackbar({ message: t("adminCatalogue.image.saved") }) },
-    );
+    uploadImage.mutate(image, {
+      onSuccess: () => showSnackbar({ message: t("adminCatalogue.image.saved") }),
+    });
   }
 
   return (

@@ -6,13 +6,12 @@ import { z } from "zod";
 
 import type { Schema } from "@/api/types";
 import { FormSwitchInput } from "@/components/ui/FormChoiceInputs";
-import { FormScreen } from "@/components/ui/FormScreen";
 import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput";
 import { useDeleteSchoolMutation, useSaveSchoolMutation, useSchoolQuery } from "@/hooks/schools";
 import { optionalEmailSchema, optionalPhoneSchema, requiredTextSchema } from "@/utils/forms";
 
 import { RecordLoader } from "../common/RecordLoader";
-import { DeleteRecordButton } from "./DeleteRecordButton";
+import { OrganisationFormScreen } from "./OrganisationFormScreen";
 
 const schoolSchema = z.object({
   name: requiredTextSchema,
@@ -50,19 +49,13 @@ function SchoolForm({ school }: { school?: Schema<"School"> }) {
   });
   const { control } = form;
   return (
-    <FormScreen
-      title={t(school ? "adminSettings.schools.edit" : "adminSettings.schools.new")}
+    <OrganisationFormScreen
+      section="schools"
+      organisation={school}
       form={form}
-      submitLabel={t("adminSettings.schools.save")}
-      successMessage={t("adminSettings.schools.saved")}
       onSubmit={saveSchool.mutateAsync}
+      onDelete={deleteSchool.mutateAsync}
     >
-      <FormTextInput
-        control={control}
-        name="name"
-        label={t("adminSettings.name")}
-        autoCapitalize="words"
-      />
       <FormTextInput
         control={control}
         name="phone"
@@ -75,6 +68,7 @@ function SchoolForm({ school }: { school?: Schema<"School"> }) {
         label={t("adminSettings.emailOptional")}
         hint={t("adminSettings.schools.contactHint")}
         {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
       />
       <FormSwitchInput
         control={control}
@@ -82,12 +76,6 @@ function SchoolForm({ school }: { school?: Schema<"School"> }) {
         label={t("adminSettings.schools.shop")}
         hint={t("adminSettings.schools.shopHint")}
       />
-      {school && (
-        <DeleteRecordButton
-          name={school.name}
-          onConfirm={() => deleteSchool.mutateAsync(school.id)}
-        />
-      )}
-    </FormScreen>
+    </OrganisationFormScreen>
   );
 }

@@ -6,7 +6,6 @@ import { z } from "zod";
 
 import type { Schema } from "@/api/types";
 import { FormSelectInput, FormSwitchInput } from "@/components/ui/FormChoiceInputs";
-import { FormScreen } from "@/components/ui/FormScreen";
 import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput";
 import {
   useDeleteSupplierMutation,
@@ -16,7 +15,7 @@ import {
 import { emailSchema, requiredTextSchema } from "@/utils/forms";
 
 import { RecordLoader } from "../common/RecordLoader";
-import { DeleteRecordButton } from "./DeleteRecordButton";
+import { OrganisationFormScreen } from "./OrganisationFormScreen";
 
 const NOTICE_LANGUAGES = ["es", "en"] as const;
 
@@ -59,25 +58,20 @@ function SupplierForm({ supplier }: { supplier?: Schema<"Supplier"> }) {
   const { control } = form;
   const handlesReturns = useWatch({ control, name: "handlesReturns" });
   return (
-    <FormScreen
-      title={t(supplier ? "adminSettings.suppliers.edit" : "adminSettings.suppliers.new")}
+    <OrganisationFormScreen
+      section="suppliers"
+      organisation={supplier}
       form={form}
-      submitLabel={t("adminSettings.suppliers.save")}
-      successMessage={t("adminSettings.suppliers.saved")}
       onSubmit={saveSupplier.mutateAsync}
+      onDelete={deleteSupplier.mutateAsync}
     >
-      <FormTextInput
-        control={control}
-        name="name"
-        label={t("adminSettings.name")}
-        autoCapitalize="words"
-      />
       <FormTextInput
         control={control}
         name="noticeEmail"
         label={t("adminSettings.suppliers.noticeEmail")}
         hint={t("adminSettings.suppliers.noticeEmailHint")}
         {...EMAIL_INPUT_PROPS}
+        autoComplete="off"
       />
       <FormSelectInput
         control={control}
@@ -104,12 +98,6 @@ function SupplierForm({ supplier }: { supplier?: Schema<"Supplier"> }) {
           maxLength={500}
         />
       )}
-      {supplier && (
-        <DeleteRecordButton
-          name={supplier.name}
-          onConfirm={() => deleteSupplier.mutateAsync(supplier.id)}
-        />
-      )}
-    </FormScreen>
+    </OrganisationFormScreen>
   );
 }
