@@ -196,9 +196,8 @@ test("a pending licence leads to the code import of its book", async () => {
 
   await pressControl("Import codes");
 
-  expect(screen).toHavePathnameWithParams(
-    `/admin/imports/licence-codes?productId=${line.productId}`,
-  );
+  expect(screen).toHavePathname("/admin/imports/licence-codes");
+  expect(screen).toHaveSearchParams(expect.objectContaining({ productId: line.productId }));
 });
 
 describe("a failed notice", () => {

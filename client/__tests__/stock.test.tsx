@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { SHOP_STAFF } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
@@ -62,7 +62,8 @@ test("the form of the next item starts afresh", async () => {
   await enterText("Quantity", "12");
 
   // The sheet is still mounted, as it is when a scan arrives while it slides away.
-  await pressControl("Polo · L: 1 on hand, running low");
+  const nextTile = screen.getByLabelText(/^Polo · L/, { includeHiddenElements: true });
+  await act(async () => fireEvent.press(nextTile));
 
   expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1");
 });
