@@ -18,7 +18,7 @@ const en = {
   pupils: {
     title: "Pupils",
     detailTitle: "Pupil",
-    search: "Search by name or school ID",
+    search: "Search by name or pupil ID",
     add: "Add one pupil",
     new: "New pupil",
     edit: "Edit pupil",
@@ -26,8 +26,8 @@ const en = {
     saved: "Pupil saved",
     noParent: "No parent",
     left: "Left",
-    externalId: "School ID",
-    externalIdOptional: "School ID (optional)",
+    externalId: "Pupil ID",
+    externalIdOptional: "Pupil ID (optional)",
     externalIdHint: "Imports recognise the pupil by it.",
     schoolChangeWarning: "Changing school ends this pupil's activities and waiting-list places.",
     empty: {
@@ -118,7 +118,7 @@ const en = {
     action: "Anonymise",
     title: "Anonymise {{name}}?",
     pupils:
-      "This erases the pupil's name, school ID and family links, and ends their activities. Order amounts stay. It can't be undone.",
+      "This erases the pupil's name, pupil ID and family links, and ends their activities. Order amounts stay. It can't be undone.",
     parents:
       "This erases the name, email, phone, addresses and family links, and closes the account. Order amounts stay. It can't be undone.",
     done: "Personal data erased",

@@ -4,15 +4,15 @@ import { test } from "../support/fixtures";
 import { placeUniformOrder } from "../support/orders";
 import { findBook, findPupil, getButton } from "../support/steps";
 
-/** Checks out one book with the card whose bank page is never completed. */
-async function placePendingOrder(parentApi) {
+/** Checks out the seeded book whose licence pool is empty. */
+async function checkOutWorkbook(parentApi, paymentToken) {
   const pupil = await findPupil(parentApi, "Lucía");
   const book = await findBook(parentApi, pupil, "English Workbook 4");
   const [address] = await parentApi.listItems("/me/addresses");
-  await parentApi.post("/checkout", {
+  return parentApi.post("/checkout", {
     idempotencyKey: randomUUID(),
     addressId: address.id,
-    paymentToken: "test_challenge",
+    paymentToken,
     expectedTotalCents: book.priceCents,
     lines: [
       { productId: book.productId, pupilId: pupil.id, variant: "", qty: 1, confirmDuplicate: true },
@@ -37,11 +37,20 @@ test("a notice that cannot be mailed", async ({ page, server, mail, openApp, cap
 });
 
 test("a pending payment", async ({ page, server, openApp, capture, t }) => {
-  await placePendingOrder(await server.signIn("parent"));
+  await checkOutWorkbook(await server.signIn("parent"), "test_challenge");
   await openApp("admin", "/admin/orders");
   await page.getByRole("radio", { name: t("orders.status.pending_payment") }).click();
   await getButton(page, t("orders.status.pending_payment")).click();
   await capture("admin-order-payment-pending");
   await getButton(page, t("adminPayments.review")).click();
   await capture("admin-payment-pending");
+});
+
+test("a pending licence", async ({ page, server, openApp, capture, t }) => {
+  const { orderId } = await checkOutWorkbook(await server.signIn("parent"), "test_approved");
+  await openApp("admin", `/admin/orders/${orderId}`);
+  await getButton(page, t("adminCatalogue.pool.import")).waitFor();
+  await capture("admin-order-licence-pending");
+  await getButton(page, t("adminOrders.lines.cancel.label")).click();
+  await capture("admin-order-cancel");
 });

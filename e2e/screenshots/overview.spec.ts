@@ -38,7 +38,7 @@ test("overview, alerts and orders", async ({ page, openApp, capture, t }) => {
   await page.getByText("Valdeluz").scrollIntoViewIfNeeded();
   await capture("admin-overview-reports");
 
-  await getButton(page, t("overview.shortcuts.orders")).click();
+  await page.getByRole("button", { name: t("overview.shortcuts.orders"), exact: true }).click();
   await capture("admin-orders");
   await getButton(page, t("adminOrders.forPupils", { names: "Marc Ferrer" }))
     .last()

@@ -1,6 +1,6 @@
 import { test } from "../support/fixtures";
 import { getSizeTile, scanBarcode } from "../support/shopStaff";
-import { getButton, getText } from "../support/steps";
+import { getButton, getText, interceptRequests } from "../support/steps";
 
 function closeSheet(page, t) {
   return page
@@ -54,6 +54,19 @@ test("counter sale", async ({ page, openApp, capture, t }) => {
   await page.getByRole("searchbox").fill("polo");
   await getSizeTile(page, "Short-sleeve polo · 8").waitFor();
   await capture("counter-sale-search");
+});
+
+test("a sale without an answer", async ({ page, server, openApp, capture, t }) => {
+  await interceptRequests(page, server, "/staff/sales", 500);
+  await openApp("shop", "/staff/counter-sale");
+  await scanBarcode(page, "TN-TROUSERS-12");
+  await getButton(page, t("counterSale.record")).click();
+  await getButton(page, t("counterSale.method.cash")).click();
+  await getButton(page, t("counterSale.unconfirmed.retry")).waitFor();
+  await capture("counter-sale-unconfirmed");
+  await page.context().setOffline(true);
+  await getText(page, t("counterSale.offline")).waitFor();
+  await capture("counter-sale-offline");
 });
 
 test("past sales", async ({ page, openApp, capture, t }) => {

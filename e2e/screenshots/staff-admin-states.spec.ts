@@ -1,6 +1,6 @@
 import { clearSeed } from "../support/adminSteps";
 import { test } from "../support/fixtures";
-import { getButton, getText, interceptRequests } from "../support/steps";
+import { getText, interceptRequests } from "../support/steps";
 
 /** One screen of each layout: its name, a login, its path in the app, and the API path that it reads. */
 const SCREENS = [
@@ -27,7 +27,7 @@ for (const [name, login, appPath, apiPath] of SCREENS) {
     await page.getByRole("heading").first().waitFor();
     await page.waitForLoadState("networkidle");
     await page.context().setOffline(true);
-    await getText(page, t("common.offlineSavedToday", { time: "|" }).split("|")[0]).waitFor();
+    await getText(page, t("common.offlineSavedToday", { time: "" }).slice(0, -1)).waitFor();
     await capture(`${name}-offline`);
   });
 }

@@ -27,7 +27,8 @@ export function ProblemCard({ problem, line }: ProblemProps) {
           {joinDetails(t(`adminProblems.kind.${problem.kind}`), formatDate(problem.createdAt))}
         </AppText>
         <Badge
-          tone={isOpen ? "warning" : "neutral"}
+          tone={isOpen ? "info" : "neutral"}
+          icon={isOpen ? "alert-circle" : undefined}
           label={t(`adminProblems.status.${problem.status}`)}
         />
       </View>

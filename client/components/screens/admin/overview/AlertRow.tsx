@@ -4,7 +4,7 @@ import { twMerge } from "tailwind-merge";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
-import { Icon, type IconName } from "@/components/ui/Icon";
+import type { IconName } from "@/components/ui/Icon";
 import { IconTile } from "@/components/ui/IconTile";
 import { ROW_CLASSES } from "@/components/ui/ListRow";
 import type { Tone } from "@/theme/tones";
@@ -42,9 +42,7 @@ export function AlertRow({
     >
       <IconTile {...ALERT_TILES[alert.kind]} />
       <View className="flex-1">
-        <AppText variant="strong" numberOfLines={isDetailed ? undefined : 2}>
-          {alert.title}
-        </AppText>
+        <AppText variant="strong">{alert.title}</AppText>
         <AppText variant="secondary" numberOfLines={isDetailed ? undefined : 1}>
           {alert.body}
         </AppText>
@@ -54,7 +52,6 @@ export function AlertRow({
           </AppText>
         )}
       </View>
-      {!isDetailed && <Icon name="chevron-forward" size={18} color="foreground-muted" />}
     </Pressable>
   );
 }

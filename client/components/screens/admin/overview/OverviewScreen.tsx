@@ -8,7 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { SkeletonBlock } from "@/components/ui/Skeleton";
+import { RowsSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import {
   useBookCompletionQuery,
   useLatestAlertsQuery,
@@ -56,9 +56,8 @@ export function OverviewScreen() {
         skeleton={
           <>
             <SkeletonBlock className="h-[72px]" />
-            <SkeletonBlock className="h-[136px]" />
+            <RowsSkeleton count={3} />
             <SkeletonBlock className="h-[212px]" />
-            <SkeletonBlock className="h-[240px]" />
           </>
         }
       >

@@ -4,7 +4,7 @@ import { AppState } from "react-native";
 import type { CameraPermission } from "@/services/barcodeScanner";
 import { useServices } from "@/services/ServicesContext";
 
-export type CameraState = CameraPermission | "checking" | "unavailable";
+type CameraState = CameraPermission | "checking" | "unavailable";
 
 export function useCameraState() {
   const { barcodeScanner } = useServices();
