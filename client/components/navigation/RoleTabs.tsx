@@ -40,6 +40,7 @@ export function RoleTabs({ tabs }: { tabs: TabDefinition[] }) {
           marginHorizontal: -5,
         },
         tabBarBadgeStyle: {
+          end: -12,
           backgroundColor: resolveColor("brand"),
           color: resolveColor("on-brand"),
           fontFamily: "Figtree_600SemiBold",
