@@ -15,33 +15,25 @@ func GetAdminProduct(db *gorm.DB, productID uuid.UUID) (api.AdminProduct, error)
 
 // ListAdminProducts returns a page of either the products on sale or the archived ones, by name.
 func ListAdminProducts(db *gorm.DB, params api.ListAdminProductsParams) (database.Page[api.AdminProduct], error) {
-	query := searchProductsByName(selectAdminProducts(db), params.Search, params.Cursor).
-		Where("archived = ?", params.Archived)
+	query := selectProductIDs(db, params.Search, params.Cursor).Where("archived = ?", params.Archived)
 	if params.Area != nil {
 		query = query.Where("area = ?", params.Area)
 	}
 	if params.SchoolID != nil {
 		query = query.Where("id IN (SELECT product_id FROM product_schools WHERE school_id = ?)", params.SchoolID)
 	}
-	return database.ScanPage(query, params.Limit, func(product api.AdminProduct) uuid.UUID { return product.ID })
+	return database.ScanPageByID[api.AdminProduct](query, params.Limit, selectAdminProducts(db), "id")
 }
 
 // ListLicencePools returns a page of the licensed books that are on sale or still have pending units.
 func ListLicencePools(db *gorm.DB, params api.ListLicencePoolsParams) (database.Page[api.LicencePoolSummary], error) {
-	const (
-		codes        = `licence_codes WHERE product_id = products.id`
-		pendingUnits = `licences WHERE product_id = products.id AND code_id IS NULL AND voided_at IS NULL`
-	)
-	query := searchProductsByName(db.Table("products"), params.Search, params.Cursor).
-		Select(`id AS product_id, name, image_id,
-			(SELECT count(*) FROM ` + codes + ` AND status = 'free') AS free_count,
-			(SELECT count(*) FROM ` + codes + ` AND status = 'assigned') AS assigned_count,
-			(SELECT count(*) FROM ` + pendingUnits + `) AS pending_count`).
-		Where(`has_licence AND (NOT archived OR EXISTS (SELECT FROM ` + pendingUnits + `))`)
+	query := selectProductIDs(db, params.Search, params.Cursor).
+		Where("has_licence AND (NOT archived OR (SELECT pending_count FROM licence_pools WHERE product_id = products.id) > 0)")
 	if params.IsEmpty {
-		query = query.Where(`NOT EXISTS (SELECT FROM ` + codes + ` AND status = 'free')`)
+		query = query.Where("NOT EXISTS (SELECT FROM licence_codes WHERE product_id = products.id AND status = 'free')")
 	}
-	return database.ScanPage(query, params.Limit, func(pool api.LicencePoolSummary) uuid.UUID { return pool.ProductID })
+	pools := db.Table("products JOIN licence_pools ON product_id = id").Select("licence_pools.*, name, image_id")
+	return database.ScanPageByID[api.LicencePoolSummary](query, params.Limit, pools, "id")
 }
 
 func selectAdminProducts(db *gorm.DB) *gorm.DB {
@@ -53,9 +45,11 @@ func selectAdminProducts(db *gorm.DB) *gorm.DB {
 		to_json(ARRAY(SELECT school_id FROM product_schools WHERE product_id = products.id)) AS school_ids`)
 }
 
-func searchProductsByName(query *gorm.DB, search *string, cursor *uuid.UUID) *gorm.DB {
+func selectProductIDs(db *gorm.DB, search *string, cursor *uuid.UUID) *gorm.DB {
+	query := db.Table("products").Select("id").Order("name, id").
+		Scopes(database.MatchSearch("search_text", search), database.PlanSearch(search))
 	if cursor != nil {
 		query = query.Where("(name, id) > (SELECT name, id FROM products WHERE id = ?)", cursor)
 	}
-	return query.Scopes(database.MatchSearch("search_text", search)).Order("name, id")
+	return query
 }

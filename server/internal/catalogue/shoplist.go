@@ -2,7 +2,6 @@ package catalogue
 
 import (
 	"encoding/json"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -21,7 +20,7 @@ const shopSortKey = `min_qty IS NULL, name, id`
 // ListShopProducts returns a page of what a parent can buy, in one statement unless the page is empty.
 func ListShopProducts(db *gorm.DB, parentID uuid.UUID, params api.ListProductsParams) (database.Page[api.ShopProductSummary], error) {
 	query := db.Table("shop_listings products").
-		Scopes(database.MatchSearch("search_text", params.Search)).
+		Scopes(database.MatchSearch("search_text", params.Search), database.PlanSearch(params.Search)).
 		Order(shopSortKey)
 	schoolIDs := selectLinkedPupils(db, parentID, params.PupilID, "school_id")
 	if params.PupilID != nil {
@@ -32,8 +31,7 @@ func ListShopProducts(db *gorm.DB, parentID uuid.UUID, params api.ListProductsPa
 	if params.Area != nil {
 		query = query.Where("area = ?", params.Area)
 	}
-	isSearching := params.Search != nil && strings.TrimSpace(*params.Search) != ""
-	if params.PupilID != nil && !isSearching {
+	if params.PupilID != nil && !database.IsSearching(params.Search) {
 		query = query.Scopes(matchPupilYear(*params.PupilID))
 	}
 	if params.Cursor != nil {

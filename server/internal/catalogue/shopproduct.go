@@ -2,7 +2,6 @@ package catalogue
 
 import (
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"cabas/api"
@@ -51,5 +50,5 @@ func selectShopProducts(db *gorm.DB, parentID uuid.UUID, productIDs []uuid.UUID)
 			LIMIT 1
 		) last_line ON true
 		WHERE products.id = ANY(@productIDs) AND NOT products.archived AND pupil_parents.parent_id = @parentID
-		GROUP BY products.id`, database.Args{"parentID": parentID, "productIDs": pq.Array(productIDs)})
+		GROUP BY products.id`, database.Args{"parentID": parentID, "productIDs": database.BindIDs(productIDs)})
 }

@@ -13,13 +13,7 @@ import (
 
 // GetPool counts a product's codes and its pending units.
 func GetPool(db *gorm.DB, productID uuid.UUID) (api.LicencePool, error) {
-	return database.ScanOne[api.LicencePool](db.Raw(`
-		SELECT
-			(SELECT count(*) FROM licence_codes WHERE product_id = products.id AND status = 'free') AS free_count,
-			(SELECT count(*) FROM licence_codes WHERE product_id = products.id AND status = 'assigned') AS assigned_count,
-			(SELECT count(*) FROM licences WHERE product_id = products.id AND code_id IS NULL AND voided_at IS NULL)
-				AS pending_count
-		FROM products WHERE id = ?`, productID))
+	return database.ScanOne[api.LicencePool](db.Raw(`SELECT * FROM licence_pools WHERE product_id = ?`, productID))
 }
 
 // AddCodes puts those of codes that a product does not have yet in its pool, fills its pending units,

@@ -60,16 +60,22 @@ func InviteSchoolParents(db *gorm.DB, schoolID uuid.UUID, isReminder bool) (int,
 // ListSchoolInvitations counts the parents of each school's current pupils by account status.
 func ListSchoolInvitations(db *gorm.DB) ([]api.SchoolInvitationSummary, error) {
 	return database.ScanAll[api.SchoolInvitationSummary](db.Raw(`
+		WITH counts AS (
+			SELECT links.school_id,
+				count(*) FILTER (WHERE account_status = 'active') AS active_count,
+				count(*) FILTER (WHERE account_status = 'invited') AS invited_count,
+				count(*) FILTER (WHERE account_status = 'not_invited') AS not_invited_count,
+				count(*) FILTER (WHERE account_status = 'invited' AND invited_at <= ?) AS remindable_count
+			FROM (
+				SELECT DISTINCT pupil_parents.parent_id, pupils.school_id
+				FROM pupil_parents JOIN pupils ON pupils.id = pupil_parents.pupil_id WHERE NOT pupils.archived
+			) links
+			JOIN accounts ON accounts.id = links.parent_id
+			GROUP BY links.school_id
+		)
 		SELECT schools.id AS school_id, schools.name AS school_name,
-			count(*) FILTER (WHERE accounts.account_status = 'active') AS active_count,
-			count(*) FILTER (WHERE accounts.account_status = 'invited') AS invited_count,
-			count(*) FILTER (WHERE accounts.account_status = 'not_invited') AS not_invited_count,
-			count(*) FILTER (WHERE accounts.account_status = 'invited' AND accounts.invited_at <= ?) AS remindable_count
-		FROM schools
-		LEFT JOIN (
-			SELECT DISTINCT pupils.school_id, pupil_parents.parent_id
-			FROM pupil_parents JOIN pupils ON pupils.id = pupil_parents.pupil_id WHERE NOT pupils.archived
-		) links ON links.school_id = schools.id
-		LEFT JOIN accounts ON accounts.id = links.parent_id
-		GROUP BY schools.id ORDER BY schools.name`, db.NowFunc().Add(-minReminderInterval)))
+			coalesce(active_count, 0) AS active_count, coalesce(invited_count, 0) AS invited_count,
+			coalesce(not_invited_count, 0) AS not_invited_count, coalesce(remindable_count, 0) AS remindable_count
+		FROM schools LEFT JOIN counts ON counts.school_id = schools.id
+		ORDER BY schools.name`, db.NowFunc().Add(-minReminderInterval)))
 }

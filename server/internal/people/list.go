@@ -19,11 +19,13 @@ func GetPupil(db *gorm.DB, pupilID uuid.UUID) (api.AdminPupil, error) {
 
 // ListPupils returns a page of either the current pupils or those who have left, by name.
 func ListPupils(db *gorm.DB, params api.ListAdminPupilsParams) (database.Page[api.AdminPupil], error) {
-	query := selectPupils(db).Where("archived = ? AND anonymised_at IS NULL", params.HasLeft).Order("full_name, id")
-	if params.Search != nil && strings.TrimSpace(*params.Search) != "" {
+	matches := db.Table("pupils")
+	if database.IsSearching(params.Search) {
 		matchName := database.MatchSearch("search_text", params.Search)
-		query = query.Where(matchName(db).Or("external_id = btrim(?)", params.Search))
+		matches = matches.Where(matchName(db).Or("external_id = btrim(?)", params.Search))
 	}
+	query := selectIDsByName(db, "pupils", matches, params.Search, params.Cursor).
+		Where("archived = ? AND anonymised_at IS NULL", params.HasLeft)
 	if params.SchoolID != nil {
 		query = query.Where("school_id = ?", params.SchoolID)
 	}
@@ -33,10 +35,7 @@ func ListPupils(db *gorm.DB, params api.ListAdminPupilsParams) (database.Page[ap
 	if params.HasNoParent {
 		query = query.Where("NOT EXISTS (SELECT FROM pupil_parents WHERE pupil_id = pupils.id)")
 	}
-	if params.Cursor != nil {
-		query = query.Where("(full_name, id) > (SELECT full_name, id FROM pupils WHERE id = ?)", params.Cursor)
-	}
-	return database.ScanPage(query, params.Limit, func(pupil api.AdminPupil) uuid.UUID { return pupil.ID })
+	return database.ScanPageByID[api.AdminPupil](query, params.Limit, selectPupils(db), "id")
 }
 
 // GetAccount returns a staff user, or a parent with the linked pupils.
@@ -46,27 +45,36 @@ func GetAccount(db *gorm.DB, accountID uuid.UUID) (api.AdminAccount, error) {
 
 // ListParents returns a page of parents by name. Anonymised ones appear only under their own status.
 func ListParents(db *gorm.DB, params api.ListParentsParams) (database.Page[api.AdminAccount], error) {
-	query := selectAccounts(db).Where("role = 'parent'")
+	query := selectAccountIDs(db, params.Search, params.Cursor).Where("role = 'parent'")
 	if params.Status == nil {
-		query = query.Where("anonymised_at IS NULL")
+		query = query.Where("account_status <> 'anonymised'")
 	} else {
 		query = query.Where("account_status = ?", params.Status)
 	}
-	return scanAccountPage(query, params.Search, params.Cursor, params.Limit)
+	return database.ScanPageByID[api.AdminAccount](query, params.Limit, selectAccounts(db), "id")
 }
 
 // ListStaffUsers returns a page of shop staff and administrators by name.
 func ListStaffUsers(db *gorm.DB, params api.ListStaffUsersParams) (database.Page[api.AdminAccount], error) {
-	query := selectAccounts(db).Where("role IN ('shop', 'admin')")
-	return scanAccountPage(query, params.Search, params.Cursor, params.Limit)
+	query := selectAccountIDs(db, params.Search, params.Cursor).Where("role IN ('shop', 'admin')")
+	return database.ScanPageByID[api.AdminAccount](query, params.Limit, selectAccounts(db), "id")
 }
 
-func scanAccountPage(query *gorm.DB, search *string, cursor *uuid.UUID, limit *int) (database.Page[api.AdminAccount], error) {
-	query = query.Scopes(database.MatchSearch("search_text", search)).Order("full_name, id")
-	if cursor != nil {
-		query = query.Where("(full_name, id) > (SELECT full_name, id FROM accounts WHERE id = ?)", cursor)
+func selectAccountIDs(db *gorm.DB, search *string, cursor *uuid.UUID) *gorm.DB {
+	return selectIDsByName(db, "accounts", db.Table("accounts").Scopes(database.MatchSearch("search_text", search)), search, cursor)
+}
+
+// selectIDsByName orders matches, the rows of table that search finds, and selects the ids after cursor.
+func selectIDsByName(db *gorm.DB, table string, matches *gorm.DB, search *string, cursor *uuid.UUID) *gorm.DB {
+	query := matches
+	if search != nil && len(strings.Fields(*search)) > 1 {
+		// A full name has few matches, and they are adjacent. The OFFSET rules out a scan from A up to them.
+		query = db.Table("(? OFFSET 0) AS "+table, matches)
 	}
-	return database.ScanPage(query, limit, func(account api.AdminAccount) uuid.UUID { return account.ID })
+	if cursor != nil {
+		query = query.Where("(full_name, id) > (SELECT full_name, id FROM "+table+" WHERE id = ?)", cursor)
+	}
+	return query.Select("id").Order("full_name, id").Scopes(database.PlanSearch(search))
 }
 
 func selectPupils(db *gorm.DB) *gorm.DB {

@@ -20,7 +20,8 @@ func GetSale(db *gorm.DB, schoolID, saleID uuid.UUID) (api.CounterSale, error) {
 
 // ListSales returns a page of one day's sales, or of the sales that match a search, newest first.
 func ListSales(db *gorm.DB, schoolID uuid.UUID, params api.ListCounterSalesParams) (database.Page[api.CounterSale], error) {
-	query := selectSales(db, schoolID).Order("sales.created_at DESC, sales.id DESC")
+	query := db.Table("counter_sales sales").Select("id").Where("sales.school_id = ?", schoolID).
+		Order("sales.created_at DESC, sales.id DESC")
 	search := ""
 	if params.Search != nil {
 		search = strings.TrimSpace(*params.Search)
@@ -28,7 +29,7 @@ func ListSales(db *gorm.DB, schoolID uuid.UUID, params api.ListCounterSalesParam
 	if number, err := strconv.ParseInt(search, 10, 64); err == nil {
 		query = query.Where("sales.number = ?", number)
 	} else {
-		query = query.Scopes(database.MatchSearch("sales.search_text", &search))
+		query = query.Scopes(database.MatchSearch("sales.search_text", &search), database.PlanSearch(&search))
 	}
 	if params.Date != nil || search == "" {
 		_, start, end := getDayBounds(db, params.Date)
@@ -38,7 +39,7 @@ func ListSales(db *gorm.DB, schoolID uuid.UUID, params api.ListCounterSalesParam
 		query = query.Where(
 			"(sales.created_at, sales.id) < (SELECT created_at, id FROM counter_sales WHERE id = ?)", params.Cursor)
 	}
-	return database.ScanPage(query, params.Limit, func(sale api.CounterSale) uuid.UUID { return sale.ID })
+	return database.ScanPageByID[api.CounterSale](query, params.Limit, selectSales(db, schoolID), "sales.id")
 }
 
 // GetTotals returns one day's takings. A refund counts on the day it was paid, under its sale's method.
