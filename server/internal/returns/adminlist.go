@@ -10,14 +10,24 @@ import (
 
 // ListForAdmin returns a page of every school's open or closed requests, newest first.
 func ListForAdmin(db *gorm.DB, params api.ListAdminReturnsParams) (database.Page[api.ReturnRequest], error) {
-	query := SelectRequests(db).
-		Joins("JOIN accounts buyers ON buyers.id = orders.parent_id").
-		Where("(requests.closed_at IS NOT NULL) = ?", params.IsClosed).
-		Scopes(database.MatchSearch(`buyers.search_text || ' ' || `+dropOffSearchText, params.Search)).
-		Order("requests.created_at DESC, requests.id DESC")
-	if params.Cursor != nil {
-		query = query.Where(
-			"(requests.created_at, requests.id) < (SELECT created_at, id FROM return_requests WHERE id = ?)", params.Cursor)
+	stateCondition := "closed_at IS NULL"
+	if params.IsClosed {
+		stateCondition = "closed_at IS NOT NULL"
 	}
-	return database.ScanPage(query, params.Limit, func(request api.ReturnRequest) uuid.UUID { return request.ID })
+	query := selectRequestIDs(db, "admin_text", params.Search, params.Cursor).Where(stateCondition)
+	return database.ScanPageByID[api.ReturnRequest](query, params.Limit, SelectRequests(db), "requests.id")
+}
+
+// selectRequestIDs selects, newest first, the requests after cursor whose searchColumn of return_search_entries
+// matches search.
+func selectRequestIDs(db *gorm.DB, searchColumn string, search *string, cursor *uuid.UUID) *gorm.DB {
+	query := db.Table("return_requests requests").Select("id").Order("created_at DESC, id DESC")
+	if database.IsSearching(search) {
+		query = query.Joins("JOIN return_search_entries ON request_id = id").
+			Scopes(database.MatchSearch(searchColumn, search), database.PlanSearch(search))
+	}
+	if cursor != nil {
+		query = query.Where("(created_at, id) < (SELECT created_at, id FROM return_requests WHERE id = ?)", cursor)
+	}
+	return query
 }

@@ -10,22 +10,17 @@ import (
 	"cabas/internal/stock"
 )
 
-const dropOffSearchText = `pupils.search_text || ' ' ||
-	normalize_search_text(orders.number || ' ' || requests.number || ' ' || lines.name)`
+const isSchoolDropOff = "requests.school_id = ? AND requests.handler = 'shop'"
 
 // ListDropOffs returns a page of one school's open or closed drop-off requests, newest first.
 func ListDropOffs(db *gorm.DB, schoolID uuid.UUID, params api.ListDropOffsParams) (database.Page[api.DropOff], error) {
-	statusCondition := "requests.status IN ('requested', 'approved')"
+	statusCondition := "status IN ('requested', 'approved')"
 	if params.State != nil && *params.State == api.DropOffStateClosed {
 		statusCondition = "NOT " + statusCondition
 	}
-	requests := SelectRequests(db).Where(statusCondition).Scopes(database.MatchSearch(dropOffSearchText, params.Search))
-	if params.Cursor != nil {
-		requests = requests.Where(
-			"(requests.created_at, requests.id) < (SELECT created_at, id FROM return_requests WHERE id = ?)", params.Cursor)
-	}
-	query := selectDropOffs(db, schoolID, requests).Order("listed.created_at DESC, listed.id DESC")
-	return database.ScanPage(query, params.Limit, func(dropOff api.DropOff) uuid.UUID { return dropOff.ID })
+	query := selectRequestIDs(db, "staff_text", params.Search, params.Cursor).
+		Where(isSchoolDropOff, schoolID).Where(statusCondition)
+	return database.ScanPageByID[api.DropOff](query, params.Limit, selectDropOffs(db, schoolID), "listed.id")
 }
 
 // ReceiveDropOff refunds or replaces a drop-off and, for a restock, adds its units to the shop's stock.
@@ -58,11 +53,11 @@ func RejectDropOff(db *gorm.DB, staff stock.Staff, requestID uuid.UUID, reason s
 }
 
 func getDropOff(db *gorm.DB, schoolID, requestID uuid.UUID) (api.DropOff, error) {
-	return database.ScanOne[api.DropOff](selectDropOffs(db, schoolID, SelectRequests(db).Where("requests.id = ?", requestID)))
+	return database.ScanOne[api.DropOff](selectDropOffs(db, schoolID).Where("listed.id = ?", requestID))
 }
 
-// selectDropOffs restricts a SelectRequests query to one school's drop-offs, and adds their disposition.
-func selectDropOffs(db *gorm.DB, schoolID uuid.UUID, requests *gorm.DB) *gorm.DB {
-	return db.Table("(?) AS listed", requests.Where("requests.school_id = ? AND requests.handler = 'shop'", schoolID)).
+// selectDropOffs selects one school's drop-offs with their disposition.
+func selectDropOffs(db *gorm.DB, schoolID uuid.UUID) *gorm.DB {
+	return db.Table("(?) AS listed", SelectRequests(db).Where(isSchoolDropOff, schoolID)).
 		Select("listed.*, (SELECT disposition FROM return_requests WHERE id = listed.id) AS disposition")
 }

@@ -59,6 +59,24 @@ func TestInboxIsSearchedByPupilOrNumber(t *testing.T) {
 	assert.Empty(t, listInbox(f.staff, "?search=marc"))
 }
 
+func TestInboxSearchFollowsARenamedPupil(t *testing.T) {
+	f := newInboxFixture(t)
+
+	f.Exec(`UPDATE pupils SET full_name = 'Julia Zamora' WHERE id = ?`, f.Pupil.ID)
+
+	assert.Len(t, listInbox(f.staff, "?search=zamora"), 1)
+	assert.Empty(t, listInbox(f.staff, "?search=lucia"))
+}
+
+func TestOnlyAdministratorsFindAReturnByItsBuyersCurrentEmail(t *testing.T) {
+	f := newInboxFixture(t)
+
+	f.Exec(`UPDATE accounts SET email = 'zamora@families.example' WHERE id = ?`, f.Parent.ID)
+
+	assert.Len(t, apptest.DecodeItems[api.ReturnRequest](f.Admin.Get("/admin/returns?search=zamora")), 1)
+	assert.Empty(t, listInbox(f.staff, "?search=zamora"))
+}
+
 func TestInboxIsPagedNewestFirst(t *testing.T) {
 	f := newInboxFixture(t)
 	newest := requestPoloReturn(f.Fixture, api.ReturnMethodShop)
