@@ -64,6 +64,50 @@ func TestSearchFindsAnOrderByNumberReferenceBuyerOrPupil(t *testing.T) {
 	}
 }
 
+func TestSearchIsPagedNewestFirstAcrossBuyersAndPupils(t *testing.T) {
+	f := newFixture(t)
+	line := newPoloLine(f)
+	f.Exec(`UPDATE accounts SET full_name = 'Raúl Zamora' WHERE id = ?`, f.Parent.ID)
+	byBuyer := f.Parent.PlaceOrder(line)
+	family := f.CreateFamily("Iñaki Zamora")
+	line.PupilID = family.Pupil.ID
+	byPupil := family.Parent.PlaceOrder(line)
+
+	assert.Equal(t, []string{byPupil.Number}, listOrderNumbers(f, "search=zamora&limit=1"))
+	assert.Equal(t, []string{byBuyer.Number}, listOrderNumbers(f, "search=zamora&limit=1&cursor="+byPupil.ID.String()))
+}
+
+func TestSearchKeepsTheStatusFilter(t *testing.T) {
+	f := newFixture(t)
+	line := newPoloLine(f)
+	delivered := f.PlaceDeliveredOrder(line)
+	f.Parent.PlaceOrder(line)
+
+	assert.Equal(t, []string{delivered.Number}, listOrderNumbers(f, "search=lucia&status=delivered"))
+}
+
+func TestSearchFindsAnOrderByANameThatThousandsShare(t *testing.T) {
+	f := newFixture(t)
+	f.Exec(`INSERT INTO pupils (school_id, year_group, full_name)
+		SELECT school_id, year_group, 'Iñaki Zamora' FROM pupils, generate_series(1, 2000)`)
+	line := newPoloLine(f)
+	f.Parent.PlaceOrder(line)
+	family := f.CreateFamily("Julia Zamora")
+	line.PupilID = family.Pupil.ID
+	placed := family.Parent.PlaceOrder(line)
+
+	assert.Equal(t, []string{placed.Number}, listOrderNumbers(f, "search=zamora"))
+}
+
+func TestTwoLettersDoNotMatchAPaymentReference(t *testing.T) {
+	f := newFixture(t)
+	placed := f.Parent.PlaceOrder(newPoloLine(f))
+	f.Exec(`WITH renamed AS (UPDATE payments SET payment_ref = '7001WXYZ') UPDATE orders SET payment_ref = '7001WXYZ'`)
+
+	assert.Empty(t, listOrderNumbers(f, "search=wx"))
+	assert.Equal(t, []string{placed.Number}, listOrderNumbers(f, "search=wxy"))
+}
+
 func TestSearchTreatsWildcardsAsText(t *testing.T) {
 	f := newFixture(t)
 	f.Parent.PlaceOrder(newPoloLine(f))
