@@ -2,7 +2,6 @@ package activity
 
 import (
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"cabas/api"
@@ -59,7 +58,7 @@ func List(
 // ListForAdmin returns a page of the activities of every school year.
 func ListForAdmin(db *gorm.DB, params api.ListAdminActivitiesParams) (database.Page[api.AdminActivity], error) {
 	query := selectAdminActivities(db, params.SchoolID, params.Cursor).
-		Scopes(database.MatchSearch("activities.search_text", params.Search))
+		Scopes(database.MatchSearch("activities.search_text", params.Search), database.PlanSearch(params.Search))
 	if params.Status != nil {
 		query = query.Where("lifecycle.status = ?", *params.Status)
 	}
@@ -113,17 +112,18 @@ func selectAdminActivities(db *gorm.DB, schoolID, cursor *uuid.UUID) *gorm.DB {
 func listSlots(
 	db *gorm.DB, activityIDs []uuid.UUID, pupilID *uuid.UUID, fromDay calendar.Date,
 ) (map[uuid.UUID][]api.ActivitySlot, error) {
-	slots, err := database.ScanAll[api.ActivitySlot](db.Raw(`
-		SELECT slots.*, schedule.weekdays, schedule.start, schedule.end,
+	columns := "slots.*, schedule.weekdays, schedule.start, schedule.end"
+	if pupilID != nil {
+		columns += `,
 			(SELECT clashing_activity_name FROM get_slot_eligibility(@pupilID, slots.id, @fromDay)) AS clashing_activity_name,
-			EXISTS (
-				SELECT FROM enrolments WHERE pupil_id = @pupilID AND slot_id = slots.id AND status = 'active'
-			) AS is_held_by_pupil,
-			(SELECT position FROM ranked_waiting_list_entries WHERE pupil_id = @pupilID AND slot_id = slots.id) AS waiting_position
-		FROM slot_occupancy slots JOIN slot_schedules schedule USING (id)
+			slots.id IN (SELECT slot_id FROM enrolments WHERE pupil_id = @pupilID AND status = 'active') AS is_held_by_pupil,
+			(SELECT position FROM ranked_waiting_list_entries WHERE pupil_id = @pupilID AND slot_id = slots.id) AS waiting_position`
+	}
+	slots, err := database.ScanAll[api.ActivitySlot](db.Raw(`
+		SELECT `+columns+` FROM slot_occupancy slots JOIN slot_schedules schedule USING (id)
 		WHERE slots.activity_id = ANY(@activityIDs)
 		ORDER BY schedule.weekdays -> 0, schedule.start, slots.id`,
-		database.Args{"activityIDs": pq.Array(activityIDs), "pupilID": pupilID, "fromDay": fromDay}))
+		database.Args{"activityIDs": database.BindIDs(activityIDs), "pupilID": pupilID, "fromDay": fromDay}))
 	slotsByActivity := map[uuid.UUID][]api.ActivitySlot{}
 	for _, slot := range slots {
 		slotsByActivity[slot.ActivityID] = append(slotsByActivity[slot.ActivityID], slot)

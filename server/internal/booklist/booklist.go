@@ -29,16 +29,18 @@ func ListPupils(db *gorm.DB, parentID uuid.UUID) ([]api.PupilSummary, error) {
 
 // GetList returns the book list of one of a parent's pupils, required books first.
 func GetList(db *gorm.DB, parentID, pupilID uuid.UUID) ([]api.BookListItem, error) {
-	if _, err := family.GetLinkedPupil(db, parentID, pupilID); err != nil {
-		return nil, err
-	}
-	return database.ScanAll[api.BookListItem](db.Raw(`
+	items, err := database.ScanAll[api.BookListItem](db.Raw(`
 		SELECT books.product_id, books.required, books.status,
 			products.name, products.price_cents, products.image_id, products.has_licence,
 			products.id IN (
 				SELECT product_id FROM licences WHERE pupil_id = @pupilID AND code_id IS NULL AND voided_at IS NULL
 			) AS is_licence_pending
 		FROM pupil_books books JOIN products ON products.id = books.product_id
-		WHERE books.pupil_id = @pupilID
-		ORDER BY books.required DESC, products.name`, database.Args{"pupilID": pupilID}))
+		WHERE books.pupil_id = @pupilID AND EXISTS (SELECT FROM pupil_parents WHERE pupil_id = @pupilID AND parent_id = @parentID)
+		ORDER BY books.required DESC, products.name`, database.Args{"pupilID": pupilID, "parentID": parentID}))
+	if err == nil && len(items) == 0 {
+		// Another family's pupil also gives an empty list, and must be apperror.ErrNotFound.
+		_, err = family.GetLinkedPupil(db, parentID, pupilID)
+	}
+	return items, err
 }
