@@ -79,5 +79,5 @@ func GetSetupProgress(db *gorm.DB) (api.SetupProgress, error) {
 			EXISTS (SELECT FROM products) AS has_product,
 			EXISTS (SELECT FROM book_list_entries) AS has_book_list,
 			EXISTS (SELECT FROM pupils) AS has_pupil,
-			EXISTS (SELECT FROM accounts WHERE role = 'parent' AND account_status <> 'not_invited') AS has_invited_parent`))
+			EXISTS (SELECT FROM accounts WHERE role = 'parent' AND account_status IN ('invited', 'active')) AS has_invited_parent`))
 }

@@ -105,3 +105,11 @@ func TestSetupProgressNamesWhatIsMissing(t *testing.T) {
 
 	assert.Equal(t, api.SetupProgress{HasSchool: true, HasSupplier: true, HasPupil: true}, progress)
 }
+
+func TestDeactivatingAnUninvitedParentDoesNotCompleteTheInvitationStep(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	f.Exec(`UPDATE accounts SET deactivated_at = now() WHERE id = ?`, f.Parent.ID)
+
+	assert.False(t, apptest.Decode[api.SetupProgress](f.Admin.Get("/admin/setup-progress")).HasInvitedParent)
+}
