@@ -10,6 +10,8 @@ export default defineConfig({
   outputDir: "output/results",
   reporter: "list",
   fullyParallel: true,
+  // A test waits for much of its time, and the default of half the cores is one worker on two.
+  workers: 3,
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 20_000 },
