@@ -11,6 +11,7 @@ import (
 	"cabas/api"
 	"cabas/internal/booklist"
 	"cabas/internal/catalogue"
+	"cabas/internal/i18n"
 	"cabas/internal/licence"
 )
 
@@ -41,6 +42,22 @@ var subjects = []struct {
 	{"Lengua", "lengua", "Reading, grammar and spelling in Spanish.", 3620, true, true},
 	{"Music", "music", "Songbook and listening guide.", 2240, false, false},
 	{"English Workbook", "workbook", "Extra practice for home, with online exercises.", 1875, true, false},
+}
+
+func (s *seeder) seedSuppliers() error {
+	for _, input := range []api.SupplierInput{
+		{Name: "Distribuciones Atlas", HandlesReturns: true, ReturnAddress: new("Polígono Can Salvatella, nave 12, 08210 Barberà del Vallès")},
+		{Name: "Papelería Central"},
+		{Name: "Textil Norte", HandlesReturns: true, ReturnAddress: new("Calle de la Industria 48, 26006 Logroño")},
+	} {
+		input.NoticeEmail = "orders@" + formatSlug(input.Name) + ".example"
+		created, err := catalogue.CreateSupplier(s.tx, input, i18n.English)
+		if err != nil {
+			return err
+		}
+		s.suppliers[input.Name] = created.ID
+	}
+	return nil
 }
 
 func (s *seeder) seedBooks() error {

@@ -5,8 +5,6 @@ import (
 	"strings"
 
 	"cabas/api"
-	"cabas/internal/catalogue"
-	"cabas/internal/i18n"
 	"cabas/internal/school"
 )
 
@@ -29,22 +27,6 @@ func (s *seeder) seedSchools() error {
 			return err
 		}
 		s.schools[name] = created.ID
-	}
-	return nil
-}
-
-func (s *seeder) seedSuppliers() error {
-	for _, input := range []api.SupplierInput{
-		{Name: "Distribuciones Atlas", HandlesReturns: true, ReturnAddress: new("Polígono Can Salvatella, nave 12, 08210 Barberà del Vallès")},
-		{Name: "Papelería Central"},
-		{Name: "Textil Norte", HandlesReturns: true, ReturnAddress: new("Calle de la Industria 48, 26006 Logroño")},
-	} {
-		input.NoticeEmail = "orders@" + formatSlug(input.Name) + ".example"
-		created, err := catalogue.CreateSupplier(s.tx, input, i18n.English)
-		if err != nil {
-			return err
-		}
-		s.suppliers[input.Name] = created.ID
 	}
 	return nil
 }

@@ -9,14 +9,10 @@ import (
 	"gorm.io/gorm"
 
 	"cabas/internal/activity"
-	"cabas/internal/apperror"
 	"cabas/internal/database"
 	"cabas/internal/family"
 	"cabas/internal/realtime"
 )
-
-// errConcurrentChange answers an import that lost a race with an edit in the app.
-var errConcurrentChange = apperror.Conflict("import_concurrent_change")
 
 // load reads each table whole and leaves the matching to Go. Right after a first import the statistics
 // describe empty tables, and PostgreSQL then joins them to a file's keys in quadratic time.

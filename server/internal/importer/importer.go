@@ -9,10 +9,14 @@ import (
 	"gorm.io/gorm"
 
 	"cabas/api"
+	"cabas/internal/apperror"
 	"cabas/internal/i18n"
 	"cabas/internal/school"
 	"cabas/internal/spreadsheet"
 )
+
+// errConcurrentChange answers an import that lost a race with an edit in the app.
+var errConcurrentChange = apperror.Conflict("import_concurrent_change")
 
 // File is an uploaded file and how to import it.
 type File struct {

@@ -179,14 +179,23 @@ func TestPupilListContinuesAfterItsCursor(t *testing.T) {
 	assert.Equal(t, f.Pupil.ID, pupils[0].ID)
 }
 
-func TestStepsOutOfOrderAreRefused(t *testing.T) {
+func TestUnpreparedYearCannotStart(t *testing.T) {
 	f := apptest.NewFixture(t)
-	nextYear := getPreview(f).NextYear
 
-	f.Admin.Post("/admin/rollover/start", api.RolloverStep{SchoolYear: nextYear}).
+	f.Admin.Post("/admin/rollover/start", api.RolloverStep{SchoolYear: getPreview(f).NextYear}).
 		RequireError(http.StatusConflict, "rollover_not_prepared")
-	f.Admin.Post("/admin/rollover/preparation", api.RolloverStep{SchoolYear: nextYear + 1}).
+}
+
+func TestYearAfterNextCannotBePrepared(t *testing.T) {
+	f := apptest.NewFixture(t)
+
+	f.Admin.Post("/admin/rollover/preparation", api.RolloverStep{SchoolYear: getPreview(f).NextYear + 1}).
 		RequireError(http.StatusConflict, "rollover_not_next_year")
+}
+
+func TestDecisionNeedsAPreparedYear(t *testing.T) {
+	f := apptest.NewFixture(t)
+
 	setDecision(f, f.Pupil, "repeat").RequireError(http.StatusConflict, "rollover_not_prepared")
 }
 
