@@ -32,11 +32,11 @@ async function signOut() {
   );
 }
 
-function renderExpiredSession() {
+function renderExpiredSession(url = "/") {
   const api = createParentApi();
   api.refuse("GET /pupils", 401, "unauthenticated");
   api.refuse("POST /auth/refresh", 401, "unauthenticated");
-  renderApp("/", { api, cartLines: [buildCartLine()] });
+  renderApp(url, { api, cartLines: [buildCartLine()] });
   return api;
 }
 
@@ -114,4 +114,62 @@ test("a response that arrives after sign-out never reaches the next account", as
   expect(screen.queryByText(PUPIL.fullName)).not.toBeOnTheScreen();
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify(storedEntries)).not.toContain(PUPIL.fullName);
+});
+
+describe("a link opened while signed out", () => {
+  async function signInFromLink(url, account = PARENT) {
+    const api = createParentApi();
+    renderApp(url, { api, account: null });
+    await signInAs(api, account);
+    await advanceTimers(100);
+    return api;
+  }
+
+  test.each(["/licences?pupilId=pupil-1", "/activities?view=enrolments"])(
+    "opens %s after sign-in",
+    async (appPath) => {
+      await signInFromLink(appPath);
+
+      expect(screen).toHavePathnameWithParams(appPath);
+    },
+  );
+
+  test("has the tabs behind its screen", async () => {
+    await signInFromLink("/cart");
+
+    await pressControl("Back");
+
+    expect(screen).toHavePathname("/");
+  });
+
+  test("is dropped when another role signs in", async () => {
+    await signInFromLink("/cart", SHOP_STAFF);
+
+    expect(screen).toHavePathname("/staff");
+  });
+});
+
+test.each([
+  ["the same account", "/licences", PARENT],
+  ["another account", "/", SECOND_PARENT],
+])("after a link meets an expired session, %s opens %s", async (_, expectedPathname, account) => {
+  const api = renderExpiredSession("/licences");
+  await screen.findByText(/Your session has ended/);
+  api.respond("GET /pupils", buildList([PUPIL]));
+
+  await signInAs(api, account);
+  await advanceTimers(100);
+
+  expect(screen).toHavePathname(expectedPathname);
+});
+
+test("signing out discards the link that opened the app", async () => {
+  const api = createParentApi();
+  renderApp("/account", { api });
+  await signOut();
+
+  await signInAs(api, SECOND_PARENT);
+  await advanceTimers(100);
+
+  expect(screen).toHavePathname("/");
 });

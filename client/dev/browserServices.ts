@@ -4,6 +4,7 @@ import { createApiClient } from "@/api/client";
 import type { TokenStorage } from "@/api/tokens";
 import type { Services } from "@/services/ServicesContext";
 
+import { recordIncomingLink } from "@/stores/incomingLink";
 import { browserBarcodeScanner } from "./browserBarcodeScanner";
 import { BrowserDateTimeDialog } from "./BrowserDateTimeDialog";
 import { browserFileService } from "./browserFileService";
@@ -35,6 +36,8 @@ export function createBrowserServices(baseUrl: string): Omit<Services, "paymentS
   // Inputs inside a bottom sheet call this, and react-native-web does not define it.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   restoreEmptyInputColor();
+  // Expo Router calls app/+native-intent on a phone only.
+  recordIncomingLink(location.pathname + location.search);
   return {
     api: createApiClient({ baseUrl, tokenStorage: localTokenStorage }),
     files: browserFileService,

@@ -6,6 +6,7 @@ import type { Schema } from "@/api/types";
 import type { ApiClient } from "@/api/client";
 import { useServices } from "@/services/ServicesContext";
 import { endSession, setSignedInAccount } from "@/stores/account";
+import { openIncomingLink } from "@/utils/navigation";
 
 export const AccountContext = createContext<Schema<"Account"> | null>(null);
 
@@ -26,6 +27,7 @@ export function useSignInMutation() {
     isErrorShownInline: true,
     send: async (api, body: { email: string; password: string }) =>
       startSession(api, await api.sendRequest("post", "/auth/login", { body })),
+    onSuccess: openIncomingLink,
   });
 }
 

@@ -5,6 +5,7 @@ import { persist } from "zustand/middleware";
 import type { Schema } from "@/api/types";
 
 import { buildPersistOptions } from "./deviceStorage";
+import { clearIncomingLink, restrictIncomingLink } from "./incomingLink";
 
 type AccountState = {
   account: Schema<"Account"> | null;
@@ -37,6 +38,8 @@ export async function endSession({ hasExpired }: { hasExpired: boolean }) {
   const { account } = useAccountStore.getState();
   // Signing out makes requests in flight fail as expired, in either order; the sign-out prevails.
   if (!account && hasExpired) return;
+  if (account && hasExpired) restrictIncomingLink(account.id);
+  else clearIncomingLink();
   useAccountStore.setState({ account: null, hasExpired });
   if (account) await AsyncStorage.removeItem(buildCacheStorageKey(account.id));
 }

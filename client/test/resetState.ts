@@ -8,6 +8,7 @@ import i18next from "i18next";
 import { useAccountStore } from "@/stores/account";
 import { useCartStore } from "@/stores/cart";
 import { useConfirmationStore } from "@/stores/confirmation";
+import { useIncomingLinkStore } from "@/stores/incomingLink";
 import { useLanguageStore } from "@/stores/language";
 import { useLicenceViewStore } from "@/stores/licenceViews";
 import { useSaleDraftStore } from "@/stores/saleDraft";
@@ -23,6 +24,7 @@ beforeEach(async () => {
     useAccountStore,
     useCartStore,
     useConfirmationStore,
+    useIncomingLinkStore,
     useLanguageStore,
     useLicenceViewStore,
     useSaleDraftStore,

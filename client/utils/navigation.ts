@@ -1,7 +1,8 @@
-import { router } from "expo-router";
+import { router, type Href } from "expo-router";
 
 import { useAccountStore } from "@/stores/account";
 
+import { consumeIncomingLink } from "@/stores/incomingLink";
 import { ROLE_ROUTES } from "./roleRoutes";
 
 /** The first screen of whoever is signed in. "/" is a parent's route, closed to everyone else. */
@@ -14,4 +15,11 @@ export function getStartRoute() {
 export function navigateBack() {
   if (router.canGoBack()) router.back();
   else router.replace(getStartRoute());
+}
+
+/** After a sign-in, opens the screen of the link that had to wait for it, if there is one. */
+export function openIncomingLink() {
+  const { account } = useAccountStore.getState();
+  const appPath = account && consumeIncomingLink(account);
+  if (appPath) router.navigate(appPath as Href);
 }

@@ -4,3 +4,13 @@ export const ROLE_ROUTES = {
   shop: { home: "/staff", profile: "/staff/profile", changePassword: "/staff/change-password" },
   admin: { home: "/admin", profile: "/admin/profile", changePassword: "/admin/change-password" },
 } as const;
+
+const SIGNED_OUT_SEGMENTS = ["sign-in", "forgot-password", "password"];
+
+/** The role whose stack holds appPath. Undefined for "/", a signed-out screen and a full URL. */
+export function getRouteRole(appPath: string) {
+  const firstSegment = appPath.match(/^\/([^/?#]+)/)?.[1];
+  if (!firstSegment || SIGNED_OUT_SEGMENTS.includes(firstSegment)) return undefined;
+  if (firstSegment === "admin") return "admin";
+  return firstSegment === "staff" ? "shop" : "parent";
+}

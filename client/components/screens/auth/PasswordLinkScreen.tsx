@@ -20,8 +20,8 @@ import { usePasswordLinkQuery, useSetPasswordMutation } from "@/hooks/passwordLi
 import { useAccountStore } from "@/stores/account";
 import { showSnackbar } from "@/stores/snackbar";
 import { showServerError } from "@/utils/forms";
+import { getStartRoute, openIncomingLink } from "@/utils/navigation";
 import { newPasswordSchema } from "@/utils/passwords";
-import { getStartRoute } from "@/utils/navigation";
 
 const passwordSchema = z.object({ password: newPasswordSchema });
 
@@ -93,7 +93,9 @@ function PasswordForm({ token, email }: { token: string; email: string }) {
 
   // Leaving from an effect lets the root navigator admit the new role first.
   useEffect(() => {
-    if (setPassword.isSuccess) openStartScreen();
+    if (!setPassword.isSuccess) return;
+    openStartScreen();
+    openIncomingLink();
   }, [setPassword.isSuccess]);
 
   return (
