@@ -4,7 +4,9 @@ import type { QueryClient, QueryKey } from "@tanstack/react-query";
 const OFFLINE_PATHS = [
   "/pupils",
   "/orders",
+  "/returns",
   "/licences",
+  "/notifications",
   "/enrolments",
   "/waiting-list",
   "/me",
@@ -28,7 +30,7 @@ export function isStoredOffline(queryKey: QueryKey) {
 /** When the device cannot store every response, it keeps those with the higher priority. */
 export function getOfflinePriority(queryKey: QueryKey) {
   if (isUnderAnyPath(queryKey, ["/pupils", "/licences"])) return 2;
-  return isUnderAnyPath(queryKey, ["/orders/{id}"]) ? 0 : 1;
+  return isUnderAnyPath(queryKey, ["/orders/{id}", "/returns/{id}"]) ? 0 : 1;
 }
 
 /** Refetches the queries at or under each of apiPaths: "/orders" covers "/orders/{id}". */

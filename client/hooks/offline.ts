@@ -10,6 +10,7 @@ import { useServices } from "@/services/ServicesContext";
 import { useEnrolmentsQuery, useWaitingListQuery } from "./activities";
 import { useAddressesQuery } from "./addresses";
 import { useLicenceSync } from "./licences";
+import { useInboxQuery } from "./notifications";
 import { useOrdersQuery } from "./orders";
 import { usePupilsQuery } from "./pupils";
 
@@ -19,6 +20,7 @@ export function useOfflinePrefetch() {
   useAddressesQuery();
   useEnrolmentsQuery();
   useWaitingListQuery();
+  useInboxQuery();
   usePupilListPrefetch();
   useUnlinkedPupilEviction();
   useOrderDetailPrefetch();

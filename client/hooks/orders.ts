@@ -1,10 +1,24 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
+import { useIsQueryOffline } from "./connectivity";
 
 const ORDER_PAGE_SIZE = 20;
 
 export function useOrdersQuery(status?: Schema<"OrderStatus">) {
   return usePagedQuery("/orders", { query: { status, limit: ORDER_PAGE_SIZE } });
+}
+
+/** Without a connection, a status that was never fetched filters the stored list of all orders. */
+export function useFilteredOrdersQuery(status: Schema<"OrderStatus"> | undefined) {
+  const allOrdersQuery = useOrdersQuery();
+  const filteredQuery = useOrdersQuery(status);
+  const isOffline = useIsQueryOffline(filteredQuery);
+  if (!status || !isOffline || filteredQuery.data) return filteredQuery;
+  return {
+    ...filteredQuery,
+    data: allOrdersQuery.data?.filter((order) => order.status === status),
+    dataUpdatedAt: allOrdersQuery.dataUpdatedAt,
+  };
 }
 
 export function useOrderQuery(orderId: string) {

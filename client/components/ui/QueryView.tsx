@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { useIsOnline } from "@/hooks/connectivity";
+import { useIsQueryOffline } from "@/hooks/connectivity";
 import { formatDateTime, formatTime } from "@/utils/format";
 
 import { Banner } from "./Banner";
@@ -31,11 +31,23 @@ export function QueryView<Data>({
   children,
 }: QueryViewProps<Data>) {
   const { t } = useTranslation();
-  const isOffline = !useIsOnline() || query.error?.code === "offline";
+  const isOffline = useIsQueryOffline(query);
   const retry = { label: t("common.retry"), onPress: () => void query.refetch() };
 
   // A record that is gone, or no longer the user's, must not stay on screen from the cache.
-  if (query.data !== undefined && query.error?.status !== 404) {
+  if (query.error?.status === 404) {
+    return (
+      <ScrollView>
+        <IllustratedMessage
+          illustration="magnifier"
+          title={t("common.notFoundTitle")}
+          message={t("common.notFoundMessage")}
+        />
+      </ScrollView>
+    );
+  }
+
+  if (query.data !== undefined) {
     return (
       <>
         {(isOffline || query.error) && (

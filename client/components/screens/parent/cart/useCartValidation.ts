@@ -3,7 +3,7 @@ import { useCallback, useEffect } from "react";
 
 import { invalidatePaths } from "@/api/queryKeys";
 import { useCheckout } from "@/hooks/checkout";
-import { useIsOnline } from "@/hooks/connectivity";
+import { useIsQueryOffline } from "@/hooks/connectivity";
 import { useCartProductsQuery } from "@/hooks/products";
 import { usePupilsQuery } from "@/hooks/pupils";
 import type { CartLine } from "@/utils/cartLines";
@@ -13,10 +13,10 @@ import { findLineProblem } from "@/utils/cartProblems";
 export function useCartValidation(lines: CartLine[]) {
   const queryClient = useQueryClient();
   const { phase, failure } = useCheckout();
-  const isOnline = useIsOnline();
   const linkedPupilIds = usePupilsQuery().data?.map((pupil) => pupil.id);
   const productsQuery = useCartProductsQuery(lines.map((line) => line.productId));
   const productsById = productsQuery.data ?? {};
+  const isOffline = useIsQueryOffline(productsQuery);
 
   const refresh = useCallback(
     () => invalidatePaths(queryClient, ["/products", "/pupils", "/me/addresses"]),
@@ -28,7 +28,7 @@ export function useCartValidation(lines: CartLine[]) {
 
   return {
     productsById,
-    isOffline: !isOnline || productsQuery.error?.code === "offline",
+    isOffline,
     refresh,
     /** A payment in progress has passed validation, and would make its own books look like duplicates. */
     getProblem: (line: CartLine) =>

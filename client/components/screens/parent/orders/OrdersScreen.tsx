@@ -8,7 +8,7 @@ import { Chip, ChipRow } from "@/components/ui/Chip";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
-import { useOrdersQuery } from "@/hooks/orders";
+import { useFilteredOrdersQuery } from "@/hooks/orders";
 
 import { OrderCard } from "./OrderCard";
 
@@ -17,7 +17,7 @@ const FILTER_STATUSES = ["paid", "sent_to_supplier", "shipped", "delivered", "ca
 export function OrdersScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<Schema<"OrderStatus">>();
-  const ordersQuery = useOrdersQuery(status);
+  const ordersQuery = useFilteredOrdersQuery(status);
   return (
     <Screen isTab title={t("common.tabs.orders")}>
       <View className="px-4 pb-3">
