@@ -1,10 +1,11 @@
-import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+import type { Control, FieldValues, Path } from "react-hook-form";
 
-import { AppText } from "./AppText";
+import { InputFrame } from "./InputFrame";
 import { MultiSelectInput } from "./MultiSelectInput";
 import { RowGroup } from "./RowGroup";
 import { SelectInput, type SelectOption } from "./SelectInput";
 import { SwitchRow } from "./SwitchRow";
+import { useFormInput } from "./useFormInput";
 
 type FormInputProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
@@ -18,55 +19,29 @@ type FormSelectProps<Values extends FieldValues, Output> = FormInputProps<Values
   placeholder?: string;
 };
 
-export function FormSelectInput<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...selectProps
-}: FormSelectProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <SelectInput
-      {...selectProps}
-      value={field.value}
-      errorMessage={fieldState.error?.message}
-      onChange={field.onChange}
-    />
-  );
+export function FormSelectInput<Values extends FieldValues, Output>(
+  props: FormSelectProps<Values, Output>,
+) {
+  const { control, name, ...selectProps } = props;
+  return <SelectInput {...selectProps} {...useFormInput(control, name)} />;
 }
 
-export function FormMultiSelectInput<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...selectProps
-}: FormSelectProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <MultiSelectInput
-      {...selectProps}
-      values={field.value}
-      errorMessage={fieldState.error?.message}
-      onChange={field.onChange}
-    />
-  );
+export function FormMultiSelectInput<Values extends FieldValues, Output>(
+  props: FormSelectProps<Values, Output>,
+) {
+  const { control, name, ...selectProps } = props;
+  return <MultiSelectInput {...selectProps} {...useFormInput(control, name)} />;
 }
 
-export function FormSwitchInput<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-  hint,
-}: FormInputProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+export function FormSwitchInput<Values extends FieldValues, Output>(
+  props: FormInputProps<Values, Output>,
+) {
+  const { errorMessage, ...switchProps } = useFormInput(props.control, props.name);
   return (
-    <>
+    <InputFrame errorMessage={errorMessage}>
       <RowGroup>
-        <SwitchRow title={label} subtitle={hint} value={field.value} onChange={field.onChange} />
+        <SwitchRow title={props.label} subtitle={props.hint} {...switchProps} />
       </RowGroup>
-      {fieldState.error && (
-        <AppText role="alert" variant="secondary" className="-mt-1.5 text-danger">
-          {fieldState.error.message}
-        </AppText>
-      )}
-    </>
+    </InputFrame>
   );
 }

@@ -16,10 +16,10 @@ export function InputFrame({
   hint,
   errorMessage,
   children,
-}: PropsWithChildren<InputFrameProps>) {
+}: PropsWithChildren<Partial<InputFrameProps>>) {
   return (
     <View className="gap-1.5">
-      <AppText variant="label">{label}</AppText>
+      {!!label && <AppText variant="label">{label}</AppText>}
       {children}
       {errorMessage ? (
         <AppText role="alert" variant="secondary" className="text-danger">

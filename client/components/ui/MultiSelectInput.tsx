@@ -13,7 +13,7 @@ import { Sheet } from "./Sheet";
 
 type MultiSelectInputProps<Value> = InputFrameProps & {
   options: SelectOption<Value>[];
-  values: Value[];
+  value: Value[];
   /** Shown while nothing is chosen. */
   placeholder?: string;
   onChange(values: NoInfer<Value>[]): void;
@@ -22,7 +22,7 @@ type MultiSelectInputProps<Value> = InputFrameProps & {
 /** Picks any number of a short list of options in a sheet. The result keeps the options' order. */
 export function MultiSelectInput<Value extends string | number>({
   options,
-  values,
+  value: values,
   placeholder,
   onChange,
   ...frame

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
@@ -11,6 +11,7 @@ import { InputFrame } from "@/components/ui/InputFrame";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
+import { useFormInput } from "@/components/ui/useFormInput";
 import { useReportProblemMutation } from "@/hooks/orders";
 import { translateError } from "@/utils/forms";
 
@@ -54,8 +55,8 @@ function ProblemForm({ line }: { line: Schema<"OrderLine"> }) {
     },
   });
   const { control } = form;
-  const kind = useController({ control, name: "kind" });
-  const qty = useController({ control, name: "qty" });
+  const kind = useFormInput(control, "kind");
+  const qty = useFormInput(control, "qty");
 
   // After a submit the form stays, to finish or to show the refusal, although the line has changed.
   if (line.problemKinds.length === 0 && reportProblem.isIdle) {
@@ -73,16 +74,8 @@ function ProblemForm({ line }: { line: Schema<"OrderLine"> }) {
       successMessage={t("orders.problem.sent")}
       onSubmit={(values) => reportProblem.mutateAsync(values)}
     >
-      <LineQuantityCard
-        line={line}
-        qty={qty.field.value}
-        maxQty={maxQty}
-        onChange={qty.field.onChange}
-      />
-      <InputFrame
-        label={t("orders.problem.question")}
-        errorMessage={kind.fieldState.error?.message}
-      >
+      <LineQuantityCard line={line} qty={qty.value} maxQty={maxQty} onChange={qty.onChange} />
+      <InputFrame label={t("orders.problem.question")} errorMessage={kind.errorMessage}>
         <RowGroup role="radiogroup" aria-label={t("orders.problem.question")}>
           {line.problemKinds.map((option) => (
             <RadioRow
@@ -90,8 +83,8 @@ function ProblemForm({ line }: { line: Schema<"OrderLine"> }) {
               icon={KIND_ICONS[option]}
               title={t(`orders.problem.kind.${option}`)}
               subtitle={t(`orders.problem.kindHint.${option}`)}
-              isSelected={option === kind.field.value}
-              onSelect={() => kind.field.onChange(option)}
+              isSelected={option === kind.value}
+              onSelect={() => kind.onChange(option)}
             />
           ))}
         </RowGroup>

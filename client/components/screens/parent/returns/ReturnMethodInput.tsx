@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
@@ -8,6 +7,7 @@ import { InputFrame } from "@/components/ui/InputFrame";
 import { PickerButton } from "@/components/ui/PickerButton";
 import { RadioRow } from "@/components/ui/RadioRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { useFormInput } from "@/components/ui/useFormInput";
 import { useAddressesQuery } from "@/hooks/addresses";
 import { describeAddress } from "@/utils/address";
 
@@ -21,10 +21,10 @@ type ReturnMethodInputProps = { control: ReturnControl; options: Schema<"ReturnO
 /** The way an item goes back and, for a pickup, its address. */
 export function ReturnMethodInput({ control, options }: ReturnMethodInputProps) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: "method" });
+  const { value, onChange, errorMessage } = useFormInput(control, "method");
   return (
     <>
-      <InputFrame label={t("returns.methodQuestion")} errorMessage={fieldState.error?.message}>
+      <InputFrame label={t("returns.methodQuestion")} errorMessage={errorMessage}>
         <RowGroup role="radiogroup" aria-label={t("returns.methodQuestion")}>
           {ALL_METHODS.map((method) => {
             const isAvailable = options.methods.includes(method);
@@ -35,24 +35,21 @@ export function ReturnMethodInput({ control, options }: ReturnMethodInputProps) 
                 title={getMethodLabel(method, options.handlesReturns)}
                 subtitle={isAvailable ? undefined : t("returns.noShop")}
                 isDisabled={!isAvailable}
-                isSelected={method === field.value}
-                onSelect={() => field.onChange(method)}
+                isSelected={method === value}
+                onSelect={() => onChange(method)}
               />
             );
           })}
         </RowGroup>
       </InputFrame>
-      {field.value === "pickup" && <PickupAddressInput control={control} />}
+      {value === "pickup" && <PickupAddressInput control={control} />}
     </>
   );
 }
 
 function PickupAddressInput({ control }: { control: ReturnControl }) {
   const { t } = useTranslation();
-  const {
-    field: { value: address, onChange },
-    fieldState: { error },
-  } = useController({ control, name: "pickupAddress" });
+  const { value: address, onChange, errorMessage } = useFormInput(control, "pickupAddress");
   const addressesQuery = useAddressesQuery();
   const addresses = addressesQuery.data;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -74,7 +71,7 @@ function PickupAddressInput({ control }: { control: ReturnControl }) {
         label={t("returns.pickupAddress")}
         placeholder={t("returns.chooseAddress")}
         valueLabel={address ? describeAddress(address).title : undefined}
-        errorMessage={error?.message ?? addressesQuery.error?.message}
+        errorMessage={errorMessage ?? addressesQuery.error?.message}
         onPress={() => {
           if (addressesQuery.isError) void addressesQuery.refetch();
           listedAddressesRef.current = addresses;

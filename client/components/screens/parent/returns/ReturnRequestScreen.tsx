@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
-import { useRef } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
@@ -12,6 +11,7 @@ import { FormTextInput } from "@/components/ui/FormTextInput";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SelectInput } from "@/components/ui/SelectInput";
+import { useFormInput } from "@/components/ui/useFormInput";
 import { useCreateReturnMutation } from "@/hooks/returns";
 import { formatDate, formatPrice } from "@/utils/format";
 
@@ -41,7 +41,6 @@ function ReturnForm({ line }: { line: Schema<"OrderLine"> }) {
   const { t } = useTranslation();
   const options = line.returnOptions;
   const createReturn = useCreateReturnMutation();
-  const createdIdRef = useRef<string>(undefined);
   const form = useForm({
     resolver: zodResolver(returnSchema),
     defaultValues: {
@@ -53,10 +52,10 @@ function ReturnForm({ line }: { line: Schema<"OrderLine"> }) {
     },
   });
   const { control } = form;
-  const qty = useController({ control, name: "qty" }).field;
-  const kind = useController({ control, name: "kind" }).field;
-  const newVariant = useController({ control, name: "newVariant" });
-  const reason = useController({ control, name: "reason" });
+  const qty = useFormInput(control, "qty");
+  const kind = useFormInput(control, "kind");
+  const newVariant = useFormInput(control, "newVariant");
+  const reason = useFormInput(control, "reason");
   const isExchange = kind.value === "exchange";
 
   // After a submit the form stays, to finish or to show the refusal, although the line has changed.
@@ -76,10 +75,8 @@ function ReturnForm({ line }: { line: Schema<"OrderLine"> }) {
       form={form}
       submitLabel={t(`returns.submit.${kind.value}`)}
       successMessage={t("returns.sent")}
-      onSubmit={async (values) => {
-        createdIdRef.current = (await createReturn.mutateAsync(toReturnInput(line.id, values))).id;
-      }}
-      onSaved={() => router.replace(`/returns/${createdIdRef.current}`)}
+      onSubmit={(values) => createReturn.mutateAsync(toReturnInput(line.id, values))}
+      onSaved={({ id }) => router.replace(`/returns/${id}`)}
     >
       <LineQuantityCard
         line={line}
@@ -100,30 +97,22 @@ function ReturnForm({ line }: { line: Schema<"OrderLine"> }) {
         <AppText variant="secondary">{t("returns.exchangeUnavailable")}</AppText>
       )}
       {isExchange && options.variants.length > 0 && (
-        <VariantPicker
-          label={t("returns.newSize")}
-          errorMessage={newVariant.fieldState.error?.message}
-          variants={options.variants}
-          value={newVariant.field.value}
-          onChange={newVariant.field.onChange}
-        />
+        <VariantPicker label={t("returns.newSize")} variants={options.variants} {...newVariant} />
       )}
       <SelectInput
         label={t("returns.reason")}
-        errorMessage={reason.fieldState.error?.message}
         options={listReasons(line.area).map((value) => ({
           value,
           label: t(`returns.reasons.${value}`),
         }))}
-        value={reason.field.value}
-        onChange={reason.field.onChange}
+        {...reason}
       />
-      {takesDetails(reason.field.value) && (
+      {takesDetails(reason.value) && (
         <FormTextInput
           multiline
           control={control}
           name="details"
-          label={t(reason.field.value === "other" ? "returns.details" : "returns.detailsOptional")}
+          label={t(reason.value === "other" ? "returns.details" : "returns.detailsOptional")}
           maxLength={MAX_DETAILS_LENGTH}
         />
       )}
