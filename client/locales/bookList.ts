@@ -1,4 +1,5 @@
 const en = {
+  genericTitle: "Book list",
   title: "{{name}}'s list",
   optional: "Optional",
   withLicence: "with licence",
@@ -29,6 +30,7 @@ const en = {
 };
 
 const es: typeof en = {
+  genericTitle: "Lista de libros",
   title: "Lista de {{name}}",
   optional: "Opcionales",
   withLicence: "con licencia",

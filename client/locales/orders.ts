@@ -1,4 +1,5 @@
 const en = {
+  title: "Order",
   number: "Order {{number}}",
   filter: "Filter by status",
   tracking: "Tracking",
@@ -83,6 +84,7 @@ const en = {
 };
 
 const es: typeof en = {
+  title: "Pedido",
   number: "Pedido {{number}}",
   filter: "Filtrar por estado",
   tracking: "Seguimiento",

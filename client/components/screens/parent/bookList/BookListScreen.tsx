@@ -28,7 +28,7 @@ export function BookListScreen() {
   const footer = useBookListFooter(pupilId, booksQuery.data ?? []);
   return (
     <Screen
-      title={pupil ? t("bookList.title", { name: pupil.firstName }) : ""}
+      title={pupil ? t("bookList.title", { name: pupil.firstName }) : t("bookList.genericTitle")}
       actions={<CartButton />}
       footer={footer}
     >

@@ -36,12 +36,14 @@ export function CartScreen() {
   return (
     <Screen title={t("cart.title")} footer={footer}>
       {lines.length === 0 ? (
-        <IllustratedMessage
-          illustration="case"
-          title={t("cart.empty.title")}
-          message={t("cart.empty.message")}
-          action={{ label: t("common.seeBookLists"), onPress: () => router.dismissTo("/") }}
-        />
+        <ScrollBody>
+          <IllustratedMessage
+            illustration="case"
+            title={t("cart.empty.title")}
+            message={t("cart.empty.message")}
+            action={{ label: t("common.seeBookLists"), onPress: () => router.dismissTo("/") }}
+          />
+        </ScrollBody>
       ) : (
         <ScrollBody onRefresh={refresh}>
           {groupItems(lines, (line) => line.pupilId).map((pupilLines) => (

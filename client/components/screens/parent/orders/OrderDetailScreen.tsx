@@ -29,7 +29,7 @@ export function OrderDetailScreen() {
   const isPaid = loadedOrder !== undefined && loadedOrder.status !== "pending_payment";
   return (
     <Screen
-      title={loadedOrder ? t("orders.number", { number: loadedOrder.number }) : ""}
+      title={loadedOrder ? t("orders.number", { number: loadedOrder.number }) : t("orders.title")}
       actions={isPaid && <ReceiptButton order={loadedOrder} />}
       footer={isPaid && loadedOrder.status !== "cancelled" && <ReturnFooter order={loadedOrder} />}
     >

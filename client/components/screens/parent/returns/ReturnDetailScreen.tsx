@@ -30,7 +30,7 @@ export function ReturnDetailScreen() {
   const returnQuery = useReturnQuery(returnId);
   const { kind, number } = returnQuery.data ?? {};
   return (
-    <Screen title={kind ? t(`returns.numbered.${kind}`, { number }) : ""}>
+    <Screen title={kind ? t(`returns.numbered.${kind}`, { number }) : t("returns.title")}>
       <QueryView query={returnQuery}>
         {(request) => (
           <ScrollBody onRefresh={returnQuery.refetch}>

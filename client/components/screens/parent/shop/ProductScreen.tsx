@@ -29,13 +29,15 @@ export function ProductScreen() {
 
   if (productQuery.error?.status === 404) {
     return (
-      <Screen title="">
-        <IllustratedMessage
-          illustration="magnifier"
-          title={t("shop.gone.title")}
-          message={t("shop.gone.message")}
-          action={{ label: t("shop.gone.action"), onPress: () => router.dismissTo("/shop") }}
-        />
+      <Screen title={t("common.tabs.shop")}>
+        <ScrollBody>
+          <IllustratedMessage
+            illustration="magnifier"
+            title={t("shop.gone.title")}
+            message={t("shop.gone.message")}
+            action={{ label: t("shop.gone.action"), onPress: () => router.dismissTo("/shop") }}
+          />
+        </ScrollBody>
       </Screen>
     );
   }
@@ -53,7 +55,7 @@ export function ProductScreen() {
 
   return (
     <Screen
-      title=""
+      title={t(data ? `shop.areas.${data.area}` : "common.tabs.shop")}
       actions={<CartButton />}
       footer={
         data && (
