@@ -26,6 +26,7 @@ func registerNotificationPage(group *gin.RouterGroup, db *gorm.DB) {
 			renderError(c, err)
 			return
 		}
-		renderAppLink(c, "page.notification.title", "page.notification.body", strings.TrimPrefix(appPath, "/"))
+		appPath = strings.TrimPrefix(appPath, "/")
+		renderAppLink(c, iconPhone, "page.notification.title", "page.notification.body", appPath)
 	})
 }

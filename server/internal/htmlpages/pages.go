@@ -57,8 +57,19 @@ type Page struct {
 // Translate renders a message that has no parameters.
 func (p Page) Translate(messageID string) string { return p.Language.Translate(messageID, nil) }
 
-// message is the data of message.gohtml: a sentence and an optional link.
+// messageIcon names one of the drawings in message.gohtml.
+type messageIcon string
+
+const (
+	iconSuccess messageIcon = "success"
+	iconPhone   messageIcon = "phone"
+	iconPending messageIcon = "pending"
+	iconFailure messageIcon = "failure"
+)
+
+// message is the data of message.gohtml: an icon, a sentence and an optional link.
 type message struct {
+	Icon        messageIcon
 	Body        string
 	ActionLabel string
 	ActionURL   template.URL
@@ -81,6 +92,6 @@ func renderPage(c *gin.Context, templateName string, page Page, formError error)
 // renderError sends a page that holds nothing but err's message.
 func renderError(c *gin.Context, err error) {
 	language := getLanguage(c)
-	page := Page{Language: language, Title: language.Translate("page.error.title", nil), Data: message{}}
+	page := Page{Language: language, Title: language.Translate("page.error.title", nil), Data: message{Icon: iconFailure}}
 	renderPage(c, "message.gohtml", page, err)
 }

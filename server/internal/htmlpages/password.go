@@ -42,16 +42,17 @@ func submitPassword(c *gin.Context, db *gorm.DB) {
 		return
 	}
 	appPath := "sign-in?email=" + url.QueryEscape(account.Email)
-	renderAppLink(c, "page.password.saved_title", "page.password.saved_body", appPath)
+	renderAppLink(c, iconSuccess, "page.password.saved_title", "page.password.saved_body", appPath)
 }
 
 // renderAppLink sends a page with a sentence and an "Open in the app" button.
-func renderAppLink(c *gin.Context, titleID, bodyID, escapedAppPath string) {
+func renderAppLink(c *gin.Context, icon messageIcon, titleID, bodyID, escapedAppPath string) {
 	language := getLanguage(c)
 	renderPage(c, "message.gohtml", Page{
 		Language: language,
 		Title:    language.Translate(titleID, nil),
 		Data: message{
+			Icon:        icon,
 			Body:        language.Translate(bodyID, nil),
 			ActionLabel: language.Translate("page.open_app", nil),
 			ActionURL:   buildAppURL(escapedAppPath),

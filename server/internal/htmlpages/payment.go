@@ -40,11 +40,16 @@ func RenderPaymentStarted(c *gin.Context, language i18n.Language) {
 // RenderPaymentError sends the page of a payment that could not be read.
 func RenderPaymentError(c *gin.Context, err error) { renderError(c, err) }
 
+var paymentIcons = map[string]messageIcon{
+	"approved": iconSuccess, "pending": iconPending, "started": iconPending, "late": iconFailure, "unpaid": iconFailure,
+}
+
 func renderPaymentMessage(c *gin.Context, language i18n.Language, messageName string, params i18n.Params) {
 	renderPage(c, "message.gohtml", Page{
 		Language: language,
 		Title:    language.Translate("page.payment."+messageName+"_title", nil),
 		Data: message{
+			Icon:        paymentIcons[messageName],
 			Body:        language.Translate("page.payment."+messageName+"_body", params),
 			ActionLabel: language.Translate("page.open_app", nil),
 			ActionURL:   buildAppURL("cart"),

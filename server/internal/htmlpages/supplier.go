@@ -82,6 +82,6 @@ func (view noticeView) renderRefusal(db *gorm.DB, formError error) {
 }
 
 func (view noticeView) renderConfirmation(titleID, body string) {
-	page := Page{Language: view.Language, Title: view.Translate(titleID), Data: message{Body: body}}
+	page := Page{Language: view.Language, Title: view.Translate(titleID), Data: message{Icon: iconSuccess, Body: body}}
 	renderPage(view.c, "message.gohtml", page, nil)
 }

@@ -93,6 +93,32 @@ h2 {
   border-radius: 16px;
   background: var(--surface);
 }
+.outcome {
+  padding: 32px 24px 24px;
+  text-align: center;
+}
+.outcome h1 {
+  font-size: 22px;
+  line-height: 28px;
+}
+.outcome svg {
+  width: 80px;
+  margin: 0 auto 8px;
+  border-radius: 50%;
+  background: var(--brand-subtle);
+  fill: none;
+  stroke: var(--brand);
+  stroke-width: 2.5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.outcome .failure-icon {
+  background: var(--danger-subtle);
+  stroke: var(--danger);
+}
+.outcome .button {
+  margin-top: 12px;
+}
 .error,
 .success {
   padding: 12px 16px;
@@ -125,6 +151,18 @@ h2 {
     system-ui,
     sans-serif;
 }
+.field input[readonly] {
+  border-color: transparent;
+  background: var(--canvas);
+  color: var(--foreground-muted);
+}
+.field + .hint {
+  margin-top: -6px;
+}
+:focus-visible {
+  outline: 2px solid var(--brand);
+  outline-offset: 1px;
+}
 fieldset {
   min-width: 0;
   padding: 0;
@@ -134,10 +172,29 @@ legend {
   padding: 0;
 }
 summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
   margin: -16px;
-  padding: 16px;
+  padding: 16px 20px 16px 16px;
   font-weight: 700;
   cursor: pointer;
+}
+summary::-webkit-details-marker {
+  display: none;
+}
+summary::after {
+  content: "";
+  flex: none;
+  width: 9px;
+  height: 9px;
+  border: solid var(--foreground-muted);
+  border-width: 0 2px 2px 0;
+  transform: translateY(-2px) rotate(45deg);
+}
+[open] > summary::after {
+  transform: translateY(2px) rotate(225deg);
 }
 details.card {
   display: block;
