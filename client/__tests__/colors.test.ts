@@ -16,6 +16,7 @@ const TEXT_PAIRS = [
     ["foreground", background],
     ["foreground-muted", background],
   ]),
+  ["foreground", "surface-raised"],
   ...TINTED_TOKENS.flatMap((token) => [
     [token, `${token}-subtle`],
     [token, "surface"],

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 import { colorScheme } from "nativewind";
 
+import { showSnackbar } from "@/stores/snackbar";
 import { ADMIN, createParentApi, PARENT, SHOP_STAFF } from "@/test/fixtures";
 import { advanceTimers, pressControl, renderApp, setOnline } from "@/test/renderApp";
 
@@ -57,6 +58,34 @@ describe("an open sheet", () => {
 
     expect(screen.queryByRole("button", { name: "Close" })).toBeNull();
   });
+});
+
+test("opening another screen does not extend a snackbar's five seconds", async () => {
+  await openApp("/");
+  await act(async () => showSnackbar({ message: "Address saved" }));
+  await advanceTimers(4000);
+
+  await act(async () => router.push("/licences"));
+  await advanceTimers(1100);
+
+  expect(screen.queryByText("Address saved")).toBeNull();
+});
+
+test.each([
+  ["/orders/order-1", "Order"],
+  ["/returns/return-1", "Return or exchange"],
+  ["/pupils/pupil-9", "Book list"],
+  ["/products/product-9", "Shop"],
+])("%s has the title %s without its record", async (url, expectedTitle) => {
+  await openApp(url);
+
+  expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test("a link to another account's record says that it was not found", async () => {
+  await openApp("/orders/order-9");
+
+  expect(await screen.findByText("We couldn't find this")).toBeOnTheScreen();
 });
 
 test("the offline banner gives only the time of what was saved today", async () => {

@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { selectItems, useApiMutation, useApiQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 import { showSnackbar } from "@/stores/snackbar";
+import { useCart } from "./cart";
 
 export function useAddressesQuery() {
   return useApiQuery("/me/addresses", {}, { select: selectItems });
@@ -39,4 +40,11 @@ export function useDefaultAddressMutation(id: string) {
     send: (api) => api.sendRequest("put", "/me/addresses/{id}/default", { path: { id } }),
     invalidates: ["/me/addresses"],
   });
+}
+
+/** The address chosen for the cart, or else the default, which the server lists first. */
+export function useDeliveryAddress() {
+  const addresses = useAddressesQuery().data;
+  const chosenId = useCart((cart) => cart.addressId);
+  return addresses?.find((address) => address.id === chosenId) ?? addresses?.[0];
 }

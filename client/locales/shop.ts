@@ -23,6 +23,13 @@ const en = {
   alreadyHeld: "{{name}} already has this book, or it's on order",
   licenceIncluded: "Includes the digital licence",
   isbn: "ISBN {{sku}}",
+  terms: {
+    delivery: "Delivery included",
+    deliveryHint: "The supplier sends it to your home.",
+    returns: "30 days to return or exchange",
+    returnsHint: "Counted from the day it arrives.",
+    licenceReturnsHint: "As long as its code hasn't been shown.",
+  },
   empty: {
     title: "Nothing here yet",
     message: "The school hasn't added anything here for {{name}}'s year. Try a search.",
@@ -68,6 +75,13 @@ const es: typeof en = {
   alreadyHeld: "{{name}} ya tiene este libro o está pedido",
   licenceIncluded: "Incluye la licencia digital",
   isbn: "ISBN {{sku}}",
+  terms: {
+    delivery: "Envío incluido",
+    deliveryHint: "El proveedor lo envía a tu casa.",
+    returns: "30 días para devolver o cambiar",
+    returnsHint: "Desde el día en que llega.",
+    licenceReturnsHint: "Siempre que no se haya visto su código.",
+  },
   empty: {
     title: "Aún no hay nada",
     message: "El colegio no ha añadido nada aquí para el curso de {{name}}. Prueba a buscar.",

@@ -19,12 +19,20 @@ export function CopyableValue({
   onCopy,
 }: CopyableValueProps) {
   return (
-    <View className="min-h-11 flex-row items-center gap-2.5 rounded-xl bg-canvas pl-3">
-      {!!label && <AppText variant="secondary">{label}</AppText>}
-      <AppText selectable variant={isCode ? "code" : "label"} className="flex-1 py-2">
-        {value}
-      </AppText>
-      <IconButton isPlain icon="copy-outline" accessibilityLabel={copyLabel} onPress={onCopy} />
+    <View className="min-h-11 flex-row items-center rounded-xl bg-canvas pl-3">
+      <View className="flex-1 py-2">
+        {!!label && <AppText variant="caption">{label}</AppText>}
+        <AppText selectable variant={isCode ? "code" : "strong"}>
+          {value}
+        </AppText>
+      </View>
+      <IconButton
+        isPlain
+        icon="copy-outline"
+        color="brand"
+        accessibilityLabel={copyLabel}
+        onPress={onCopy}
+      />
     </View>
   );
 }

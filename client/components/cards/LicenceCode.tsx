@@ -6,6 +6,7 @@ import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
 import { useLicenceView } from "@/hooks/licences";
 import { copyToClipboard } from "@/utils/feedback";
 
@@ -26,23 +27,8 @@ export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
       </View>
     );
   }
-  if (!isCodeVisible) {
-    return (
-      <View className="gap-1.5">
-        <Button
-          variant="tonal"
-          icon="eye-outline"
-          label={t("licences.show")}
-          accessibilityLabel={t("licences.showFor", { name })}
-          className="min-h-11"
-          onPress={recordView}
-        />
-        <AppText variant="caption" className="text-center">
-          {t("licences.viewWarning")}
-        </AppText>
-      </View>
-    );
-  }
+  if (!isCodeVisible) return <MaskedCode productName={name} onReveal={recordView} />;
+
   const copyCode = () => {
     recordView();
     return copyToClipboard(code, t("licences.copied"));
@@ -69,6 +55,36 @@ export function LicenceCode({ licence }: { licence: Schema<"Licence"> }) {
           }}
         />
       )}
+    </View>
+  );
+}
+
+function MaskedCode({ productName, onReveal }: { productName: string; onReveal(): void }) {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row items-center gap-2 rounded-xl bg-canvas pl-3">
+        <Icon name="key-outline" size={18} color="foreground-muted" />
+        <AppText
+          aria-hidden
+          variant="code"
+          numberOfLines={1}
+          ellipsizeMode="clip"
+          className="flex-1"
+        >
+          ••••-••••
+        </AppText>
+        <Button
+          isSmall
+          variant="text"
+          label={t("licences.show")}
+          accessibilityLabel={t("licences.showFor", { name: productName })}
+          accessibilityHint={t("licences.viewWarning")}
+          className="min-h-11"
+          onPress={onReveal}
+        />
+      </View>
+      <AppText variant="caption">{t("licences.viewWarning")}</AppText>
     </View>
   );
 }

@@ -21,6 +21,13 @@ const VARIANT_STYLES: Partial<Record<Variant, TextProps["style"]>> = {
   code: { fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
 };
 
+/** Large type grows less, as in the system's own text styles, so that a word still fits one line. */
+const MAX_FONT_SCALES: Partial<Record<Variant, number>> = {
+  title: 1.3,
+  headline: 1.5,
+  section: 1.75,
+};
+
 export function AppText({
   variant = "body",
   className,
@@ -28,7 +35,7 @@ export function AppText({
 }: TextProps & { variant?: Variant }) {
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={VARIANT_STYLES[variant]}
       className={twMerge("text-foreground", VARIANTS[variant], className)}
       {...props}

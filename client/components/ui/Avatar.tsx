@@ -1,20 +1,25 @@
 import { View } from "react-native";
-
 import { TONES, type Tone } from "@/theme/tones";
-
 import { AppText } from "./AppText";
 
-type AvatarProps = { name: string; tone?: Tone; isSmall?: boolean };
+const SIZES = {
+  small: { circle: "h-7 w-7", text: "text-xs" },
+  medium: { circle: "h-12 w-12", text: "text-lg" },
+  large: { circle: "h-20 w-20", text: "text-3xl" },
+};
 
-export function Avatar({ name, tone = "brand", isSmall = false }: AvatarProps) {
+type AvatarProps = { name: string; tone?: Tone; isSmall?: boolean; isLarge?: boolean };
+
+export function Avatar({ name, tone = "brand", isSmall = false, isLarge = false }: AvatarProps) {
+  const size = SIZES[isSmall ? "small" : isLarge ? "large" : "medium"];
   return (
     <View
       aria-hidden
-      className={`items-center justify-center rounded-full ${isSmall ? "h-7 w-7" : "h-12 w-12"} ${TONES[tone].background}`}
+      className={`items-center justify-center rounded-full ${size.circle} ${TONES[tone].background}`}
     >
       <AppText
         maxFontSizeMultiplier={1}
-        className={`font-heading ${isSmall ? "text-xs" : "text-lg"} ${TONES[tone].text}`}
+        className={`font-heading ${size.text} ${TONES[tone].text}`}
       >
         {[...name][0]?.toUpperCase()}
       </AppText>

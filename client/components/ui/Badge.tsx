@@ -13,7 +13,12 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps) {
       className={`flex-row items-center gap-1 rounded-full px-2.5 py-[3px] ${TONES[tone].background}`}
     >
       {icon && <Icon name={icon} size={13} color={TONES[tone].color} />}
-      <AppText className={`font-strong text-xs ${TONES[tone].text}`}>{label}</AppText>
+      <AppText
+        maxFontSizeMultiplier={1.5}
+        className={`shrink font-strong text-xs ${TONES[tone].text}`}
+      >
+        {label}
+      </AppText>
     </View>
   );
 }

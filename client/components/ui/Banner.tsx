@@ -1,4 +1,5 @@
-import { Pressable, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
 
 import { TONES, type Tone } from "@/theme/tones";
 
@@ -14,6 +15,12 @@ type BannerProps = {
 
 export function Banner({ message, tone = "neutral", icon = "alert-circle", action }: BannerProps) {
   const { background, color, text } = TONES[tone];
+
+  // A phone's screen reader does not announce the role "alert" when it appears.
+  useEffect(() => {
+    if (tone === "danger") AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
+
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}
@@ -28,7 +35,7 @@ export function Banner({ message, tone = "neutral", icon = "alert-circle", actio
           role="button"
           hitSlop={12}
           onPress={() => action.onPress()}
-          className="active:opacity-60"
+          className="max-w-[45%] active:opacity-60"
         >
           <AppText variant="label" className={`underline ${text}`}>
             {action.label}

@@ -27,6 +27,8 @@ export type ButtonProps = {
   label: string;
   /** Replaces label for screen readers when the label alone is ambiguous, as "Add" is in a list. */
   accessibilityLabel?: string;
+  /** A consequence that a screen reader must announce before the press. */
+  accessibilityHint?: string;
   onPress(): void;
   variant?: Exclude<keyof typeof VARIANTS, "disabled">;
   icon?: IconName;
@@ -39,6 +41,7 @@ export type ButtonProps = {
 export function Button({
   label,
   accessibilityLabel = label,
+  accessibilityHint,
   onPress,
   variant = "primary",
   icon,
@@ -53,6 +56,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       hitSlop={isSmall ? 4 : 0}
@@ -66,7 +70,11 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={resolveColor(color)} />}
       {!isBusy && icon && <Icon name={icon} size={isSmall ? 17 : 19} color={color} />}
-      <AppText variant={isSmall ? "label" : "strong"} className={`shrink text-center ${text}`}>
+      <AppText
+        variant={isSmall ? "label" : "strong"}
+        maxFontSizeMultiplier={isSmall ? 1.5 : 2}
+        className={`shrink text-center ${text}`}
+      >
         {label}
       </AppText>
     </Pressable>

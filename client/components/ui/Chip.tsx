@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable } from "react-native";
 
 import { AppText } from "./AppText";
+import { FilterChipRow } from "./FilterChips";
 
 type ChipProps = { label: string; leading?: ReactNode; isSelected: boolean; onSelect(): void };
 
@@ -23,21 +24,14 @@ export function Chip({ label, leading, isSelected, onSelect }: ChipProps) {
   );
 }
 
-/** One scrolling line of chips. It extends over the screen's gutter, so chips scroll to the edge. */
+/** A line of Chips, of which one is selected. */
 export function ChipRow({
   accessibilityLabel,
   children,
 }: PropsWithChildren<{ accessibilityLabel: string }>) {
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} className="-mx-4">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
-      >
-        {children}
-      </ScrollView>
-    </View>
+    <FilterChipRow role="radiogroup" aria-label={accessibilityLabel}>
+      {children}
+    </FilterChipRow>
   );
 }

@@ -1,20 +1,28 @@
-import { useState, type PropsWithChildren } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Pressable, ScrollView, View, type PressableProps } from "react-native";
+import {
+  Keyboard,
+  Pressable,
+  ScrollView,
+  View,
+  type PressableProps,
+  type ViewProps,
+} from "react-native";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { OptionsSheet, type SelectOption } from "./SelectInput";
 
-/** One scrolling line of independent filters. It extends over the screen's gutter. */
-export function FilterChipRow({ children }: PropsWithChildren) {
+/** One scrolling line of chips. It extends over the screen's gutter, so chips scroll to the edge. */
+export function FilterChipRow({ children, ...viewProps }: ViewProps) {
   return (
-    <View className="-mx-4">
+    // A scroll view clips its children's hitSlop, so the padding that holds it is cancelled outside.
+    <View {...viewProps} className="-mx-4 -my-0.5">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="gap-2 px-4 py-0.5"
       >
         {children}
       </ScrollView>

@@ -1,5 +1,11 @@
 import { useState } from "react";
-import { useController, type Control, type FieldValues, type Path } from "react-hook-form";
+import {
+  useController,
+  type Control,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View, type TextInputProps } from "react-native";
 
@@ -21,6 +27,18 @@ export const EMAIL_INPUT_PROPS = {
   autoCapitalize: "none",
   autoCorrect: false,
 } satisfies TextInputProps;
+
+/** Makes the keyboard's return key move to the input called nextName, without closing the keyboard. */
+export function buildNextInputProps<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  nextName: Path<Values>,
+) {
+  return {
+    enterKeyHint: "next",
+    submitBehavior: "submit",
+    onSubmitEditing: () => form.setFocus(nextName),
+  } satisfies TextInputProps;
+}
 
 export function FormTextInput<Values extends FieldValues, Output>({
   control,

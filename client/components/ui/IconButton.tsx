@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native";
 
+import type { ColorToken } from "@/theme/palette";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -10,6 +11,7 @@ type IconButtonProps = {
   badgeCount?: number;
   /** Without the circle, for use inside a row or an input. */
   isPlain?: boolean;
+  color?: ColorToken;
 };
 
 export function IconButton({
@@ -18,6 +20,7 @@ export function IconButton({
   onPress,
   badgeCount = 0,
   isPlain = false,
+  color = isPlain ? "foreground-muted" : "foreground",
 }: IconButtonProps) {
   return (
     <Pressable
@@ -26,11 +29,7 @@ export function IconButton({
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${isPlain ? "" : "border border-border bg-surface"}`}
     >
-      <Icon
-        name={icon}
-        size={isPlain ? 20 : 22}
-        color={isPlain ? "foreground-muted" : "foreground"}
-      />
+      <Icon name={icon} size={isPlain ? 20 : 22} color={color} />
       {badgeCount > 0 && (
         <View className="absolute -right-1 -top-1 h-5 min-w-5 items-center justify-center rounded-full bg-brand px-1">
           <AppText maxFontSizeMultiplier={1} className="font-heading text-xs text-on-brand">

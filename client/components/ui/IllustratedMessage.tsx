@@ -8,12 +8,13 @@ import { Button, type ButtonProps } from "./Button";
 
 type IllustratedMessageProps = {
   illustration: Illustration;
-  title: string;
+  /** Left out where the screen's own title says it. */
+  title?: string;
   message: string;
   action?: ButtonProps;
 };
 
-/** An empty, error or offline state: a picture, what happened and the next step. */
+/** A picture, what happened and the next step: an empty, error or offline state, or a form's opening. */
 export function IllustratedMessage({
   illustration,
   title,
@@ -22,12 +23,14 @@ export function IllustratedMessage({
 }: IllustratedMessageProps) {
   return (
     <View className="items-center gap-2 px-6 pb-3 pt-8">
-      <View className="mb-3 h-44 w-44 items-center justify-center rounded-full bg-brand-subtle">
+      <View className="mb-3 h-44 w-44 items-center justify-center rounded-full bg-artwork">
         <Image accessibilityLabel="" source={ILLUSTRATIONS[illustration]} className="h-36 w-36" />
       </View>
-      <AppText role="heading" variant="headline" className="text-center">
-        {title}
-      </AppText>
+      {!!title && (
+        <AppText role="heading" variant="headline" className="text-center">
+          {title}
+        </AppText>
+      )}
       <AppText className="text-center text-foreground-muted">{message}</AppText>
       {action && <Button {...action} className="mt-3 min-w-48" />}
     </View>

@@ -11,14 +11,25 @@ type QuantityStepperProps = {
   /** With 0, the step down from 1 shows a bin. */
   min?: number;
   max: number;
+  /** As high as the Button beside it. */
+  isLarge?: boolean;
   onChange(value: number): void;
 };
 
-export function QuantityStepper({ itemName, value, min = 1, max, onChange }: QuantityStepperProps) {
+export function QuantityStepper({
+  itemName,
+  value,
+  min = 1,
+  max,
+  isLarge = false,
+  onChange,
+}: QuantityStepperProps) {
   const { t } = useTranslation();
   const isRemoval = min === 0 && value === 1;
   return (
-    <View className="flex-row items-center rounded-full border border-border bg-surface">
+    <View
+      className={`flex-row items-center border border-border bg-surface ${isLarge ? "min-h-[50px] gap-1 rounded-xl px-1" : "rounded-full"}`}
+    >
       <StepButton
         icon={isRemoval ? "trash-outline" : "remove"}
         label={t(isRemoval ? "common.removeItem" : "common.decrease", { name: itemName })}

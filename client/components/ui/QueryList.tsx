@@ -26,7 +26,6 @@ type QueryListProps<Item> = {
   skeleton?: ReactNode;
   /** Joins the items into one card, as RowGroup does; otherwise they are separate cards. */
   isJoined?: boolean;
-  columnCount?: number;
 };
 
 /** A virtualised list with every query state, pull to refresh, and paging if the query has pages. */
@@ -38,7 +37,6 @@ export function QueryList<Item>({
   header,
   skeleton,
   isJoined = false,
-  columnCount = 1,
 }: QueryListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
   return (
@@ -50,8 +48,7 @@ export function QueryList<Item>({
         <FlatList
           data={items}
           keyExtractor={getKey}
-          numColumns={columnCount}
-          columnWrapperStyle={columnCount > 1 ? { gap: 12 } : undefined}
+
           renderItem={({ item, index }) =>
             isJoined ? (
               <View className={getJoinedRowClasses(index, items.length)}>{renderItem(item)}</View>

@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            className={`min-h-9 flex-1 items-center justify-center rounded-[9px] px-1 active:opacity-70 ${isSelected ? "bg-surface" : ""}`}
+            className={`min-h-9 flex-1 items-center justify-center rounded-[9px] px-1 active:opacity-70 ${isSelected ? "bg-surface-raised" : ""}`}
           >
             <AppText
               variant="label"

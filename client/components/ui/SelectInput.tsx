@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useState, type PropsWithChildren } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { InputFrameProps } from "./InputFrame";
@@ -46,20 +46,21 @@ export function SelectInput<Value extends string | number>({
   );
 }
 
-type OptionsSheetProps<Value> = {
+type OptionsSheetProps<Value> = PropsWithChildren<{
   title: string;
   options: SelectOption<Value>[];
   value: Value | undefined;
   isOpen: boolean;
   onChange(value: NoInfer<Value>): void;
   onClose(): void;
-};
+}>;
 
-/** A sheet of radio rows that closes on a choice. */
+/** A sheet of radio rows that closes on a choice. Its children follow the rows. */
 export function OptionsSheet<Value extends string | number | undefined>({
   options,
   value,
   onChange,
+  children,
   ...sheet
 }: OptionsSheetProps<Value>) {
   return (
@@ -78,6 +79,7 @@ export function OptionsSheet<Value extends string | number | undefined>({
           />
         ))}
       </RowGroup>
+      {children}
     </Sheet>
   );
 }

@@ -8,19 +8,17 @@ import { hideSnackbar, useSnackbarStore, type Snackbar } from "@/stores/snackbar
 
 import { AppText } from "./AppText";
 
-const DURATION_MS = 5000;
-
 /** Shows the message of showSnackbar along an edge of its parent, clear of the keyboard. */
 export function SnackbarHost({ edge }: { edge: "top" | "bottom" }) {
   const insets = useSafeAreaInsets();
-  const snackbar = useSnackbarStore((state) => state.snackbar);
+  const { snackbar, expiresAt } = useSnackbarStore();
 
   useEffect(() => {
     if (!snackbar) return;
     AccessibilityInfo.announceForAccessibility(snackbar.message);
-    const timer = setTimeout(hideSnackbar, DURATION_MS);
+    const timer = setTimeout(hideSnackbar, expiresAt - Date.now());
     return () => clearTimeout(timer);
-  }, [snackbar]);
+  }, [snackbar, expiresAt]);
 
   if (!snackbar) return null;
   const isAtTop = edge === "top";

@@ -4,6 +4,8 @@ import { useColorResolver } from "@/theme/palette";
 
 import { ListRow } from "./ListRow";
 
+const OFF_TRACK_ALPHA_HEX = "66";
+
 type SwitchRowProps = {
   title: string;
   subtitle?: string;
@@ -13,6 +15,7 @@ type SwitchRowProps = {
 
 export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) {
   const resolveColor = useColorResolver();
+  const offTrackColor = resolveColor("foreground-muted") + OFF_TRACK_ALPHA_HEX;
   return (
     <ListRow
       title={title}
@@ -24,7 +27,8 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
           accessibilityState={{ checked: value }}
           value={value}
           onValueChange={onChange}
-          trackColor={{ true: resolveColor("brand"), false: resolveColor("border") }}
+          trackColor={{ true: resolveColor("brand"), false: offTrackColor }}
+          ios_backgroundColor={offTrackColor}
           thumbColor="white"
         />
       }

@@ -3,9 +3,9 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/components/ui/Banner";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { FormTextInput } from "@/components/ui/FormTextInput";
+import { buildNextInputProps, FormTextInput } from "@/components/ui/FormTextInput";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { useChangePasswordMutation } from "@/hooks/profile";
 import { currentPasswordSchema, newPasswordSchema } from "@/utils/passwords";
 
@@ -29,15 +29,14 @@ export function ChangePasswordScreen() {
       successMessage={t("account.password.saved")}
       onSubmit={changePassword.mutateAsync}
     >
+      <IllustratedMessage illustration="padlock" message={t("account.password.otherDevices")} />
       <FormTextInput
         isPassword
         control={form.control}
         name="currentPassword"
         label={t("account.password.current")}
         autoComplete="current-password"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus("password")}
+        {...buildNextInputProps(form, "password")}
       />
       <FormTextInput
         isPassword
@@ -46,11 +45,6 @@ export function ChangePasswordScreen() {
         label={t("auth.newPassword")}
         hint={t("auth.newPasswordHint")}
         autoComplete="new-password"
-      />
-      <Banner
-        tone="info"
-        icon="shield-checkmark-outline"
-        message={t("account.password.otherDevices")}
       />
     </FormScreen>
   );

@@ -4,9 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
-import { RadioRow } from "@/components/ui/RadioRow";
-import { RowGroup } from "@/components/ui/RowGroup";
-import { Sheet } from "@/components/ui/Sheet";
+import { OptionsSheet } from "@/components/ui/SelectInput";
 import { resolveLanguage } from "@/locales/setup";
 import { chooseLanguage, useLanguageStore } from "@/stores/language";
 
@@ -26,22 +24,20 @@ export function LanguageRow() {
         subtitle={LANGUAGE_NAMES[resolveLanguage(currentChoice)]}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet title={t("account.language.title")} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup role="radiogroup">
-          {CHOICES.map((choice) => (
-            <RadioRow
-              key={choice}
-              title={choice === "device" ? t("account.language.device") : LANGUAGE_NAMES[choice]}
-              isSelected={choice === currentChoice}
-              onSelect={() => {
-                chooseLanguage(choice);
-                setIsOpen(false);
-              }}
-            />
-          ))}
-        </RowGroup>
+      <OptionsSheet
+        title={t("account.language.title")}
+        options={CHOICES.map((value) => ({
+          value,
+          label: value === "device" ? t("account.language.device") : LANGUAGE_NAMES[value],
+        }))}
+        value={currentChoice}
+        isOpen={isOpen}
+        onChange={chooseLanguage}
+        onClose={() => setIsOpen(false)}
+      >
+        {" "}
         <AppText variant="secondary">{t("account.language.hint")}</AppText>
-      </Sheet>
+      </OptionsSheet>
     </>
   );
 }

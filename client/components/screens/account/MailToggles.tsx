@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
+import { InlineQueryView } from "@/components/ui/InlineQueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useIsOnline } from "@/hooks/connectivity";
 import { useMailToggleMutation, useProfileQuery } from "@/hooks/profile";
@@ -15,37 +14,28 @@ const CATEGORIES = ["orders", "licences", "activities"] as const;
 export function MailToggles() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data: profile, error, refetch } = useProfileQuery();
+  const profileQuery = useProfileQuery();
   const toggleMail = useMailToggleMutation();
-  const offlineBanner = <Banner icon="cloud-offline-outline" message={t("common.offlineTitle")} />;
 
-  if (profile) {
-    return (
-      <>
-        {!isOnline && offlineBanner}
-        <RowGroup>
-          {CATEGORIES.map((category) => (
-            <SwitchRow
-              key={category}
-              title={t(`account.mail.${category}.title`)}
-              subtitle={t(`account.mail.${category}.subtitle`)}
-              value={!profile.mutedMailCategories.includes(category)}
-              onChange={(isEnabled) => toggleMail.mutate({ category, isEnabled })}
-            />
-          ))}
-        </RowGroup>
-        <AppText variant="caption">{t("account.mail.footnote")}</AppText>
-      </>
-    );
-  }
-  if (!isOnline) return offlineBanner;
-  if (error) {
-    const retry = { label: t("common.retry"), onPress: () => void refetch() };
-    return <Banner tone="danger" message={error.message} action={retry} />;
-  }
   return (
-    <View accessible role="progressbar" aria-label={t("common.loading")}>
-      <RowsSkeleton count={CATEGORIES.length} />
-    </View>
+    <InlineQueryView query={profileQuery} skeletonRowCount={CATEGORIES.length}>
+      {(profile) => (
+        <>
+          {!isOnline && <Banner icon="cloud-offline-outline" message={t("common.offlineTitle")} />}
+          <RowGroup>
+            {CATEGORIES.map((category) => (
+              <SwitchRow
+                key={category}
+                title={t(`account.mail.${category}.title`)}
+                subtitle={t(`account.mail.${category}.subtitle`)}
+                value={!profile.mutedMailCategories.includes(category)}
+                onChange={(isEnabled) => toggleMail.mutate({ category, isEnabled })}
+              />
+            ))}
+          </RowGroup>
+          <AppText variant="caption">{t("account.mail.footnote")}</AppText>
+        </>
+      )}
+    </InlineQueryView>
   );
 }

@@ -1,11 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { AppText } from "@/components/ui/AppText";
+import { Avatar } from "@/components/ui/Avatar";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { FormTextInput } from "@/components/ui/FormTextInput";
+import { buildNextInputProps, FormTextInput } from "@/components/ui/FormTextInput";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { useAccount } from "@/hooks/account";
 import { useUpdateProfileMutation } from "@/hooks/profile";
@@ -30,12 +32,16 @@ export function ProfileScreen() {
       successMessage={t("account.profile.saved")}
       onSubmit={updateProfile.mutateAsync}
     >
+      <View className="items-center py-3">
+        <Avatar isLarge name={fullName} />
+      </View>
       <FormTextInput
         control={form.control}
         name="fullName"
         label={t("account.profile.fullName")}
         autoComplete="name"
         autoCapitalize="words"
+        {...buildNextInputProps(form, "phone")}
       />
       <FormTextInput
         control={form.control}

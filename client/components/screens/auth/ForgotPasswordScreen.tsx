@@ -5,7 +5,6 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { AppText } from "@/components/ui/AppText";
 import { ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput";
@@ -43,7 +42,7 @@ function ResetForm({ onSent }: { onSent(email: string): void }) {
       }
     >
       <ScrollBody>
-        <AppText className="text-foreground-muted">{t("auth.reset.instructions")}</AppText>
+        <IllustratedMessage illustration="padlock" message={t("auth.reset.instructions")} />
         <FormTextInput
           control={form.control}
           name="email"
@@ -73,7 +72,7 @@ function LinkSent({ email }: { email: string }) {
     >
       <ScrollBody>
         <IllustratedMessage
-          illustration="key"
+          illustration="envelope"
           title={t("auth.reset.sentTitle")}
           message={t("auth.reset.sentMessage", { email })}
           action={{

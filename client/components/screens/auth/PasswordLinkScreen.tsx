@@ -15,7 +15,7 @@ import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { FormSkeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { usePasswordLinkQuery, useSetPasswordMutation } from "@/hooks/passwordLinks";
 import { useAccountStore } from "@/stores/account";
 import { showSnackbar } from "@/stores/snackbar";
@@ -51,11 +51,21 @@ export function PasswordLinkScreen() {
       {linkQuery.error?.isRefusal ? (
         <InvalidLink />
       ) : (
-        <QueryView query={linkQuery} skeleton={<RowsSkeleton count={2} />}>
+        <QueryView query={linkQuery} skeleton={<PasswordFormSkeleton />}>
           {({ email }) => <PasswordForm key={token} token={token} email={email} />}
         </QueryView>
       )}
     </Screen>
+  );
+}
+
+function PasswordFormSkeleton() {
+  return (
+    <>
+      <SkeletonBlock className="mb-3 mt-8 h-44 w-44 self-center rounded-full" />
+      <SkeletonBlock className="mb-3 h-4 w-2/3 self-center" />
+      <FormSkeleton inputCount={1} />
+    </>
   );
 }
 
@@ -66,7 +76,7 @@ function InvalidLink() {
   return (
     <ScrollBody>
       <IllustratedMessage
-        illustration="key"
+        illustration="padlock"
         title={t("auth.link.invalidTitle")}
         message={t("auth.link.invalidMessage")}
         action={
@@ -100,7 +110,7 @@ function PasswordForm({ token, email }: { token: string; email: string }) {
 
   return (
     <ScrollBody>
-      <AppText className="text-foreground-muted">{t("auth.link.instructions", { email })}</AppText>
+      <IllustratedMessage illustration="padlock" message={t("auth.link.instructions", { email })} />
       {!!signedInEmail && signedInEmail !== email && (
         <Banner tone="warning" message={t("auth.link.replacesAccount", { email: signedInEmail })} />
       )}

@@ -11,7 +11,11 @@ import { LegalLinks } from "@/components/cards/LegalLinks";
 import { AppText } from "@/components/ui/AppText";
 import { Banner, ErrorBanner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
-import { EMAIL_INPUT_PROPS, FormTextInput } from "@/components/ui/FormTextInput";
+import {
+  buildNextInputProps,
+  EMAIL_INPUT_PROPS,
+  FormTextInput,
+} from "@/components/ui/FormTextInput";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useSignInMutation } from "@/hooks/account";
@@ -63,9 +67,9 @@ export function SignInScreen() {
           name="email"
           label={t("common.email")}
           {...EMAIL_INPUT_PROPS}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("password")}
+          // The type that iOS pairs with a saved password.
+          textContentType="username"
+          {...buildNextInputProps(form, "password")}
         />
         <FormTextInput
           isPassword
@@ -102,7 +106,7 @@ export function SignInScreen() {
 
 function WelcomeArtwork() {
   return (
-    <View className="h-56 flex-row items-end justify-center overflow-hidden rounded-3xl bg-brand-subtle pb-2">
+    <View className="h-56 flex-row items-end justify-center overflow-hidden rounded-3xl bg-artwork pb-2">
       <Image
         accessibilityLabel=""
         source={ILLUSTRATIONS.notebook}

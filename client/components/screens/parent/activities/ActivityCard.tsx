@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
-import { ActivityFact } from "@/components/cards/ActivityFact";
 import { ActivityHeader } from "@/components/cards/ActivityHeader";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
+import { IconNote } from "@/components/ui/IconNote";
 import type { Pupil } from "@/hooks/pupils";
 import { formatDateRange } from "@/utils/activities";
 import { formatList, joinDetails } from "@/utils/format";
@@ -24,6 +24,7 @@ type ActivityCardProps = {
 export function ActivityCard({ activity, pupil }: ActivityCardProps) {
   const { t } = useTranslation();
   const { description, enrolDisabledReason, slots, yearGroups } = activity;
+  const changeTerms = summarizeChangeTerms(activity.terms);
   const canChoose = !enrolDisabledReason && !slots.some((slot) => slot.isHeldByPupil);
   return (
     <View role="group" aria-label={activity.name}>
@@ -31,21 +32,21 @@ export function ActivityCard({ activity, pupil }: ActivityCardProps) {
         <ActivityHeader
           name={activity.name}
           category={activity.category}
-          subtitle={summarizeChangeTerms(activity.terms)}
+          subtitle={pupil ? changeTerms : activity.schoolName}
           monthlyCents={activity.monthlyCents}
         />
         <View className="gap-1">
           {!!description && <AppText className="text-sm">{description}</AppText>}
           {!pupil && (
-            <ActivityFact
-              icon="school-outline"
+            <IconNote
+              icon="people-outline"
               text={joinDetails(
-                activity.schoolName,
                 formatList(yearGroups) || t("activities.allYearGroups"),
+                changeTerms,
               )}
             />
           )}
-          <ActivityFact
+          <IconNote
             icon="calendar-outline"
             text={formatDateRange(activity.startsOn, activity.endsOn)}
           />

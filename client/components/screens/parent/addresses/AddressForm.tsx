@@ -1,12 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { z } from "zod";
 
 import type { Schema } from "@/api/types";
 import { FormScreen } from "@/components/ui/FormScreen";
-import { FormTextInput } from "@/components/ui/FormTextInput";
+import { buildNextInputProps, FormTextInput } from "@/components/ui/FormTextInput";
+import { SectionHeading } from "@/components/ui/SectionHeading";
 import {
   optionalPhoneSchema,
   optionalTextSchema,
@@ -58,17 +59,20 @@ export function AddressForm({ title, address, onSubmit }: AddressFormProps) {
       successMessage={t("addresses.saved")}
       onSubmit={onSubmit}
     >
+      <SectionHeading title={t("addresses.locationHeading")} />
       <FormTextInput
         control={control}
         name="line1"
         label={t("addresses.line1")}
         autoComplete="address-line1"
+        {...buildNextInputProps(form, "line2")}
       />
       <FormTextInput
         control={control}
         name="line2"
         label={t("addresses.line2")}
         autoComplete="address-line2"
+        {...buildNextInputProps(form, "postcode")}
       />
       <View className="flex-row gap-3">
         <View className="w-32">
@@ -79,6 +83,7 @@ export function AddressForm({ title, address, onSubmit }: AddressFormProps) {
             autoComplete="postal-code"
             inputMode="numeric"
             maxLength={5}
+            {...buildNextInputProps(form, "city")}
           />
         </View>
         <View className="flex-1">
@@ -87,6 +92,8 @@ export function AddressForm({ title, address, onSubmit }: AddressFormProps) {
             name="city"
             label={t("addresses.city")}
             textContentType="addressCity"
+            autoComplete={Platform.select({ android: "postal-address-locality" })}
+            {...buildNextInputProps(form, "province")}
           />
         </View>
       </View>
@@ -95,13 +102,18 @@ export function AddressForm({ title, address, onSubmit }: AddressFormProps) {
         name="province"
         label={t("addresses.province")}
         textContentType="addressState"
+        autoComplete={Platform.select({ android: "postal-address-region" })}
+        {...buildNextInputProps(form, "recipientName")}
       />
+      <SectionHeading title={t("addresses.recipientHeading")} />
       <FormTextInput
         control={control}
         name="recipientName"
         label={t("addresses.recipientName")}
         hint={t("addresses.recipientHint")}
         autoComplete="name"
+        autoCapitalize="words"
+        {...buildNextInputProps(form, "phone")}
       />
       <FormTextInput
         control={control}

@@ -28,7 +28,7 @@ export function AddressesScreen() {
         renderItem={(address) => <AddressCard address={address} />}
         empty={
           <IllustratedMessage
-            illustration="case"
+            illustration="house"
             title={t("addresses.emptyTitle")}
             message={t("addresses.emptyMessage")}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
+import { FormSkeleton } from "@/components/ui/Skeleton";
 import { useAddressesQuery, useUpdateAddressMutation } from "@/hooks/addresses";
 
 import { AddressForm } from "./AddressForm";
@@ -19,7 +20,9 @@ export function EditAddressScreen() {
     return <AddressForm title={title} address={address} onSubmit={updateAddress.mutateAsync} />;
   return (
     <Screen title={title}>
-      <QueryView query={addressesQuery}>{() => <Redirect href="/addresses" />}</QueryView>
+      <QueryView query={addressesQuery} skeleton={<FormSkeleton inputCount={6} />}>
+        {() => <Redirect href="/addresses" />}
+      </QueryView>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { useCart, useCartActions } from "@/hooks/cart";
 import { useOwnedMarkMutation, usePupil } from "@/hooks/pupils";
+import { useIsLargeText } from "@/theme/fontScale";
 import { findLine } from "@/utils/cartLines";
 import { formatPrice, joinDetails } from "@/utils/format";
 
@@ -23,6 +24,7 @@ export const BookRow = memo(function BookRow({
   book: Schema<"BookListItem">;
 }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const pupil = usePupil(pupilId);
   const line = buildBookLine(book, pupilId, pupil?.firstName);
   const isInCart = useCart((cart) => !!findLine(cart.lines, line));
@@ -36,7 +38,7 @@ export const BookRow = memo(function BookRow({
       : joinDetails(formatPrice(book.priceCents), book.hasLicence && t("bookList.withLicence"));
 
   return (
-    <View className="flex-row items-center gap-3 px-3.5 py-3">
+    <View className="flex-row flex-wrap items-center gap-3 px-3.5 py-3">
       <ProductImage product={{ area: "book", imageId: book.imageId }} />
       <View className="flex-1">
         <AppText variant="strong">{book.name}</AppText>
@@ -50,7 +52,11 @@ export const BookRow = memo(function BookRow({
           />
         )}
       </View>
-      <View className="items-end gap-1.5">
+      <View
+        className={
+          isLargeText ? "w-full flex-row items-center justify-between" : "items-end gap-1.5"
+        }
+      >
         <BookStatusBadge status={status} />
         {!isInCart && (
           <Button

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { QuantityStepper } from "@/components/ui/QuantityStepper";
 import { useCartActions } from "@/hooks/cart";
@@ -35,44 +35,48 @@ export const CartLineRow = memo(function CartLineRow({
     variant && t("common.size", { variant }),
     qty > 1 && t("cart.unitPrice", { price: formatPrice(product.priceCents) }),
   );
+  const productLinkProps = {
+    disabled: !isPurchasable,
+    className: "active:opacity-60",
+    onPress: () => router.push(`/products/${line.productId}?pupilId=${line.pupilId}`),
+  };
+
   return (
     <View className="gap-2.5 px-3.5 py-3">
       <View className="flex-row items-center gap-3">
-        <Pressable
-          role="link"
-          disabled={!isPurchasable}
-          onPress={() => router.push(`/products/${line.productId}?pupilId=${line.pupilId}`)}
-          className="flex-1 flex-row items-center gap-3 active:opacity-60"
-        >
+        <Pressable {...productLinkProps} aria-hidden tabIndex={-1}>
           <View className="w-16 items-center">
             <ProductImage product={product} />
           </View>
-          <View className="flex-1">
+        </Pressable>
+        <View className="flex-1">
+          <Pressable {...productLinkProps} role="link">
             <AppText variant="strong">{product.name}</AppText>
             {!!details && <AppText variant="secondary">{details}</AppText>}
+          </Pressable>
+          <View className="flex-row flex-wrap items-center justify-between">
             <AppText variant="price">{formatPrice(qty * product.priceCents)}</AppText>
-          </View>
-        </Pressable>
-        {isPurchasable && (
-          <View className="gap-1">
-            <QuantityStepper
-              itemName={product.name}
-              value={qty}
-              min={0}
-              max={MAX_QTY}
-              onChange={(nextQty) => setQty(line, nextQty)}
-            />
-            {qty > 1 && (
-              <Button
-                isSmall
-                variant="text"
-                label={t("common.remove")}
-                accessibilityLabel={t("common.removeItem", { name: product.name })}
-                onPress={() => removeWithUndo(line)}
-              />
+            {isPurchasable && (
+              <View className="flex-row items-center">
+                {qty > 1 && (
+                  <IconButton
+                    isPlain
+                    icon="trash-outline"
+                    accessibilityLabel={t("common.removeItem", { name: product.name })}
+                    onPress={() => removeWithUndo(line)}
+                  />
+                )}
+                <QuantityStepper
+                  itemName={product.name}
+                  value={qty}
+                  min={0}
+                  max={MAX_QTY}
+                  onChange={(nextQty) => setQty(line, nextQty)}
+                />
+              </View>
             )}
           </View>
-        )}
+        </View>
       </View>
       {problem && (
         <LineProblemBanner line={line} problem={problem} currentProduct={currentProduct} />

@@ -8,7 +8,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { RowContent } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { useAddressesQuery } from "@/hooks/addresses";
+import { useAddressesQuery, useDeliveryAddress } from "@/hooks/addresses";
 import { useCart } from "@/hooks/cart";
 import { useCheckout } from "@/hooks/checkout";
 import { useServices } from "@/services/ServicesContext";
@@ -17,7 +17,6 @@ import { sumLineCents } from "@/utils/cartLines";
 import { formatPrice } from "@/utils/format";
 
 import { CheckoutFailure } from "./CheckoutFailure";
-import { useDeliveryAddress } from "./DeliveryAddress";
 
 type CheckoutFooterProps = { problemCount: number; isOffline: boolean };
 

@@ -38,15 +38,24 @@ export function NotificationRow({ notification }: { notification: Schema<"Notifi
       onPress={openSubject}
       className="flex-row gap-3 p-3.5 active:opacity-60"
     >
-      <IconTile icon={CATEGORY_ICONS[category]} tone={isRead ? "neutral" : "brand"} />
+      <IconTile
+        icon={
+          appPath.startsWith("/returns/") ? "swap-horizontal-outline" : CATEGORY_ICONS[category]
+        }
+        tone={isRead ? "neutral" : "brand"}
+      />
       <View className="flex-1 gap-0.5">
-        <AppText variant={isRead ? "body" : "strong"}>{title}</AppText>
+        <View className="flex-row gap-2">
+          <AppText variant={isRead ? "body" : "strong"} className="flex-1">
+            {title}
+          </AppText>
+          {!isRead && <View className="mt-1.5 h-2.5 w-2.5 rounded-full bg-brand" />}
+        </View>
         <AppText variant="secondary">{body}</AppText>
         <AppText variant="caption" className="mt-1">
           {timestamp}
         </AppText>
       </View>
-      <View className={`mt-1.5 h-2.5 w-2.5 rounded-full ${isRead ? "" : "bg-brand"}`} />
     </Pressable>
   );
 }

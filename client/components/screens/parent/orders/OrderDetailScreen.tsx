@@ -1,24 +1,23 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-
 import type { Schema } from "@/api/types";
 import { PupilSection } from "@/components/cards/PupilSection";
-import { Banner } from "@/components/ui/Banner";
-import { IconButton } from "@/components/ui/IconButton";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
-import { useShareDownloadMutation } from "@/hooks/files";
+import { TimelineSkeleton } from "@/components/ui/Skeleton";
 import { useLicencesQuery } from "@/hooks/licences";
 import { useOrderQuery } from "@/hooks/orders";
-import { hideSnackbar, showSnackbar } from "@/stores/snackbar";
 import { groupItems, sumValues } from "@/utils/collections";
-
-import { ReportProblemRow, ReturnFooter } from "./OrderActions";
+import { groupShipments } from "./groupShipments";
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderPayment } from "./OrderPayment";
 import { OrderReturns } from "./OrderReturns";
-import { groupShipments, ShipmentCard } from "./ShipmentCard";
+import { PaymentConfirmation } from "./PaymentConfirmation";
+import { ReceiptButton } from "./ReceiptButton";
+import { ReportProblemRow } from "./ReportProblemRow";
+import { ReturnFooter } from "./ReturnFooter";
+import { ShipmentCard } from "./ShipmentCard";
 
 export function OrderDetailScreen() {
   const { t } = useTranslation();
@@ -33,14 +32,12 @@ export function OrderDetailScreen() {
       actions={isPaid && <ReceiptButton order={loadedOrder} />}
       footer={isPaid && loadedOrder.status !== "cancelled" && <ReturnFooter order={loadedOrder} />}
     >
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<TimelineSkeleton />}>
         {(order) => (
           <ScrollBody
             onRefresh={() => Promise.all([orderQuery.refetch(), licencesQuery.refetch()])}
           >
-            {isJustPaid && (
-              <Banner tone="brand" icon="checkmark-circle" message={t("checkout.paid")} />
-            )}
+            {isJustPaid && <PaymentConfirmation />}
             {groupShipments(order.lines).map((lines) => (
               <ShipmentCard key={lines[0].id} order={order} lines={lines} />
             ))}
@@ -73,30 +70,4 @@ export function OrderDetailScreen() {
 
 function isForLine(line: Schema<"OrderLine">) {
   return ({ orderLineId }: { orderLineId: string }) => orderLineId === line.id;
-}
-
-function ReceiptButton({ order }: { order: Schema<"Order"> }) {
-  const { t } = useTranslation();
-  const shareDownload = useShareDownloadMutation();
-
-  function shareReceipt() {
-    if (shareDownload.isPending) return;
-    showSnackbar({ message: t("orders.preparingReceipt") });
-    shareDownload.mutate(
-      {
-        url: `/orders/${order.id}/receipt`,
-        baseName: t("orders.receiptName", { number: order.number }),
-        extension: "pdf",
-      },
-      { onSuccess: hideSnackbar },
-    );
-  }
-
-  return (
-    <IconButton
-      icon="receipt-outline"
-      accessibilityLabel={t("orders.shareReceipt")}
-      onPress={shareReceipt}
-    />
-  );
 }

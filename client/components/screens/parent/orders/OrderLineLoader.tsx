@@ -7,6 +7,7 @@ import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { FormSkeleton, RowsSkeleton } from "@/components/ui/Skeleton";
 import { useOrderQuery } from "@/hooks/orders";
 import { navigateBack } from "@/utils/navigation";
 
@@ -21,7 +22,15 @@ export function OrderLineLoader({ title, children }: OrderLineLoaderProps) {
   if (line) return children(line);
   return (
     <Screen title={title}>
-      <QueryView query={orderQuery}>
+      <QueryView
+        query={orderQuery}
+        skeleton={
+          <>
+            <RowsSkeleton count={1} />
+            <FormSkeleton inputCount={3} />
+          </>
+        }
+      >
         {() => <LineUnavailable title={t("common.errorTitle")} message={t("orders.lineMissing")} />}
       </QueryView>
     </Screen>

@@ -19,9 +19,11 @@ type OrderLineRowProps = {
 
 export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
   const { t } = useTranslation();
-  const { variant, qty, unitCents } = line;
+  const { variant, qty, unitCents, refundedQty } = line;
   const isReplacement = !!line.originalLineId;
   const isCancelled = line.lineStatus === "cancelled";
+  const hasRefund = refundedQty > 0 && !isCancelled;
+
   return (
     <View className="gap-3 px-3.5 py-3">
       <View className="flex-row items-center gap-3">
@@ -36,10 +38,16 @@ export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
                 : `${qty} × ${formatPrice(unitCents)}`,
             )}
           </AppText>
-          {(isReplacement || isCancelled) && (
+          {(isReplacement || isCancelled || hasRefund) && (
             <View className="mt-1 flex-row flex-wrap gap-1">
               {isReplacement && <Badge tone="info" label={t("orders.replacement")} />}
               {isCancelled && <OrderStatusBadge status="cancelled" />}
+              {hasRefund && (
+                <Badge
+                  icon="arrow-undo-outline"
+                  label={t("orders.refundedUnits", { count: refundedQty })}
+                />
+              )}
             </View>
           )}
         </View>

@@ -12,6 +12,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { TimelineSkeleton } from "@/components/ui/Skeleton";
 import { useReturnQuery, useWithdrawReturnMutation } from "@/hooks/returns";
 import { requestConfirmation } from "@/stores/confirmation";
 import { showSnackbar } from "@/stores/snackbar";
@@ -31,7 +32,7 @@ export function ReturnDetailScreen() {
   const { kind, number } = returnQuery.data ?? {};
   return (
     <Screen title={kind ? t(`returns.numbered.${kind}`, { number }) : t("returns.title")}>
-      <QueryView query={returnQuery}>
+      <QueryView query={returnQuery} skeleton={<TimelineSkeleton />}>
         {(request) => (
           <ScrollBody onRefresh={returnQuery.refetch}>
             <NextStepCard request={request} />

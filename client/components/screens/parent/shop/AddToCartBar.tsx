@@ -48,7 +48,13 @@ export function AddToCartBar({
         </AppText>
       )}
       <View className="flex-row items-center gap-3">
-        <QuantityStepper itemName={product.name} value={qty} max={MAX_QTY} onChange={setQty} />
+        <QuantityStepper
+          isLarge
+          itemName={product.name}
+          value={qty}
+          max={MAX_QTY}
+          onChange={setQty}
+        />
         <Button
           className="flex-1"
           label={t("shop.addToCart")}

@@ -12,6 +12,7 @@ import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { useProductsQuery } from "@/hooks/products";
 import { useBookStatusLookup, type Pupil } from "@/hooks/pupils";
 
+import { useIsLargeText } from "@/theme/fontScale";
 import { buildGridRows, COLUMN_COUNT, type GridRow } from "./gridRows";
 import { ProductCard } from "./ProductCard";
 import { QuickAddForm } from "./QuickAddForm";
@@ -38,8 +39,11 @@ export function ProductGrid({ pupil, area, search }: ProductGridProps) {
     setIsSheetOpen(true);
   }, []);
   const closeSheet = () => setIsSheetOpen(false);
-  const rows =
-    productsQuery.data && buildGridRows(productsQuery.data, area === "supply" && !search);
+  const layout = {
+    hasSections: area === "supply" && !search,
+    columnCount: useIsLargeText() ? 1 : COLUMN_COUNT,
+  };
+  const rows = productsQuery.data && buildGridRows(productsQuery.data, layout);
 
   function renderRow({ section, products, columnCount }: GridRow) {
     return (
@@ -52,7 +56,7 @@ export function ProductGrid({ pupil, area, search }: ProductGridProps) {
                 product={product}
                 pupil={pupil}
                 bookStatus={getBookStatus(product.id)}
-                isWide={columnCount === 1}
+                isWide={columnCount < layout.columnCount}
                 onChooseVariant={openSheet}
               />
             </View>

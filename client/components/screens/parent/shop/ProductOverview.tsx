@@ -3,11 +3,10 @@ import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
+import { IconNote } from "@/components/ui/IconNote";
 import { ProductPicture } from "@/components/ui/ProductImage";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { formatPrice } from "@/utils/format";
-
-import { ProductNote } from "./ProductNote";
 
 export function ProductOverview({ product }: { product: Schema<"ShopProduct"> }) {
   const { t } = useTranslation();
@@ -24,13 +23,11 @@ export function ProductOverview({ product }: { product: Schema<"ShopProduct"> })
         </View>
         {!!product.description && <AppText variant="secondary">{product.description}</AppText>}
       </View>
-      {product.hasLicence && <ProductNote icon="key-outline" text={t("shop.licenceIncluded")} />}
+      {product.hasLicence && <IconNote icon="key-outline" text={t("shop.licenceIncluded")} />}
       {area === "book" && !!sku && (
-        <ProductNote icon="barcode-outline" text={t("shop.isbn", { sku })} />
+        <IconNote icon="barcode-outline" text={t("shop.isbn", { sku })} />
       )}
-      {minQty > 1 && (
-        <ProductNote icon="layers-outline" text={t("shop.minimum", { count: minQty })} />
-      )}
+      {minQty > 1 && <IconNote icon="layers-outline" text={t("shop.minimum", { count: minQty })} />}
     </>
   );
 }

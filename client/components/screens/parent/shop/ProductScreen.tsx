@@ -16,8 +16,9 @@ import { usePupilsQuery } from "@/hooks/pupils";
 import { findProductPupil } from "@/utils/cartProblems";
 
 import { AddToCartBar } from "./AddToCartBar";
-import { LastSizeNote } from "./ProductNote";
+import { LastSizeNote } from "./LastSizeNote";
 import { ProductOverview, ProductSkeleton } from "./ProductOverview";
+import { PurchaseTerms } from "./PurchaseTerms";
 
 export function ProductScreen() {
   const { t } = useTranslation();
@@ -91,6 +92,7 @@ export function ProductScreen() {
                 message={t("shop.alreadyHeld", { name: pupil.firstName })}
               />
             )}
+            <PurchaseTerms hasLicence={product.hasLicence} />
           </ScrollBody>
         )}
       </QueryView>

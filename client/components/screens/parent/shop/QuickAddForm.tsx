@@ -11,7 +11,7 @@ import type { Pupil } from "@/hooks/pupils";
 import { formatPrice } from "@/utils/format";
 
 import { AddToCartBar } from "./AddToCartBar";
-import { LastSizeNote } from "./ProductNote";
+import { LastSizeNote } from "./LastSizeNote";
 
 type QuickAddFormProps = { product: Schema<"ShopProductSummary">; pupil: Pupil; onAdded(): void };
 

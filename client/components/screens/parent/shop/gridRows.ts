@@ -13,11 +13,14 @@ export type GridRow = {
 };
 
 /** Splits products into rows. With hasSections, packs come first and each takes a whole row. */
-export function buildGridRows(products: Product[], hasSections: boolean) {
-  if (!hasSections) return splitIntoRows(products, COLUMN_COUNT);
+export function buildGridRows(
+  products: Product[],
+  { hasSections, columnCount }: { hasSections: boolean; columnCount: number },
+) {
+  if (!hasSections) return splitIntoRows(products, columnCount);
   const packs = products.filter((product) => product.minQty);
   const extras = products.filter((product) => !product.minQty);
-  return [...splitIntoRows(packs, 1, "packs"), ...splitIntoRows(extras, COLUMN_COUNT, "extras")];
+  return [...splitIntoRows(packs, 1, "packs"), ...splitIntoRows(extras, columnCount, "extras")];
 }
 
 function splitIntoRows(products: Product[], columnCount: number, section?: GridRow["section"]) {
