@@ -28,6 +28,9 @@ test("account", async ({ page, openApp, capture, t }) => {
     await capture(screenshotName);
     await getButton(page, t("common.back")).click();
   }
+
+  await getButton(page, t("account.signOut")).click();
+  await capture("account-sign-out");
 });
 
 test("administrator's account", async ({ page, openApp, capture, t }) => {

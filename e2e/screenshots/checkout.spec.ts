@@ -9,6 +9,10 @@ test("cart to licence", async ({ page, openApp, capture, t }) => {
   }
   await getButton(page, t("cart.buttonLabel", { count: 3 })).click();
   await capture("cart");
+
+  await getButton(page, "Calle del Olmo").click();
+  await capture("cart-address-picker");
+  await getButton(page, t("common.close")).click();
   await getButton(page, t("checkout.start")).click();
   await capture("payment-sheet");
   await getButton(page, t("common.close")).click();
@@ -44,4 +48,7 @@ test("address form", async ({ page, openApp, capture, t }) => {
   await page.getByLabel(t("addresses.postcode")).fill("080");
   await getButton(page, t("addresses.save")).click();
   await capture("address-form-invalid");
+
+  await getButton(page, t("common.back")).click();
+  await capture("address-form-discard");
 });

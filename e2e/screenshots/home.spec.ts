@@ -12,6 +12,15 @@ test("sign-in", async ({ page, openApp, capture, t }) => {
   await capture("sign-in-unknown-account");
 });
 
+test("expired session", async ({ page, server, openApp, capture, t }) => {
+  await openApp("parent");
+  await getButton(page, "Lucía Ferrer").waitFor();
+  await server.runSql("DELETE FROM sessions");
+  await page.reload();
+  await getText(page, t("auth.sessionExpired")).waitFor();
+  await capture("sign-in-session-expired");
+});
+
 test("home and book list", async ({ page, openApp, capture, t }) => {
   await openApp("parent");
   await getButton(page, "Lucía Ferrer").waitFor();

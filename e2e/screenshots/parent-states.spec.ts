@@ -1,11 +1,8 @@
+import { ACTIVITY_YEAR } from "../support/activities";
 import { test } from "../support/fixtures";
 import { findPoloOrder } from "../support/orders";
-import { findPupil, getButton, getText, interceptRequests } from "../support/steps";
-
-/** Makes each page load start without stored responses, which would replace the loading and error states. */
-function clearCacheOnLoad(page, account) {
-  return page.addInitScript((key) => localStorage.removeItem(key), `cabas.cache.${account.id}`);
-}
+import { captureLoadingAndError, captureOffline, clearCacheOnLoad } from "../support/screenStates";
+import { findPupil, getButton, getText } from "../support/steps";
 
 /** Each function resolves to the screen's path in the app and the API path that it reads. */
 const PATH_RESOLVERS = {
@@ -15,6 +12,9 @@ const PATH_RESOLVERS = {
   account: () => ["/account", "/me"],
   inbox: () => ["/notifications", "/notifications"],
   addresses: () => ["/addresses", "/me/addresses"],
+  activities: () => ["/activities", "/activities"],
+  enrolments: () => ["/activities?view=enrolments", "/enrolments"],
+  "school-activities": () => ["/school-activities", "/activities"],
   "book-list": async (parent) => {
     const { id } = await findPupil(parent, "Lucía");
     return [`/pupils/${id}`, `/pupils/${id}/book-list`];
@@ -30,31 +30,64 @@ const PATH_RESOLVERS = {
   },
 };
 
-for (const [name, resolvePaths] of Object.entries(PATH_RESOLVERS)) {
+async function resolveLineFormPaths(parent, pathname) {
+  const { id, lines } = await findPoloOrder(parent);
+  return [`${pathname}?orderId=${id}&lineId=${lines[0].id}`, `/orders/${id}`];
+}
+
+/** A form has no offline banner, so its offline state is the one without its record. */
+const FORM_PATH_RESOLVERS = {
+  "address-form": async (parent) => {
+    const [{ id }] = await parent.listItems("/me/addresses");
+    return [`/addresses/${id}`, "/me/addresses"];
+  },
+  "return-request": (parent) => resolveLineFormPaths(parent, "/returns/new"),
+  "problem-report": (parent) => resolveLineFormPaths(parent, "/problems/new"),
+  "password-link": () => ["/password/any-token", "/auth/password-link"],
+};
+
+for (const [name, resolvePaths] of Object.entries({ ...PATH_RESOLVERS, ...FORM_PATH_RESOLVERS })) {
   test(`${name}: loading, error and offline`, async ({ page, server, openApp, capture, t }) => {
+    const fixtures = { page, server, openApp, capture, t };
     const parent = await server.signIn("parent");
     const [appPath, apiPath] = await resolvePaths(parent);
     await clearCacheOnLoad(page, parent.session.account);
-    await interceptRequests(page, server, apiPath);
-    await openApp("parent", appPath);
-    await page.getByRole("progressbar").first().waitFor();
-    await capture(`${name}-loading`, { isLoading: true });
 
-    await interceptRequests(page, server, apiPath, 500);
-    await page.reload();
-    const retryButton = getButton(page, t("common.retry"));
-    await retryButton.waitFor();
-    await capture(`${name}-error`);
+    await captureLoadingAndError(fixtures, { name, login: "parent", appPath, apiPath });
 
-    await page.unrouteAll({ behavior: "ignoreErrors" });
-    await retryButton.click();
-    await retryButton.waitFor({ state: "hidden" });
-    await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-    await page.context().setOffline(true);
-    await getText(page, t("common.offlineTitle")).first().waitFor();
-    await capture(`${name}-offline`);
+    if (name in PATH_RESOLVERS) {
+      const retryButton = getButton(page, t("common.retry"));
+      await page.unrouteAll({ behavior: "ignoreErrors" });
+      await retryButton.click();
+      await retryButton.waitFor({ state: "hidden" });
+      await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
+    }
+    await captureOffline(fixtures, name);
   });
 }
+
+test("another account's order", async ({ page, server, openApp, capture, t }) => {
+  const order = await findPoloOrder(await server.signIn("parent"));
+  await openApp("parent2", `/orders/${order.id}`);
+  await getText(page, t("common.notFoundTitle")).waitFor();
+  await capture("order-not-found");
+});
+
+test("activities without any to show", async ({ page, server, openApp, capture, t }) => {
+  await server.setClock(`${ACTIVITY_YEAR}-08-01T10:00:00Z`);
+  await openApp("parent", "/activities");
+  await getText(page, t("activities.empty.title")).waitFor();
+  await capture("activities-empty");
+
+  await page.getByRole("tab", { name: t("activities.myEnrolments") }).click();
+  await getText(page, t("activities.noEnrolments.title")).waitFor();
+  await capture("enrolments-empty");
+
+  await server.runSql("DELETE FROM pupil_parents");
+  await page.reload();
+  await getText(page, t("activities.noChildren.title")).waitFor();
+  await capture("activities-no-children");
+});
 
 test("empty lists", async ({ page, server, openApp, capture, t }) => {
   await server.runSql(`

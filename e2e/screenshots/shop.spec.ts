@@ -1,6 +1,7 @@
 import { test } from "../support/fixtures";
+import { captureLoadingAndError } from "../support/screenStates";
 import { addUniform, restartOffline, waitUntilCached } from "../support/shop";
-import { findPupil, getButton, getText, interceptRequests } from "../support/steps";
+import { findPupil, getButton, getText } from "../support/steps";
 
 function getLink(page, name) {
   return page.getByRole("link", { name });
@@ -85,15 +86,11 @@ test("shop states", async ({ page, server, openApp, capture, t }) => {
     { name: "shop", appPath: "/shop", apiPath: "/products" },
     { name: "product", appPath: `/products/${product.id}`, apiPath: `/products/${product.id}` },
   ];
-  for (const { name, appPath, apiPath } of screens) {
-    await interceptRequests(page, server, apiPath);
-    await openApp("parent", appPath);
-    await page.getByRole("progressbar").waitFor();
-    await capture(`${name}-loading`, { isLoading: true });
-    await interceptRequests(page, server, apiPath, 500);
-    await page.reload();
-    await getButton(page, t("common.retry")).waitFor();
-    await capture(`${name}-error`);
+  for (const screen of screens) {
+    await captureLoadingAndError(
+      { page, server, openApp, capture, t },
+      { ...screen, login: "parent" },
+    );
   }
   await restartOffline(page, server);
   await getText(page, t("common.offlineTitle")).waitFor();

@@ -27,6 +27,11 @@ test("shipment notice", async ({ page, server, mail, capture }) => {
   await page.emulateMedia({ media: "screen" });
   await page.setViewportSize(phoneViewport);
   await page.goto(link);
+  await page.locator("summary").click();
+  await page.locator("[value=unavailable]").click();
+  await page.getByRole("alert").waitFor();
+  await capture("supplier-shipment-refused");
+
   await page.locator("[name=tracking]").fill("SEUR 5512 0098");
   await page.locator("[name=tracking]").press("Enter");
   await page.locator("form").first().waitFor({ state: "detached" });

@@ -1,4 +1,6 @@
+import { SEED_PASSWORD } from "../support/apiClient";
 import { expect, test } from "../support/fixtures";
+import { findPoloOrder } from "../support/orders";
 import { getButton, getText } from "../support/steps";
 
 const EMAIL = "parent@cabas.example";
@@ -101,4 +103,19 @@ test("profile, toggles and language survive a restart", async ({ page, openApp }
 
   await expect(getButton(page, EMAIL)).toContainText("Helena Ferrer");
   await expect(page.getByRole("switch", { name: "Pedidos" })).not.toBeChecked();
+});
+
+test("a link opened while signed out shows its screen after sign-in", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const order = await findPoloOrder(await server.signIn("parent"));
+  await openApp(null, `/orders/${order.id}`);
+
+  await page.getByLabel("Email").fill(EMAIL);
+  await page.getByLabel("Password", { exact: true }).fill(SEED_PASSWORD);
+  await getButton(page, "Sign in").click();
+
+  await expect(page.getByRole("heading", { name: `Order ${order.number}` })).toBeVisible();
 });
