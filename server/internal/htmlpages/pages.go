@@ -49,6 +49,7 @@ func ProtectPage(c *gin.Context) {
 type Page struct {
 	Language i18n.Language
 	Title    string
+	Subtitle string
 	// ErrorMessage is the refusal of the form that was just submitted.
 	ErrorMessage string
 	Data         any

@@ -69,11 +69,20 @@ func (view noticeView) GetInput(name string) string {
 
 func (view noticeView) renderForm(formError error) {
 	view.hasFormError = formError != nil
-	templateName, titleID := "return.gohtml", "page.return.title"
 	if view.Kind == fulfilment.NoticeShipment {
-		templateName, titleID = "shipment.gohtml", "page.shipment.title"
+		renderPage(view.c, "shipment.gohtml", view.buildPage("page.shipment.title"), formError)
+		return
 	}
-	renderPage(view.c, templateName, Page{Language: view.Language, Title: view.Translate(titleID), Data: view}, formError)
+	page := view.buildPage("page.return.title")
+	page.Subtitle = view.Translate("page.return.order") + " · " + page.Subtitle
+	renderPage(view.c, "return.gohtml", page, formError)
+}
+
+func (view noticeView) buildPage(titleID string) Page {
+	return Page{
+		Language: view.Language, Title: view.Translate(titleID), Subtitle: view.Translate("page.supplier.notice"),
+		Data: view,
+	}
 }
 
 // renderRefusal reads the notice again, because a change to it may be the cause of formError.

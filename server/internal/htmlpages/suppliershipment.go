@@ -24,8 +24,7 @@ func showPackingList(_ *gorm.DB, view noticeView) {
 		renderError(view.c, apperror.ErrNotFound)
 		return
 	}
-	page := Page{Language: view.Language, Title: view.Translate("page.packing_list.title"), Data: view}
-	renderPage(view.c, "packinglist.gohtml", page, nil)
+	renderPage(view.c, "packinglist.gohtml", view.buildPage("page.packing_list.title"), nil)
 }
 
 func submitShipmentForm(db *gorm.DB, view noticeView) {

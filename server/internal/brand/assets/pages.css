@@ -84,6 +84,9 @@ h2 {
   font-size: 14px;
   line-height: 20px;
 }
+.subtitle {
+  margin-top: -8px;
+}
 .user-text {
   white-space: pre-line;
 }
