@@ -19,7 +19,7 @@ test("a refused mail toggle moves back and shows the reason", async () => {
   expect(await screen.findByRole("switch", { name: "Orders", checked: true })).toBeOnTheScreen();
 });
 
-test("a language chosen offline applies at once and is sent on reconnection", async () => {
+async function chooseSpanishOffline() {
   const api = createParentApi();
   api.respond("PATCH /me/mail-settings");
   await setOnline(false);
@@ -27,10 +27,21 @@ test("a language chosen offline applies at once and is sent on reconnection", as
 
   await pressControl(/Language/);
   await pressControl("Español", "radio");
+  return api;
+}
+
+test("a language chosen offline applies at once", async () => {
+  await chooseSpanishOffline();
+
   expect(await screen.findByText("Cerrar sesión")).toBeOnTheScreen();
+});
+
+test("a language chosen offline is sent on reconnection", async () => {
+  const api = await chooseSpanishOffline();
 
   await setOnline(true);
   await advanceTimers(100);
+
   expect(api.listRequests("PATCH /me/mail-settings").map(({ body }) => body)).toEqual([
     { language: "es" },
   ]);

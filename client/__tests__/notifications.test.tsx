@@ -12,10 +12,7 @@ describeQueryStates("Notifications", {
   emptyText: "No notifications yet",
 });
 
-test.each([
-  ["/licences?pupilId=pupil-1", true],
-  ["/orders?status=paid", false],
-])("a row opens appPath=%s and marks itself read", async (appPath, isStacked) => {
+async function openNotification(appPath) {
   const api = createParentApi();
   const notification = {
     id: "notification-1",
@@ -30,8 +27,21 @@ test.each([
   renderApp("/notifications", { api });
 
   await pressControl(/The licence is ready/);
+  return api;
+}
+
+test.each([
+  ["/licences?pupilId=pupil-1", true],
+  ["/orders?status=paid", false],
+])("a row opens appPath=%s", async (appPath, isStacked) => {
+  await openNotification(appPath);
 
   expect(screen).toHavePathnameWithParams(appPath);
   expect(router.canDismiss()).toBe(isStacked);
+});
+
+test("opening a row marks it read", async () => {
+  const api = await openNotification("/licences");
+
   expect(api.listRequests("POST /notifications/notification-1/read")).toHaveLength(1);
 });

@@ -102,3 +102,9 @@ test("a problem is reported with its kind and description", async () => {
     description: "The code is refused",
   });
 });
+
+test("a line says how many of its units have a refund", async () => {
+  renderOrder({ lines: [buildOrderLine({ lineStatus: "delivered", qty: 3, refundedQty: 2 })] });
+
+  expect(await screen.findByText("Refund for 2 items")).toBeOnTheScreen();
+});

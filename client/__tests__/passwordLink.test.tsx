@@ -40,6 +40,21 @@ test.each([
   expect(api.getStoredTokens()).toEqual(NEW_TOKENS);
 });
 
+test("setting a password opens the link that was waiting for a sign-in", async () => {
+  const api = createParentApi();
+  api.respond("POST /auth/password-link", { email: PARENT.email });
+  api.respond("POST /auth/password", { ...NEW_TOKENS, account: PARENT });
+  renderApp("/licences", { api, account: null });
+  await advanceTimers(100);
+  await act(async () => router.navigate("/password/token-1"));
+
+  await enterText("New password", "a long enough password");
+  await pressControl("Save and sign in");
+  await advanceTimers(100);
+
+  expect(screen).toHavePathname("/licences");
+});
+
 test("an expired link leads to a new request, with Sign-in behind it", async () => {
   const api = createParentApi();
   api.refuse("POST /auth/password-link", 422, "password_link_invalid");

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 
 import { buildList, createDeferred, TEST_TOKENS } from "@/test/fakeApi";
 import { buildCartLine, createParentApi, PARENT, PUPIL, SHOP_STAFF } from "@/test/fixtures";
@@ -57,6 +58,19 @@ test("an unknown account sees the server's message", async () => {
   await submitSignIn();
 
   expect(await screen.findByText("Ask your school to register you")).toBeOnTheScreen();
+});
+
+test("a refusal is announced to screen readers", async () => {
+  const api = createParentApi();
+  api.refuse("POST /auth/login", 401, "wrong_password", "That password isn't right.");
+  renderApp("/", { api, account: null });
+
+  await submitSignIn();
+  await advanceTimers(100);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    "That password isn't right.",
+  );
 });
 
 test("an invalid email is reported under its field", async () => {

@@ -23,6 +23,30 @@ test("orders", async ({ page, openApp, capture, t }) => {
   await capture("order-problem");
 });
 
+test("a status without orders", async ({ page, openApp, capture, t }) => {
+  await openApp("parent", "/orders");
+  await page.getByRole("radio", { name: t("orders.status.cancelled") }).click();
+  await getText(page, t("orders.noMatch.title")).waitFor();
+  await capture("orders-no-match");
+});
+
+test("a return that is sent offline", async ({ page, server, openApp, capture, t }) => {
+  const { id, lines } = await findPoloOrder(await server.signIn("parent"));
+  await openApp("parent", `/returns/new?orderId=${id}&lineId=${lines[0].id}`);
+  await fillReturnForm(page, t, "damaged", "shop");
+  await page.context().setOffline(true);
+  await getButton(page, t("returns.submit.return")).click();
+  await getText(page, t("common.errors.offline")).waitFor();
+  await capture("return-request-sent-offline");
+});
+
+test("a line that cannot be returned", async ({ page, server, openApp, capture, t }) => {
+  const { id, lines } = await findPoloOrder(await server.signIn("parent"));
+  await openApp("parent", `/returns/new?orderId=${id}&lineId=${lines[1].id}`);
+  await getText(page, t("returns.unavailableTitle")).waitFor();
+  await capture("return-request-unavailable");
+});
+
 test("receipt", async ({ page, server, openApp, t }, testInfo) => {
   const order = await findPoloOrder(await server.signIn("parent"));
   await openApp("parent", `/orders/${order.id}`);
