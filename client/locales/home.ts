@@ -9,7 +9,7 @@ const en = {
   ready: "Ready for school",
   empty: {
     title: "No children linked yet",
-    message: "Contact your school and ask them to link your children to:\n{{email}}",
+    message: "Contact your school and ask them to link your children to this email:\n{{email}}",
     school: "Your school",
     call: "Call {{name}}",
     email: "Email {{name}}",
@@ -28,7 +28,7 @@ const es: typeof en = {
   ready: "Todo listo",
   empty: {
     title: "Aún no hay hijos vinculados",
-    message: "Pide a tu colegio que vincule a tus hijos con:\n{{email}}",
+    message: "Pide a tu colegio que vincule a tus hijos con este correo:\n{{email}}",
     school: "Tu colegio",
     call: "Llamar a {{name}}",
     email: "Escribir a {{name}}",

@@ -76,7 +76,7 @@ const en = {
   },
   empty: {
     title: "No orders yet",
-    message: "When you buy something, you can follow it here.",
+    message: "When you buy something, you can follow its delivery here.",
   },
   noMatch: {
     title: "No orders here",

@@ -80,7 +80,7 @@ const es: typeof en = {
     deliveryHint: "El proveedor lo envía a tu casa.",
     returns: "30 días para devolver o cambiar",
     returnsHint: "Desde el día en que llega.",
-    licenceReturnsHint: "Siempre que no se haya visto su código.",
+    licenceReturnsHint: "Si no se ha visto su código.",
   },
   empty: {
     title: "Aún no hay nada",

@@ -20,7 +20,7 @@ type ProductImageProps = {
   height?: number;
 };
 
-export function useImageUrl(imageId: string | null | undefined, size: Schema<"ImageSize">) {
+function useImageUrl(imageId: string | null | undefined, size: Schema<"ImageSize">) {
   const { api } = useServices();
   return imageId ? buildImageUrl(api.baseUrl, imageId, size) : undefined;
 }

@@ -49,8 +49,8 @@ export const CartLineRow = memo(function CartLineRow({
             <ProductImage product={product} />
           </View>
         </Pressable>
-        <View className="flex-1">
-          <Pressable {...productLinkProps} role="link">
+        <View className="flex-1 gap-0.5">
+          <Pressable {...productLinkProps} role="link" hitSlop={{ top: 12, bottom: 10 }}>
             <AppText variant="strong">{product.name}</AppText>
             {!!details && <AppText variant="secondary">{details}</AppText>}
           </Pressable>

@@ -9,7 +9,6 @@ import { TimelineSkeleton } from "@/components/ui/Skeleton";
 import { useLicencesQuery } from "@/hooks/licences";
 import { useOrderQuery } from "@/hooks/orders";
 import { groupItems, sumValues } from "@/utils/collections";
-import { groupShipments } from "./groupShipments";
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderPayment } from "./OrderPayment";
 import { OrderReturns } from "./OrderReturns";
@@ -17,7 +16,7 @@ import { PaymentConfirmation } from "./PaymentConfirmation";
 import { ReceiptButton } from "./ReceiptButton";
 import { ReportProblemRow } from "./ReportProblemRow";
 import { ReturnFooter } from "./ReturnFooter";
-import { ShipmentCard } from "./ShipmentCard";
+import { groupShipments, ShipmentCard } from "./ShipmentCard";
 
 export function OrderDetailScreen() {
   const { t } = useTranslation();

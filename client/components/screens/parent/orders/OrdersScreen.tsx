@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import type { Schema } from "@/api/types";
-import { Chip, ChipRow } from "@/components/ui/Chip";
+import { ChipFilter } from "@/components/ui/ChipFilter";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryList } from "@/components/ui/QueryList";
 import { Screen } from "@/components/ui/Screen";
@@ -21,21 +21,13 @@ export function OrdersScreen() {
   return (
     <Screen isTab title={t("common.tabs.orders")}>
       <View className="px-4 pb-3">
-        <ChipRow accessibilityLabel={t("orders.filter")}>
-          <Chip
-            label={t("common.all")}
-            isSelected={!status}
-            onSelect={() => setStatus(undefined)}
-          />
-          {FILTER_STATUSES.map((option) => (
-            <Chip
-              key={option}
-              label={t(`orders.status.${option}`)}
-              isSelected={option === status}
-              onSelect={() => setStatus(option)}
-            />
-          ))}
-        </ChipRow>
+        <ChipFilter
+          accessibilityLabel={t("orders.filter")}
+          options={FILTER_STATUSES}
+          getLabel={(option) => t(`orders.status.${option}`)}
+          value={status}
+          onChange={setStatus}
+        />
       </View>
       <QueryList
         query={ordersQuery}
