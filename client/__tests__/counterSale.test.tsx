@@ -50,6 +50,16 @@ test("a sale that timed out is sent again with the same key and lines", async ()
   expect(await screen.findByText("Sale 7 recorded: €16.50 in cash")).toBeOnTheScreen();
 });
 
+test("the viewfinder says that scanning is paused while a sale is unconfirmed", async () => {
+  const { api, scanner } = await renderStaffApp(URL);
+  api.fail("POST /staff/sales", "ECONNABORTED");
+  await scanner.reportBarcode(POLO_BARCODE);
+
+  await payInCash();
+
+  expect(await screen.findByText("Scanning is paused")).toBeOnTheScreen();
+});
+
 test("a refused sale shows the reason and keeps its lines editable", async () => {
   const { api, scanner } = await renderStaffApp(URL);
   api.refuse("POST /staff/sales", 409, "insufficient_stock", "Not enough stock: Polo.");

@@ -53,6 +53,7 @@ const en = {
   },
   camera: {
     hint: "Point the camera at the label",
+    paused: "Scanning is paused",
     torch: "Torch",
     undetermined: {
       title: "Scan labels to go faster",
@@ -138,6 +139,7 @@ const es: typeof en = {
   },
   camera: {
     hint: "Apunta la cámara a la etiqueta",
+    paused: "Escáner en pausa",
     torch: "Linterna",
     undetermined: {
       title: "Escanea para ir más rápido",

@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { Button, type ButtonProps } from "@/components/ui/Button";
-import { requestConfirmation } from "@/stores/confirmation";
+import { requestConfirmation, type Confirmation } from "@/stores/confirmation";
 import { showSnackbar } from "@/stores/snackbar";
 
 type ConfirmedButtonProps = Omit<ButtonProps, "onPress" | "isBusy"> & {
-  question: { title: string; message: string; isDestructive?: boolean };
+  question: Omit<Confirmation, "confirmLabel">;
   successMessage: string;
   /** A mutateAsync whose mutation shows its own error. */
   onConfirm(): Promise<unknown>;

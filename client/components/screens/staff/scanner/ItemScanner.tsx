@@ -42,7 +42,7 @@ export function ItemScanner({ isPaused, onItem }: ItemScannerProps) {
 
   return (
     <>
-      <Viewfinder onBarcode={handleBarcode} />
+      <Viewfinder isPaused={isPaused} onBarcode={handleBarcode} />
       {unknownBarcode !== undefined && (
         <Banner
           tone="warning"

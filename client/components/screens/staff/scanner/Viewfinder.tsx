@@ -1,8 +1,8 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import Ionicons from "@expo/vector-icons/Ionicons";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -19,8 +19,10 @@ const NOTICE_TILES = {
   unavailable: { icon: "videocam-off-outline", tone: "neutral" },
 } as const;
 
+type ViewfinderProps = { isPaused: boolean; onBarcode(barcode: string): void };
+
 /** The camera's picture, or why there is none. Its colours are fixed, since they lie over that picture. */
-export function Viewfinder({ onBarcode }: { onBarcode(barcode: string): void }) {
+export function Viewfinder({ isPaused, onBarcode }: ViewfinderProps) {
   const { t } = useTranslation();
   const { barcodeScanner } = useServices();
   const { state, startCamera, markUnavailable } = useCameraState();
@@ -55,10 +57,12 @@ export function Viewfinder({ onBarcode }: { onBarcode(barcode: string): void }) 
         />
       )}
       <View className="absolute inset-0 items-center justify-center gap-2">
-        <View className="h-24 w-52 rounded-2xl border-2 border-amber-400" />
+        <View
+          className={`h-24 w-52 rounded-2xl border-2 ${isPaused ? "border-neutral-500" : "border-amber-400"}`}
+        />
         <View className="rounded-full bg-neutral-900/80 px-3 py-0.5">
           <AppText maxFontSizeMultiplier={1.3} variant="secondary" className="text-white">
-            {t("stock.camera.hint")}
+            {t(isPaused ? "stock.camera.paused" : "stock.camera.hint")}
           </AppText>
         </View>
       </View>
