@@ -54,10 +54,7 @@ func SendInvitations(tx *gorm.DB, accountIDs ...uuid.UUID) error {
 
 // RequestPasswordReset queues a reset link for the attempt's email, in the attempt's language.
 func RequestPasswordReset(db *gorm.DB, attempt Attempt) error {
-	if err := resetLimit.checkAttempt(db, attempt); err != nil {
-		return err
-	}
-	if err := resetLimit.recordAttempt(db, attempt); err != nil {
+	if err := resetLimit.countAttempt(db, attempt); err != nil {
 		return err
 	}
 	account, err := findActiveAccount(db, attempt.Email)

@@ -24,27 +24,34 @@ var (
 	resetLimit        = rateLimit{name: "reset", window: time.Hour, maxPerEmail: 5, maxPerAddress: 500}
 )
 
-func (limit rateLimit) checkAttempt(db *gorm.DB, attempt Attempt) error {
+// countAttempt refuses an attempt past the limit. Counting and checking are one statement, so that parallel
+// attempts cannot exceed the limit.
+func (limit rateLimit) countAttempt(db *gorm.DB, attempt Attempt) error {
 	isExceeded, err := database.ScanOne[bool](db.Raw(`
-		SELECT EXISTS (
-			SELECT FROM rate_limit_counters
-			WHERE expires_at > @now AND (
-				(key = @emailKey AND attempt_count >= @maxPerEmail) OR
-				(key = @addressKey AND attempt_count >= @maxPerAddress)))`, limit.buildArgs(db, attempt)))
+		WITH counted AS (
+			INSERT INTO rate_limit_counters AS counters (key, attempt_count, expires_at)
+			VALUES (@emailKey, 1, @expiresAt), (@addressKey, 1, @expiresAt)
+			ON CONFLICT (key) DO UPDATE SET
+				attempt_count = CASE WHEN counters.expires_at > @now THEN counters.attempt_count + 1 ELSE 1 END,
+				expires_at = CASE WHEN counters.expires_at > @now THEN counters.expires_at ELSE excluded.expires_at END
+			RETURNING key, attempt_count
+		)
+		SELECT bool_or(
+			(key = @emailKey AND attempt_count > @maxPerEmail) OR (key = @addressKey AND attempt_count > @maxPerAddress))
+		FROM counted`, limit.buildArgs(db, attempt)))
 	if err == nil && isExceeded {
 		return apperror.New(http.StatusTooManyRequests, "too_many_attempts")
 	}
 	return err
 }
 
-func (limit rateLimit) recordAttempt(db *gorm.DB, attempt Attempt) error {
+// discountAttempt takes back a counted attempt. It locks the email's row first, as countAttempt does.
+func (limit rateLimit) discountAttempt(db *gorm.DB, attempt Attempt) error {
 	return db.Exec(`
-		INSERT INTO rate_limit_counters AS counters (key, attempt_count, expires_at)
-		VALUES (@emailKey, 1, @expiresAt), (@addressKey, 1, @expiresAt)
-		ON CONFLICT (key) DO UPDATE SET
-			attempt_count = CASE WHEN counters.expires_at > @now THEN counters.attempt_count + 1 ELSE 1 END,
-			expires_at = CASE WHEN counters.expires_at > @now THEN counters.expires_at ELSE excluded.expires_at END`,
-		limit.buildArgs(db, attempt)).Error
+		UPDATE rate_limit_counters SET attempt_count = attempt_count - 1 WHERE key IN (
+			SELECT key FROM rate_limit_counters WHERE key IN (@emailKey, @addressKey)
+			ORDER BY key = @addressKey FOR NO KEY UPDATE
+		)`, limit.buildArgs(db, attempt)).Error
 }
 
 func (limit rateLimit) buildArgs(db *gorm.DB, attempt Attempt) database.Args {

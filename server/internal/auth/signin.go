@@ -1,7 +1,6 @@
 package auth
 
 import (
-	"cmp"
 	"errors"
 	"net/http"
 
@@ -51,14 +50,14 @@ func StartSessionInLanguage(db *gorm.DB, key SigningKey, account api.Account, la
 
 // verifyAttempt is verifyPassword under the rate limit.
 func verifyAttempt(db *gorm.DB, attempt Attempt, password string) (api.Account, error) {
-	if err := failedSignInLimit.checkAttempt(db, attempt); err != nil {
+	if err := failedSignInLimit.countAttempt(db, attempt); err != nil {
 		return api.Account{}, err
 	}
 	account, err := verifyPassword(db, attempt.Email, password)
 	if err != nil {
-		return api.Account{}, cmp.Or(failedSignInLimit.recordAttempt(db, attempt), err)
+		return api.Account{}, err
 	}
-	return account, nil
+	return account, failedSignInLimit.discountAttempt(db, attempt)
 }
 
 func verifyPassword(db *gorm.DB, email, password string) (api.Account, error) {
