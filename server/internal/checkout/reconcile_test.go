@@ -114,3 +114,29 @@ func TestReplayRacingReconciliationAssignsOneCode(t *testing.T) {
 
 	assert.Equal(t, api.LicencePool{FreeCount: 2, AssignedCount: 1}, f.GetPool(book))
 }
+
+func TestPendingPaymentIsReconciledBeforeOlderClosedOnes(t *testing.T) {
+	f := apptest.NewFixture(t)
+	request, closed := startPendingPayment(f)
+	f.Parent.Post("/checkout/cancellation", nil).RequireSuccess()
+	request.IdempotencyKey += "-2"
+	f.Parent.SubmitCheckout(request)
+
+	payments, err := payment.ListUnreconciled(f.DB)
+
+	require.NoError(t, err)
+	require.Len(t, payments, 2)
+	assert.Equal(t, closed.ID, payments[1].ID)
+}
+
+func TestClosedPaymentIsNotQueriedAfterSevenDays(t *testing.T) {
+	f := apptest.NewFixture(t)
+	startPendingPayment(f)
+	f.Parent.Post("/checkout/cancellation", nil).RequireSuccess()
+	f.Clock.Set(f.Clock.Now().Add(8 * 24 * time.Hour))
+
+	payments, err := payment.ListUnreconciled(f.DB)
+
+	require.NoError(t, err)
+	assert.Empty(t, payments)
+}

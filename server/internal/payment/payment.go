@@ -13,6 +13,9 @@ import (
 	"cabas/internal/database"
 )
 
+// closedPaymentRetryWindow is how long past its ReconcileUntil a closed payment is queried while the queries fail.
+const closedPaymentRetryWindow = 7 * 24 * time.Hour
+
 // Status is a payment's state. Every status but StatusPending is final.
 type Status string
 
@@ -75,10 +78,12 @@ func GetPending(db *gorm.DB, parentID uuid.UUID) (Payment, error) {
 	return database.ScanOne[Payment](db.Raw(paymentQuery+` WHERE parent_id = ? AND status = 'pending'`, parentID))
 }
 
-// ListUnreconciled returns the payments whose outcome may still change, oldest first.
+// ListUnreconciled returns the payments whose outcome may still change: the pending ones, then the closed ones,
+// each oldest first.
 func ListUnreconciled(db *gorm.DB) ([]Payment, error) {
 	return database.ScanAll[Payment](db.Raw(
-		paymentQuery+` WHERE status = 'pending' OR reconcile_until IS NOT NULL ORDER BY created_at`))
+		paymentQuery+` WHERE status = 'pending' OR reconcile_until > ? ORDER BY status <> 'pending', created_at`,
+		db.NowFunc().Add(-closedPaymentRetryWindow)))
 }
 
 // Lock takes a payment's row lock and returns its current state.
