@@ -48,7 +48,7 @@ func MarkRefunded(db *gorm.DB, accountID, refundID uuid.UUID) error {
 }
 
 // RetryRefund submits a refused or unknown refund again, for the administrator accountID. An unknown one
-// is queried first, and is confirmed without a second submission if the gateway has made it.
+// is queried first, and is submitted only if the gateway cannot have made it.
 func RetryRefund(db *gorm.DB, gateway Gateway, accountID, refundID uuid.UUID) error {
 	unresolved, err := getRefund(db, refundID)
 	if err != nil {
@@ -57,9 +57,13 @@ func RetryRefund(db *gorm.DB, gateway Gateway, accountID, refundID uuid.UUID) er
 	if !unresolved.isUnresolved() {
 		return errRefundNotUnresolved
 	}
-	if err := refreshRefund(db, gateway, refundID); err != nil {
+	isAmbiguous, err := queryRefund(db, gateway, refundID)
+	if err != nil {
 		slog.Warn("refund not retried", "refund_id", refundID, "error", err)
 		return apperror.Conflict("gateway_unreachable")
+	}
+	if isAmbiguous {
+		return apperror.Conflict("refund_ambiguous")
 	}
 	return updateRefund(db, refundID, func(tx *gorm.DB, current *refund) error {
 		// The status is compared so that a concurrent retry, whose outcome was not queried, is not repeated.

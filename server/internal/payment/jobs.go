@@ -85,28 +85,43 @@ func callRefund(ctx context.Context, gateway Gateway, claimed refund) (RefundRes
 	return gateway.Refund(ctx, claimed.PaymentRef, claimed.AmountCents)
 }
 
-// refreshRefund confirms an in-flight refund if the gateway's total includes it. The gateway keeps no id
-// for a refund; the total identifies it because a payment has only one in flight.
 func refreshRefund(db *gorm.DB, gateway Gateway, refundID uuid.UUID) error {
+	_, err := queryRefund(db, gateway, refundID)
+	return err
+}
+
+// queryRefund confirms an in-flight refund if the gateway's total includes it. The gateway keeps no id
+// for a refund; the total identifies it because a payment has only one in flight. isAmbiguous reports a
+// total that neither confirms the refund nor rules it out.
+func queryRefund(db *gorm.DB, gateway Gateway, refundID uuid.UUID) (isAmbiguous bool, err error) {
 	queried, err := getRefund(db, refundID)
 	if err != nil || !queried.isInFlight() || gateway == nil {
-		return err
+		return false, err
 	}
 	ctx, cancel := context.WithTimeout(db.Statement.Context, queryTimeout)
 	defer cancel()
 	gatewayCents, err := gateway.QueryRefundedCents(ctx, queried.PaymentRef)
 	if err != nil {
-		return fmt.Errorf("query refunds of payment_ref=%s: %w", queried.PaymentRef, err)
+		return false, fmt.Errorf("query refunds of payment_ref=%s: %w", queried.PaymentRef, err)
 	}
-	return updateRefund(db, refundID, func(tx *gorm.DB, current *refund) error {
-		confirmedCents, err := database.ScanOne[int](tx.Raw(
-			`SELECT coalesce(sum(amount_cents), 0) FROM refunds WHERE payment_id = ? AND status = 'refunded'`,
-			current.PaymentID))
-		if err == nil && current.isInFlight() && gatewayCents == confirmedCents+current.AmountCents {
-			current.Status = RefundStatusRefunded
+	err = updateRefund(db, refundID, func(tx *gorm.DB, current *refund) error {
+		// A refund that an administrator marked may have been paid in cash, so the gateway's total may lack it.
+		earlier, err := database.ScanOne[struct{ AllCents, UnmarkedCents int }](tx.Raw(`
+			SELECT coalesce(sum(amount_cents), 0) AS all_cents, coalesce(sum(amount_cents) FILTER (WHERE id NOT IN (
+				SELECT refund_id FROM payment_actions WHERE payment_id = @paymentID AND kind = 'mark_refunded'
+			)), 0) AS unmarked_cents
+			FROM refunds WHERE payment_id = @paymentID AND status = 'refunded'`, database.Args{"paymentID": current.PaymentID}))
+		if err != nil || !current.isInFlight() {
+			return err
 		}
-		return err
+		if gatewayCents == earlier.AllCents+current.AmountCents {
+			current.Status = RefundStatusRefunded
+		} else {
+			isAmbiguous = gatewayCents >= earlier.UnmarkedCents+current.AmountCents
+		}
+		return nil
 	})
+	return isAmbiguous, err
 }
 
 func reconcileRefunds(db *gorm.DB, gateway Gateway) error {

@@ -155,6 +155,23 @@ func TestRetryNeverRepeatsARefundThatTheGatewayMade(t *testing.T) {
 	assert.Equal(t, unitCents, f.ListCharges()[0].RefundedCents)
 }
 
+func TestRetryAfterACashRefundNeverRepeatsARefundThatTheGatewayMade(t *testing.T) {
+	f, gateway := newFaultyFixture(t)
+	paid := placeOrder(f, 2)
+	gateway.refusesRefunds.Store(true)
+	require.NoError(t, payment.MarkRefunded(f.DB, f.Admin.ID, refundUnit(f, paid)))
+	gateway.refusesRefunds.Store(false)
+	gateway.dropsResponses.Store(true)
+	refundID := refundUnit(f, paid)
+	f.AdvanceClock(6 * time.Minute)
+
+	err := payment.RetryRefund(f.DB, gateway, f.Admin.ID, refundID)
+	f.WaitForJobs()
+
+	require.ErrorContains(t, err, "refund_ambiguous")
+	assert.Equal(t, unitCents, f.ListCharges()[0].RefundedCents)
+}
+
 func TestRetrySubmitsARefundThatNeverReachedTheGateway(t *testing.T) {
 	f, gateway := newFaultyFixture(t)
 	gateway.dropsRequests.Store(true)
