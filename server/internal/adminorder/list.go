@@ -39,4 +39,3 @@ func selectFilteredOrders(db *gorm.DB, params api.ListAdminOrdersParams) *gorm.D
 	}
 	return query
 }
-
