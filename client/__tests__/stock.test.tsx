@@ -67,3 +67,12 @@ test("the form of the next item starts afresh", async () => {
 
   expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("1");
 });
+
+test("a level chip asks the server, because the list is paged", async () => {
+  const { api } = await renderStaffApp("/staff");
+
+  await pressControl("Sold out", "radio");
+  await advanceTimers(100);
+
+  expect(api.listRequests("GET /staff/stock").at(-1).query.level).toBe("empty");
+});

@@ -1,4 +1,5 @@
 import {
+  keepPreviousData,
   onlineManager,
   useInfiniteQuery,
   useMutation,
@@ -74,12 +75,13 @@ function selectPagedItems<Item>({ pages }: { pages: Page<Item>[] }) {
 export function usePagedQuery<Path extends GetPath>(
   pathTemplate: Path,
   options: GetOptions<Path>,
-  { enabled = true } = {},
+  { enabled = true, keepsPreviousData = false } = {},
 ) {
   const { api } = useServices();
   return useInfiniteQuery({
     ...buildCacheOptions(pathTemplate, { ...options, isPaged: true }),
     enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
     queryFn: ({ pageParam: cursor }) => {
       const query = { ...(options as { query?: object }).query, cursor };

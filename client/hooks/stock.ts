@@ -1,7 +1,15 @@
-import { keepPreviousData } from "@tanstack/react-query";
+import { useQueries } from "@tanstack/react-query";
+import { useIsFocused } from "expo-router";
 
-import { selectItems, useApiMutation, useApiQuery, usePagedQuery } from "@/api/queryHooks";
+import {
+  buildQueryOptions,
+  selectItems,
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+} from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
+import { useServices } from "@/services/ServicesContext";
 import { groupItems } from "@/utils/collections";
 
 import { useIdempotencyKey } from "./idempotencyKey";
@@ -12,24 +20,37 @@ export type StockProduct = [StockItem, ...StockItem[]];
 
 export const STOCK_PATHS = ["/staff/stock", "/staff/stock-moves"];
 
-function selectProducts(list: { items: StockItem[] }): StockProduct[] {
-  return groupItems(list.items, (item) => item.productId);
-}
+const PRODUCT_PAGE_SIZE = 20;
 
 export function useStaffShopQuery() {
   return useApiQuery("/staff/shop", {});
 }
 
-export function useStockItemsQuery() {
-  return useApiQuery("/staff/stock", { query: { search: "" } }, { select: selectItems });
+export function useProductStockQuery(productId: string) {
+  return useApiQuery("/staff/stock", { query: { productId } }, { select: selectItems });
 }
 
-export function useStockProductsQuery(search: string) {
-  return useApiQuery(
+/** The sizes of each product, by its id. A product's entry is undefined until it has loaded. */
+export function useStockByProductId(productIds: string[]) {
+  const { api } = useServices();
+  const distinctIds = [...new Set(productIds)];
+  return useQueries({
+    queries: distinctIds.map((productId) =>
+      buildQueryOptions(api, "/staff/stock", { query: { productId } }),
+    ),
+    subscribed: useIsFocused(),
+    combine: (results) =>
+      Object.fromEntries(distinctIds.map((id, index) => [id, results[index]?.data?.items])),
+  });
+}
+
+export function useStockProductsQuery(search: string, level?: Schema<"StockLevel">) {
+  const query = usePagedQuery(
     "/staff/stock",
-    { query: { search } },
-    { select: selectProducts, placeholderData: keepPreviousData },
+    { query: { search, level, limit: PRODUCT_PAGE_SIZE } },
+    { keepsPreviousData: true },
   );
+  return { ...query, data: query.data && groupItems(query.data, (item) => item.productId) };
 }
 
 export function useStockMovesQuery(filter: {

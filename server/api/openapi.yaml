@@ -3825,21 +3825,36 @@ paths:
           schema:
             type: string
             maxLength: 200
+        - name: productId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: level
+          in: query
+          schema:
+            $ref: "#/components/schemas/StockLevel"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
       responses:
         "200":
           description: One item for each size. `search` matches name, SKU and size, or a
-            whole barcode.
+            whole barcode. `limit` and the cursor count products, and `level`
+            keeps the products that have a size at that level.
           content:
             application/json:
               schema:
                 type: object
                 required:
                   - items
+                  - nextCursor
                 properties:
                   items:
                     type: array
                     items:
                       $ref: "#/components/schemas/StockItem"
+                  nextCursor:
+                    $ref: "#/components/schemas/NextCursor"
         default:
           $ref: "#/components/responses/Error"
   /staff/stock-moves:

@@ -19,8 +19,8 @@ func (h *Handler) GetStaffShop(ctx context.Context, _ api.GetStaffShopRequestObj
 }
 
 func (h *Handler) ListStockItems(ctx context.Context, request api.ListStockItemsRequestObject) (api.ListStockItemsResponseObject, error) {
-	items, err := stock.ListItems(h.getDB(ctx), getCaller(ctx).SchoolID, request.Params)
-	return api.ListStockItems200JSONResponse{Items: items}, err
+	page, err := stock.ListItems(h.getDB(ctx), getCaller(ctx).SchoolID, request.Params)
+	return api.ListStockItems200JSONResponse(page), err
 }
 
 func (h *Handler) ListStockMoves(ctx context.Context, request api.ListStockMovesRequestObject) (api.ListStockMovesResponseObject, error) {

@@ -4,16 +4,16 @@ import (
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/lib/pq"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"cabas/api"
 	"cabas/internal/apperror"
 	"cabas/internal/database"
 )
 
-// lowStockThreshold is the highest on-hand quantity that is marked as low.
-const lowStockThreshold = 3
+// levelExpression is the api.StockLevel of a row of shop_items.
+const levelExpression = "CASE WHEN on_hand = 0 THEN 'empty' WHEN on_hand <= 3 THEN 'low' ELSE 'normal' END"
 
 // ItemKey identifies one size of one product.
 type ItemKey struct {
@@ -21,28 +21,59 @@ type ItemKey struct {
 	Variant   string    `json:"variant"`
 }
 
-// ListItems returns the sizes that a school's shop lists, by name and then in the product's size order.
-func ListItems(db *gorm.DB, schoolID uuid.UUID, params api.ListStockItemsParams) ([]api.StockItem, error) {
-	query := selectItems(db, schoolID)
-	const matchesBarcode = "(items.product_id, items.variant) IN (SELECT product_id, variant FROM barcodes WHERE barcode = ?)"
-	if params.Barcode != nil {
-		query = query.Where(matchesBarcode, NormalizeBarcode(*params.Barcode))
+// ListItems returns the sizes of a page of the products that a school's shop lists, by name and then in the
+// product's size order.
+func ListItems(db *gorm.DB, schoolID uuid.UUID, params api.ListStockItemsParams) (database.Page[api.StockItem], error) {
+	selectProducts := func(view string) *gorm.DB {
+		query := db.Table(view).Distinct("name, product_id").Where("school_id = ?", schoolID).
+			Scopes(matchItems(db, params)).Order("name, product_id")
+		if params.Level != nil {
+			query = query.Where(levelExpression+" = ?", params.Level)
+		}
+		if params.Cursor != nil {
+			query = query.Where("(name, product_id) > (SELECT name, id FROM products WHERE id = ?)", params.Cursor)
+		}
+		return database.LimitToPage(query, params.Limit)
 	}
-	if params.Search != nil && *params.Search != "" {
-		matchWords := database.MatchSearch("products.search_text || ' ' || normalize_search_text(items.variant)", params.Search)
-		query = query.Where(matchWords(db.Where("true")).Or(matchesBarcode, NormalizeBarcode(*params.Search)))
+	// Limiting each half of shop_items lets the large one stop at the page's last product.
+	products := db.Table("((?) UNION (?)) AS products", selectProducts("current_shop_items"), selectProducts("discontinued_shop_items")).
+		Select("product_id").Order("name, product_id")
+	idPage, err := database.ScanPage(products, params.Limit, func(id uuid.UUID) uuid.UUID { return id })
+	if err != nil || len(idPage.Items) == 0 {
+		return database.Page[api.StockItem]{Items: []api.StockItem{}}, err
 	}
-	return database.ScanAll[api.StockItem](query)
+	items, err := database.ScanAll[api.StockItem](selectItems(db, schoolID, idPage.Items).Scopes(matchItems(db, params)))
+	return database.Page[api.StockItem]{Items: items, NextCursor: idPage.NextCursor}, err
 }
 
-func selectItems(db *gorm.DB, schoolID uuid.UUID) *gorm.DB {
-	return db.Table("shop_items items").
-		Select(`items.product_id, name, image_id, price_cents, variant, on_hand,
-			CASE WHEN on_hand = 0 THEN 'empty' WHEN on_hand <= ? THEN 'low' ELSE 'normal' END AS level`, lowStockThreshold).
-		// The LIMIT forces a lookup by id; the planner overestimates the view and would hash every product.
-		Joins("CROSS JOIN LATERAL (SELECT * FROM products WHERE id = items.product_id LIMIT 1) products").
-		Where("items.school_id = ?", schoolID).
-		Order("name, products.id, array_position(variants, variant), variant")
+// matchItems is a scope that keeps the sizes with the product id, barcode and search of params.
+func matchItems(db *gorm.DB, params api.ListStockItemsParams) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		if params.ProductID != nil {
+			query = query.Where("product_id = ?", params.ProductID)
+		}
+		if params.Barcode != nil {
+			query = query.Where(matchBarcode(*params.Barcode))
+		}
+		if database.IsSearching(params.Search) {
+			matchWords := database.MatchSearch("search_text", params.Search)
+			query = query.Where(matchWords(db).Or(matchBarcode(*params.Search)))
+		}
+		return query
+	}
+}
+
+func matchBarcode(rawBarcode string) clause.Expr {
+	barcode := NormalizeBarcode(rawBarcode)
+	return gorm.Expr(`(product_id = (SELECT product_id FROM barcodes WHERE barcode = ?)
+		AND variant = (SELECT variant FROM barcodes WHERE barcode = ?))`, barcode, barcode)
+}
+
+func selectItems(db *gorm.DB, schoolID uuid.UUID, productIDs []uuid.UUID) *gorm.DB {
+	return db.Table("shop_items").
+		Select("product_id, name, image_id, price_cents, variant, on_hand, "+levelExpression+" AS level").
+		Where("school_id = ? AND product_id = ANY(?)", schoolID, database.BindIDs(productIDs)).
+		Order("name, product_id, array_position(variants, variant), variant")
 }
 
 // getItems returns the item of each key. It answers 404 for a product that the shop does not list, and
@@ -52,8 +83,7 @@ func getItems(db *gorm.DB, schoolID uuid.UUID, variantField string, keys ...Item
 	for index, key := range keys {
 		productIDs[index] = key.ProductID
 	}
-	listed, err := database.ScanAll[api.StockItem](
-		selectItems(db, schoolID).Where("items.product_id = ANY(?)", pq.Array(productIDs)))
+	listed, err := database.ScanAll[api.StockItem](selectItems(db, schoolID, productIDs))
 	if err != nil {
 		return nil, err
 	}

@@ -55,6 +55,28 @@ func TestStockSearchMatchesNameAndSizeWithoutAccents(t *testing.T) {
 	assert.Equal(t, []string{"Chándal", "M"}, []string{items[0].Name, items[0].Variant})
 }
 
+func TestStockPageHoldsEverySizeOfItsProducts(t *testing.T) {
+	f := newShopFixture(t)
+	skirt := f.CreateUniform("Skirt")
+
+	firstPage := apptest.Decode[api.ListStockItems200JSONResponse](f.staff.Get("/staff/stock?limit=1"))
+
+	assert.Equal(t, f.listItems("?productId="+f.polo.ID.String()), firstPage.Items)
+	assert.Len(t, firstPage.Items, len(f.polo.Variants))
+	assert.Equal(t, f.listItems("?productId="+skirt.ID.String()), f.listItems("?cursor="+firstPage.NextCursor.String()))
+}
+
+func TestLevelFilterKeepsEverySizeOfAProductWithThatLevel(t *testing.T) {
+	f := newShopFixture(t)
+	f.CreateUniform("Skirt")
+	f.staff.AddStock(f.polo, "M", 1)
+
+	items := f.listItems("?level=low")
+
+	require.Len(t, items, len(f.polo.Variants))
+	assert.Equal(t, "Polo", items[0].Name)
+}
+
 func TestMoveCannotTakeStockBelowZero(t *testing.T) {
 	f := newShopFixture(t)
 	f.staff.AddStock(f.polo, "M", 2)

@@ -1,5 +1,5 @@
 import { useAccount } from "@/hooks/account";
-import { useStockItemsQuery, type StockItem } from "@/hooks/stock";
+import { useStockByProductId, type StockItem } from "@/hooks/stock";
 import {
   EMPTY_SALE_DRAFT,
   updateSaleDraft,
@@ -12,7 +12,8 @@ import { isSameSize } from "@/utils/stockItems";
 export const MAX_LINE_QTY = 99;
 
 /** A size that the shop no longer lists has no units. */
-function refreshLine(line: SaleDraftLine, stockItems: StockItem[]): SaleDraftLine {
+function refreshLine(line: SaleDraftLine, stockItems?: StockItem[]): SaleDraftLine {
+  if (!stockItems) return line;
   const currentItem = stockItems.find((item) => isSameSize(item, line));
   return currentItem ? { ...currentItem, qty: line.qty } : { ...line, onHand: 0 };
 }
@@ -21,13 +22,12 @@ function refreshLine(line: SaleDraftLine, stockItems: StockItem[]): SaleDraftLin
 export function useSaleDraft() {
   const accountId = useAccount().id;
   const draft = useSaleDraftStore((state) => state.draftsByAccountId[accountId]);
-  const stockItems = useStockItemsQuery().data;
   const { lines: storedLines, pendingSale, refusalMessage } = draft ?? EMPTY_SALE_DRAFT;
+  const stockByProductId = useStockByProductId(storedLines.map((line) => line.productId));
   // The stock may already include a pending sale, which would make its own lines look short.
-  const lines =
-    stockItems && !pendingSale
-      ? storedLines.map((line) => refreshLine(line, stockItems))
-      : storedLines;
+  const lines = pendingSale
+    ? storedLines
+    : storedLines.map((line) => refreshLine(line, stockByProductId[line.productId]));
 
   function updateLines(buildLines: (lines: SaleDraftLine[]) => SaleDraftLine[]) {
     updateSaleDraft(accountId, (current) =>

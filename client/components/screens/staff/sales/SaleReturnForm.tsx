@@ -12,7 +12,7 @@ import { RadioRow } from "@/components/ui/RadioRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useCounterReturnMutation } from "@/hooks/counterSales";
-import { useStockItemsQuery, type StockItem } from "@/hooks/stock";
+import { useProductStockQuery, type StockItem } from "@/hooks/stock";
 import { showSnackbar } from "@/stores/snackbar";
 import { playSuccessHaptic } from "@/utils/feedback";
 import { formatPrice } from "@/utils/format";
@@ -31,7 +31,7 @@ type SaleReturnFormProps = {
 export function SaleReturnForm({ sale, line, onSaved }: SaleReturnFormProps) {
   const { t } = useTranslation();
   const returnMutation = useCounterReturnMutation(sale.id);
-  const stockQuery = useStockItemsQuery();
+  const stockQuery = useProductStockQuery(line.productId);
   const [kind, setKind] = useState<"refund" | "swap">("refund");
   const [qty, setQty] = useState(1);
   const [isDamaged, setIsDamaged] = useState(false);
@@ -39,7 +39,7 @@ export function SaleReturnForm({ sale, line, onSaved }: SaleReturnFormProps) {
 
   // Only a damaged unit is swapped for its own size.
   const swapOptions = (stockQuery.data ?? []).filter(
-    (item) => item.productId === line.productId && (isDamaged || item.variant !== line.variant),
+    (item) => isDamaged || item.variant !== line.variant,
   );
   const isSwap = kind === "swap";
   const newVariant = isSwap

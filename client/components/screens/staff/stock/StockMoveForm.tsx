@@ -10,7 +10,7 @@ import { FormTextInput } from "@/components/ui/FormTextInput";
 import { InputFrame } from "@/components/ui/InputFrame";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { WrappedChips } from "@/components/ui/WrappedChips";
-import { useStockItemsQuery, useStockMoveMutation, type StockItem } from "@/hooks/stock";
+import { useProductStockQuery, useStockMoveMutation, type StockItem } from "@/hooks/stock";
 import { showSnackbar } from "@/stores/snackbar";
 import { playSuccessHaptic } from "@/utils/feedback";
 import { formatItemName, isSameSize } from "@/utils/stockItems";
@@ -30,7 +30,8 @@ export function StockMoveForm({ item, onSaved }: { item: StockItem; onSaved(): v
   const [qty, setQty] = useState(1);
   const [additionReason, setAdditionReason] = useState<Schema<"StockMoveReason">>("delivery");
 
-  const { onHand } = useStockItemsQuery().data?.find((other) => isSameSize(other, item)) ?? item;
+  const { onHand } =
+    useProductStockQuery(item.productId).data?.find((other) => isSameSize(other, item)) ?? item;
   const isAddition = direction === "add";
   const delta = isAddition ? qty : -qty;
   const reason = isAddition ? additionReason : "adjust";

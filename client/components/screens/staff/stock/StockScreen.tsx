@@ -26,10 +26,7 @@ export function StockScreen() {
   const [level, setLevel] = useState<(typeof FILTER_LEVELS)[number]>();
   const [isScanning, setIsScanning] = useState(false);
   const moveSheet = useSheetSubject<StockItem>();
-  const productsQuery = useStockProductsQuery(search);
-  const products = productsQuery.data?.filter(
-    (sizes) => !level || sizes.some((item) => item.level === level),
-  );
+  const productsQuery = useStockProductsQuery(search, level);
 
   return (
     <EnabledShopGuard title={t("common.tabs.stock")}>
@@ -63,7 +60,7 @@ export function StockScreen() {
           />
         </View>
         <QueryList
-          query={{ ...productsQuery, data: products }}
+          query={productsQuery}
           getKey={([{ productId }]) => productId}
           renderItem={(sizes) => (
             <StockCard
