@@ -1,6 +1,7 @@
 import { clearSeed } from "../support/adminSteps";
 import { test } from "../support/fixtures";
-import { getText, interceptRequests } from "../support/steps";
+import { captureLoadingAndError, captureOffline } from "../support/screenStates";
+import { getText } from "../support/steps";
 
 /** One screen of each layout: its name, a login, its path in the app, and the API path that it reads. */
 const SCREENS = [
@@ -12,23 +13,12 @@ const SCREENS = [
 
 for (const [name, login, appPath, apiPath] of SCREENS) {
   test(`${name}: loading, error and offline`, async ({ page, server, openApp, capture, t }) => {
-    await interceptRequests(page, server, apiPath);
-    await openApp(login, appPath);
-    await page.getByRole("progressbar").first().waitFor();
-    await capture(`${name}-loading`, { isLoading: true });
-
-    await interceptRequests(page, server, apiPath, 500);
-    await page.reload();
-    await getText(page, t("common.errorTitle")).waitFor();
-    await capture(`${name}-error`);
+    const fixtures = { page, server, openApp, capture, t };
+    await captureLoadingAndError(fixtures, { name, login, appPath, apiPath });
 
     await page.unrouteAll({ behavior: "ignoreErrors" });
-    await page.reload();
-    await page.getByRole("heading").first().waitFor();
-    await page.waitForLoadState("networkidle");
-    await page.context().setOffline(true);
-    await getText(page, t("common.offlineSavedToday", { time: "" }).slice(0, -1)).waitFor();
-    await capture(`${name}-offline`);
+    await page.reload({ waitUntil: "networkidle" });
+    await captureOffline(fixtures, name);
   });
 }
 

@@ -1,7 +1,8 @@
-import { useController, type FieldPathByValue } from "react-hook-form";
+import type { FieldPathByValue } from "react-hook-form";
 import { View } from "react-native";
 
 import { DateTimeInput } from "@/components/ui/DateTimeInput";
+import { useFormInput } from "@/components/ui/useFormInput";
 
 import type { ActivityFormControl, ActivityFormValues } from "./activitySchema";
 
@@ -14,15 +15,10 @@ type DateTimeFieldProps = {
 
 /** Takes an equal share of a row. */
 export function DateTimeField({ control, name, ...props }: DateTimeFieldProps) {
-  const { field, fieldState } = useController({ control, name });
+  const input = useFormInput(control, name);
   return (
     <View className="flex-1">
-      <DateTimeInput
-        {...props}
-        value={field.value}
-        errorMessage={fieldState.error?.message}
-        onChange={field.onChange}
-      />
+      <DateTimeInput {...props} {...input} />
     </View>
   );
 }

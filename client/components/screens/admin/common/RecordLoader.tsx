@@ -2,9 +2,7 @@ import { useState, type ReactNode } from "react";
 
 import { QueryView, type QueryState } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
-import { SkeletonBlock } from "@/components/ui/Skeleton";
-
-const SKELETON_INPUT_COUNT = 4;
+import { FormSkeleton } from "@/components/ui/Skeleton";
 
 type RecordLoaderProps<Data> = {
   title: string;
@@ -22,12 +20,9 @@ export function RecordLoader<Data>({ title, query, children }: RecordLoaderProps
   if (record !== undefined) return children(record);
   if (query.data !== undefined && !query.isFetching && !query.error) setRecord(query.data);
 
-  const skeleton = Array.from({ length: SKELETON_INPUT_COUNT }, (_, index) => (
-    <SkeletonBlock key={index} className="mt-6 h-[50px]" />
-  ));
   return (
     <Screen title={title}>
-      <QueryView query={{ ...query, data: undefined }} skeleton={skeleton}>
+      <QueryView query={{ ...query, data: undefined }} skeleton={<FormSkeleton inputCount={4} />}>
         {() => null}
       </QueryView>
     </Screen>

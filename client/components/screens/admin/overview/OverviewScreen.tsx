@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { invalidatePaths } from "@/api/queryKeys";
 import { IconButton } from "@/components/ui/IconButton";
+import { InlineQueryView } from "@/components/ui/InlineQueryView";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -16,7 +17,6 @@ import {
   useSetupProgressQuery,
 } from "@/hooks/overview";
 
-import { SectionQueryView } from "../common/SectionQueryView";
 import { BookCompletionCard } from "./BookCompletionCard";
 import { FirstSteps, isSetupComplete } from "./FirstSteps";
 import { LatestAlerts } from "./LatestAlerts";
@@ -68,12 +68,12 @@ export function OverviewScreen() {
             <Shortcuts />
             {(alerts.totalCount > 0 || !isSettingUp) && <LatestAlerts alerts={alerts} />}
             {isSettingUp && <FirstSteps progress={setupProgress} />}
-            <SectionQueryView query={salesQuery}>
+            <InlineQueryView query={salesQuery}>
               {(days) => <SalesCard days={days} />}
-            </SectionQueryView>
-            <SectionQueryView query={completionQuery}>
+            </InlineQueryView>
+            <InlineQueryView query={completionQuery}>
               {(schools) => schools.length > 0 && <BookCompletionCard schools={schools} />}
-            </SectionQueryView>
+            </InlineQueryView>
           </ScrollBody>
         )}
       </QueryView>

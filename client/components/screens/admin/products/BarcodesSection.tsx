@@ -6,13 +6,12 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { InlineQueryView } from "@/components/ui/InlineQueryView";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useProductBarcodesQuery, useRemoveProductBarcodeMutation } from "@/hooks/adminProducts";
 import { requestConfirmation } from "@/stores/confirmation";
-
-import { SectionQueryView } from "../common/SectionQueryView";
 
 export function BarcodesSection({ product }: { product: Schema<"AdminProduct"> }) {
   const { t } = useTranslation();
@@ -44,7 +43,7 @@ export function BarcodesSection({ product }: { product: Schema<"AdminProduct"> }
           />
         }
       />
-      <SectionQueryView query={barcodesQuery}>
+      <InlineQueryView query={barcodesQuery}>
         {(barcodes) =>
           barcodes.length === 0 ? (
             <AppText variant="secondary">{t("adminCatalogue.barcodes.empty")}</AppText>
@@ -69,7 +68,7 @@ export function BarcodesSection({ product }: { product: Schema<"AdminProduct"> }
             </RowGroup>
           )
         }
-      </SectionQueryView>
+      </InlineQueryView>
     </>
   );
 }

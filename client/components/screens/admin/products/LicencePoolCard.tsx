@@ -5,11 +5,10 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { InlineQueryView } from "@/components/ui/InlineQueryView";
 import { StatTile } from "@/components/ui/StatTile";
 import { useLicencePoolQuery } from "@/hooks/adminProducts";
 import { formatCount } from "@/utils/format";
-
-import { SectionQueryView } from "../common/SectionQueryView";
 
 export function LicencePoolCard({ productId }: { productId: string }) {
   const { t } = useTranslation();
@@ -19,7 +18,7 @@ export function LicencePoolCard({ productId }: { productId: string }) {
       <AppText role="heading" variant="strong">
         {t("adminCatalogue.pool.title")}
       </AppText>
-      <SectionQueryView query={poolQuery}>
+      <InlineQueryView query={poolQuery}>
         {({ freeCount, assignedCount, pendingCount }) => (
           <View className="flex-row gap-2">
             <StatTile
@@ -38,7 +37,7 @@ export function LicencePoolCard({ productId }: { productId: string }) {
             />
           </View>
         )}
-      </SectionQueryView>
+      </InlineQueryView>
       <Button
         variant="tonal"
         icon="cloud-upload-outline"
