@@ -69,7 +69,7 @@ function MaskedCode({ productName, onReveal }: { productName: string; onReveal()
           aria-hidden
           variant="code"
           numberOfLines={1}
-          ellipsizeMode="clip"
+          maxFontSizeMultiplier={1}
           className="flex-1"
         >
           ••••-••••

@@ -27,12 +27,12 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
               size={22}
               color={isComplete ? "brand" : "foreground-muted"}
             />
-            <AppText variant={isComplete ? "strong" : "body"} className="flex-1">
-              {label}
-            </AppText>
-            {isComplete && instant && (
-              <AppText variant="secondary">{formatDateTime(instant)}</AppText>
-            )}
+            <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+              <AppText variant={isComplete ? "strong" : "body"}>{label}</AppText>
+              {isComplete && instant && (
+                <AppText variant="secondary">{formatDateTime(instant)}</AppText>
+              )}
+            </View>
           </View>
         </View>
       ))}

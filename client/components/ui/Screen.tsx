@@ -67,6 +67,7 @@ function ScreenHeader({ title, isTab, actions }: Pick<ScreenProps, "title" | "is
         role="heading"
         variant={isTab ? "title" : "section"}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         className={isTab ? "flex-1" : "flex-1 text-center"}
       >
         {title}

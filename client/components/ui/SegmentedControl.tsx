@@ -28,6 +28,7 @@ export function SegmentedControl<Value extends string>({
           >
             <AppText
               variant="label"
+              maxFontSizeMultiplier={1.3}
               className={`text-center ${isSelected ? "" : "text-foreground-muted"}`}
             >
               {option.label}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { PupilChips } from "@/components/selectors/PupilChips";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
@@ -11,6 +12,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { usePupilsQuery, type Pupil } from "@/hooks/pupils";
 
+import { useIsLargeText } from "@/theme/fontScale";
 import { BrowseView } from "./BrowseView";
 import { EnrolmentsView } from "./EnrolmentsView";
 
@@ -22,19 +24,7 @@ export function ActivitiesScreen() {
   const { t } = useTranslation();
   const pupilsQuery = usePupilsQuery();
   return (
-    <Screen
-      isTab
-      title={t("common.tabs.activities")}
-      actions={
-        <Button
-          isSmall
-          variant="outline"
-          icon="school-outline"
-          label={t("activities.schools")}
-          onPress={openAllSchools}
-        />
-      }
-    >
+    <Screen isTab title={t("common.tabs.activities")} actions={<AllSchoolsButton />}>
       {/* Each view has its own offline banner, which a QueryView around it would repeat. */}
       {pupilsQuery.data ? (
         <PupilActivities pupils={pupilsQuery.data} />
@@ -42,6 +32,22 @@ export function ActivitiesScreen() {
         <QueryView query={pupilsQuery}>{() => null}</QueryView>
       )}
     </Screen>
+  );
+}
+
+function AllSchoolsButton() {
+  const { t } = useTranslation();
+  const label = t("activities.schools");
+  return useIsLargeText() ? (
+    <IconButton icon="school-outline" accessibilityLabel={label} onPress={openAllSchools} />
+  ) : (
+    <Button
+      isSmall
+      variant="outline"
+      icon="school-outline"
+      label={label}
+      onPress={openAllSchools}
+    />
   );
 }
 

@@ -7,6 +7,7 @@ import { LicenceCode } from "@/components/cards/LicenceCode";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { ProductImage } from "@/components/ui/ProductImage";
+import { useIsLargeText } from "@/theme/fontScale";
 import { formatPrice, joinDetails } from "@/utils/format";
 
 import { ProblemNote } from "./ProblemNote";
@@ -19,6 +20,7 @@ type OrderLineRowProps = {
 
 export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { variant, qty, unitCents, refundedQty } = line;
   const isReplacement = !!line.originalLineId;
   const isCancelled = line.lineStatus === "cancelled";
@@ -26,7 +28,7 @@ export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
 
   return (
     <View className="gap-3 px-3.5 py-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <ProductImage product={line} />
         <View className="flex-1">
           <AppText variant="strong">{line.name}</AppText>
@@ -51,7 +53,10 @@ export function OrderLineRow({ line, licences, problems }: OrderLineRowProps) {
             </View>
           )}
         </View>
-        <AppText variant={isReplacement ? "secondary" : "price"}>
+        <AppText
+          variant={isReplacement ? "secondary" : "price"}
+          className={isLargeText ? "w-full text-right" : ""}
+        >
           {isReplacement ? t("orders.noCharge") : formatPrice(qty * unitCents)}
         </AppText>
       </View>
