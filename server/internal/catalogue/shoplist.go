@@ -19,25 +19,25 @@ const shopSortKey = `min_qty IS NULL, name, id`
 
 // ListShopProducts returns a page of what a parent can buy, in one statement unless the page is empty.
 func ListShopProducts(db *gorm.DB, parentID uuid.UUID, params api.ListProductsParams) (database.Page[api.ShopProductSummary], error) {
-	query := db.Table("shop_listings products").
-		Scopes(database.MatchSearch("search_text", params.Search), database.PlanSearch(params.Search)).
-		Order(shopSortKey)
-	schoolIDs := selectLinkedPupils(db, parentID, params.PupilID, "school_id")
-	if params.PupilID != nil {
-		query = query.Select(shopSummaryColumns).Where("school_id = (?)", schoolIDs)
-	} else {
-		query = query.Select("DISTINCT ON ("+shopSortKey+") "+shopSummaryColumns).Where("school_id IN (?)", schoolIDs)
-	}
+	query := db.Table("shop_listings products").Scopes(database.MatchSearch("search_text", params.Search)).Order(shopSortKey)
 	if params.Area != nil {
 		query = query.Where("area = ?", params.Area)
-	}
-	if params.PupilID != nil && !database.IsSearching(params.Search) {
-		query = query.Scopes(matchPupilYear(*params.PupilID))
 	}
 	if params.Cursor != nil {
 		query = query.Where("("+shopSortKey+") > (SELECT "+shopSortKey+" FROM products WHERE id = ?)", params.Cursor)
 	}
-	products, err := scanShopSummaries(database.LimitToPage(query, params.Limit))
+	schoolIDs := selectLinkedPupils(db, parentID, params.PupilID, "school_id")
+	switch {
+	case params.PupilID == nil:
+		query = query.Select("DISTINCT ON ("+shopSortKey+") "+shopSummaryColumns).Where("school_id IN (?)", schoolIDs)
+	case database.IsSearching(params.Search):
+		// Selecting only the keys lets the search skip rows within shop_listings_school_index.
+		keys := database.LimitToPage(query.Select("id, school_id").Where("school_id = (?)", schoolIDs), params.Limit)
+		query = db.Table("shop_listings products").Select(shopSummaryColumns).Where("(id, school_id) IN (?)", keys).Order(shopSortKey)
+	default:
+		query = query.Select(shopSummaryColumns).Where("school_id = (?)", schoolIDs).Scopes(matchPupilYear(*params.PupilID))
+	}
+	products, err := scanShopSummaries(database.LimitToPage(query, params.Limit).Scopes(database.PlanSearch(params.Search)))
 	page := database.NewPage(products, params.Limit, func(product api.ShopProductSummary) uuid.UUID { return product.ID })
 	if err == nil && len(page.Items) == 0 && params.PupilID != nil {
 		// Another family's pupil also gives an empty page, and must be apperror.ErrNotFound.
