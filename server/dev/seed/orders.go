@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"cabas/api"
 	"cabas/dev/fakegateway"
@@ -110,9 +111,35 @@ func (s *seeder) advanceOrder(orderID uuid.UUID, past pastOrder) error {
 		if status == api.OrderStatusShipped {
 			transition.Tracking = new("Correos PQ4K 8820 " + locked.Number[len(locked.Number)-4:])
 		}
-		_, err := order.ApplyTransition(s.rewindClock(past.daysAgo-2*step), locked, transition)
-		if err != nil || status == past.status {
+		tx := s.rewindClock(past.daysAgo - 2*step)
+		lines, err := order.ApplyTransition(tx, locked, transition)
+		if err != nil {
 			return err
+		}
+		if err := recordActions(tx, locked, status, lines); err != nil || status == past.status {
+			return err
+		}
+	}
+	return nil
+}
+
+// recordActions records one shipment by each supplier of lines, or their delivery by the buyer.
+// No actor causes any other status.
+func recordActions(tx *gorm.DB, locked order.Locked, status api.OrderStatus, lines []order.ChangedLine) error {
+	var lineIDs []uuid.UUID
+	lineIDsBySupplier := map[uuid.UUID][]uuid.UUID{}
+	for _, line := range lines {
+		lineIDs = append(lineIDs, line.ID)
+		lineIDsBySupplier[line.SupplierID] = append(lineIDsBySupplier[line.SupplierID], line.ID)
+	}
+	if status == api.OrderStatusDelivered {
+		return order.RecordAction(tx, locked, order.NewAccountActor(locked.ParentID), api.OrderActionKindDelivered, lineIDs...)
+	}
+	if status == api.OrderStatusShipped {
+		for supplierID, shippedIDs := range lineIDsBySupplier {
+			if err := order.RecordAction(tx, locked, order.NewSupplierActor(supplierID), api.OrderActionKindShipped, shippedIDs...); err != nil {
+				return err
+			}
 		}
 	}
 	return nil

@@ -26,6 +26,18 @@ func TestSeedSucceedsOnTheLastDayOfAugust(t *testing.T) {
 	assert.Zero(t, server.CountRows("activities WHERE ends_on < ?", now))
 }
 
+func TestSeedRecordsAnActionForEachShipmentAndDelivery(t *testing.T) {
+	server := apptest.Start(t)
+
+	require.NoError(t, runSteps(server.DB, server.Gateway, (*seeder).seedRecords))
+
+	const linesWithoutAction = `order_lines line WHERE line_status IN ? AND NOT EXISTS (
+		SELECT FROM order_actions WHERE kind = ? AND line.id = ANY (line_ids))`
+	require.Positive(t, server.CountRows("order_lines WHERE line_status = 'delivered'"))
+	assert.Zero(t, server.CountRows(linesWithoutAction, []string{"shipped", "delivered"}, "shipped"))
+	assert.Zero(t, server.CountRows(linesWithoutAction, []string{"delivered"}, "delivered"))
+}
+
 func TestSeedLeavesNoMailQueued(t *testing.T) {
 	db := apptest.OpenDatabase(t)
 
