@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
 
 import { buildActivity, createActivitiesApi } from "@/test/activityFixtures";
-import { buildList } from "@/test/fakeApi";
+import { buildList, buildRefusal } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
 import { advanceTimers, enterText, pressControl, renderApp } from "@/test/renderApp";
@@ -71,6 +71,16 @@ test("archiving warns of the enrolments that it ends", async () => {
   expect(
     await screen.findByText(/Its 8 enrolments and its waiting lists end today/),
   ).toBeOnTheScreen();
+});
+
+test("a roster that failed to load offers no enrolment", async () => {
+  const api = createActivitiesApi();
+  api.respond(`GET ${ACTIVITY_URL}/roster`, buildRefusal(403, "forbidden"));
+  renderApp(`${ACTIVITY_URL}/roster?slotId=slot-1`, { api, account: ADMIN });
+
+  await screen.findByRole("heading", { name: "Robotics" });
+  await screen.findByRole("button", { name: "Retry" });
+  expect(screen.queryByRole("button", { name: "Enrol a pupil" })).toBeNull();
 });
 
 test("the statement exports the month on screen", async () => {

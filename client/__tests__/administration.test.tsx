@@ -8,7 +8,7 @@ import {
   ADMIN_PRODUCT,
   createAdministrationApi,
 } from "@/test/administrationFixtures";
-import { buildList } from "@/test/fakeApi";
+import { buildList, buildRefusal } from "@/test/fakeApi";
 import { ADMIN } from "@/test/fixtures";
 import { describeQueryStates } from "@/test/queryStates";
 import { enterText, pressControl, renderApp } from "@/test/renderApp";
@@ -61,6 +61,24 @@ test("book lists ask for a school when there is none", async () => {
   await pressControl("Add a school");
 
   expect(await screen.findByText("New school")).toBeOnTheScreen();
+});
+
+test("a form cannot be saved while the options of its selects failed to load", async () => {
+  renderAdminApp("/admin/pupils/new", {
+    "GET /admin/year-groups": buildRefusal(403, "forbidden"),
+  });
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Save pupil" })).toBeNull();
+});
+
+test("a book list that failed to load offers no changes", async () => {
+  renderAdminApp(`${BOOK_LIST_URL}&schoolYear=2026`, {
+    "GET /admin/book-list-entries": buildRefusal(403, "forbidden"),
+  });
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Add books" })).toBeNull();
 });
 
 test("an incomplete product is not sent", async () => {
@@ -194,6 +212,15 @@ test("an existing parent is linked after a confirmation", async () => {
   await act(async () => fireEvent.press(screen.getAllByText("Link").at(-1)));
 
   expect(api.listRequests("PUT /admin/pupils/pupil-1/parents/parent-1")).toHaveLength(1);
+});
+
+test("an account that failed to load has a title", async () => {
+  renderAdminApp(`/admin/people/${ADMIN_PARENT.id}`, {
+    [`GET /admin/accounts/${ADMIN_PARENT.id}`]: buildRefusal(403, "forbidden"),
+  });
+
+  await screen.findByRole("button", { name: "Retry" });
+  expect(screen.getByRole("heading", { name: "Account" })).toBeOnTheScreen();
 });
 
 test("a parent's phone number opens the dialler", async () => {

@@ -22,6 +22,7 @@ import { useShareDownloadMutation } from "@/hooks/files";
 import { formatDateRange, getPermittedChanges } from "@/utils/activities";
 import { formatDateTime, formatList } from "@/utils/format";
 
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { ArchivalButton } from "./ArchivalButton";
 import { SlotOccupancy } from "./SlotOccupancy";
 
@@ -43,7 +44,7 @@ export function AdminActivityScreen() {
         )
       }
     >
-      <QueryView query={activityQuery}>
+      <QueryView query={activityQuery} skeleton={<RecordSkeleton />}>
         {(activity) => (
           <ScrollBody onRefresh={activityQuery.refetch}>
             {activity.status !== "published" && (

@@ -27,6 +27,7 @@ export function RosterScreen() {
     <Screen
       title={activity?.name ?? t("adminActivities.roster.title")}
       footer={
+        rosterQuery.data &&
         activity?.status === "published" && (
           <>
             {isFull && (

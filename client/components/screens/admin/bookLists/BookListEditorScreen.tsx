@@ -36,7 +36,7 @@ export function BookListEditorScreen() {
   const yearStatus = useSchoolYearsQuery().data?.find(
     (year) => year.startYear === listKey.schoolYear,
   )?.status;
-  const isEditable = yearStatus !== "past";
+  const isEditable = entriesQuery.data !== undefined && yearStatus !== "past";
   const openCopy = () => router.push({ pathname: "/admin/book-list/copy", params: listKey });
 
   function removeWithUndo({ id, name, productId, required }: Entry) {

@@ -7,11 +7,7 @@ import { useSchoolsQuery } from "@/hooks/schools";
 /** Explains, in a form, why there is no school to choose, and offers the next step. */
 export function MissingSchoolsBanner() {
   const { t } = useTranslation();
-  const { data: schools, error, refetch } = useSchoolsQuery();
-  if (!schools && error) {
-    const retry = { label: t("common.retry"), onPress: refetch };
-    return <Banner tone="warning" message={error.message} action={retry} />;
-  }
+  const schools = useSchoolsQuery().data;
   if (schools?.length !== 0) return null;
   return (
     <Banner

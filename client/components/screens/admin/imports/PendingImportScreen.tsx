@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import type { Schema } from "@/api/types";
-import { QueryView, type QueryState } from "@/components/ui/QueryView";
-import { Screen } from "@/components/ui/Screen";
-import { RowsSkeleton } from "@/components/ui/Skeleton";
+import type { QueryState } from "@/components/ui/QueryView";
+
+import { PendingScreen } from "../common/PendingScreen";
+import { RecordSkeleton } from "../common/RecordSkeleton";
 
 type PendingImportScreenProps = { kind: Schema<"ImportKind">; query: QueryState<unknown> };
 
@@ -11,10 +12,10 @@ type PendingImportScreenProps = { kind: Schema<"ImportKind">; query: QueryState<
 export function PendingImportScreen({ kind, query }: PendingImportScreenProps) {
   const { t } = useTranslation();
   return (
-    <Screen title={t(`imports.kinds.${kind}.title`)}>
-      <QueryView query={query} skeleton={<RowsSkeleton count={3} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <PendingScreen
+      title={t(`imports.kinds.${kind}.title`)}
+      query={query}
+      skeleton={<RecordSkeleton />}
+    />
   );
 }

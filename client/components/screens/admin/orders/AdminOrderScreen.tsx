@@ -15,6 +15,7 @@ import { describeAddress } from "@/utils/address";
 import { joinDetails } from "@/utils/format";
 
 import { groupShipments } from "../../parent/orders/ShipmentCard";
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { NoticeRow } from "./NoticeRow";
 import { OrderHistory } from "./OrderHistory";
 import { OrderSummary } from "./OrderSummary";
@@ -29,7 +30,7 @@ export function AdminOrderScreen() {
   const number = orderQuery.data?.order.number;
   return (
     <Screen title={number ? t("orders.number", { number }) : t("adminOrders.order")}>
-      <QueryView query={orderQuery}>
+      <QueryView query={orderQuery} skeleton={<RecordSkeleton />}>
         {(detail) => (
           <ScrollBody onRefresh={orderQuery.refetch}>
             <OrderSections detail={detail} />

@@ -21,6 +21,7 @@ import type { Tone } from "@/theme/tones";
 import { copyToClipboard } from "@/utils/feedback";
 import { formatDateTime, formatPrice } from "@/utils/format";
 
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { AmountHeader } from "./AmountHeader";
 import { ButtonRow } from "./ButtonRow";
 import { BuyerRow } from "./BuyerRow";
@@ -44,7 +45,7 @@ export function AdminPaymentScreen() {
   const paymentQuery = useAdminPaymentQuery(id);
   return (
     <Screen title={t("adminPayments.title")}>
-      <QueryView query={paymentQuery}>
+      <QueryView query={paymentQuery} skeleton={<RecordSkeleton />}>
         {(payment) => (
           <ScrollBody onRefresh={paymentQuery.refetch}>
             <PaymentSummary payment={payment} />

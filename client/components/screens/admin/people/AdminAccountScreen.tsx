@@ -16,6 +16,7 @@ import { useAdminAccountQuery } from "@/hooks/adminAccounts";
 import { formatDateTime, joinDetails } from "@/utils/format";
 
 import { DetailRow } from "../common/DetailRow";
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { AccountActions } from "./AccountActions";
 import { ContactRow } from "./ContactRow";
 import { PersonCard } from "./PersonCard";
@@ -33,7 +34,7 @@ export function AdminAccountScreen() {
   const isEditable = !!role && accountQuery.data?.status !== "anonymised";
   return (
     <Screen
-      title={role ? t(`adminPeople.roles.${role}`) : ""}
+      title={t(role ? `adminPeople.roles.${role}` : "common.tabs.account")}
       actions={
         isEditable && (
           <IconButton
@@ -54,7 +55,7 @@ export function AdminAccountScreen() {
         )
       }
     >
-      <QueryView query={accountQuery}>
+      <QueryView query={accountQuery} skeleton={<RecordSkeleton />}>
         {(account) => (
           <ScrollBody onRefresh={accountQuery.refetch}>
             {isEditable ? (

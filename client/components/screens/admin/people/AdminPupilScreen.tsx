@@ -19,6 +19,7 @@ import {
 
 import { ConfirmedButton } from "../common/ConfirmedButton";
 import { DetailRow } from "../common/DetailRow";
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { AccountRow } from "./AccountRow";
 import { AnonymiseButton } from "./AnonymiseButton";
 import { PersonCard } from "./PersonCard";
@@ -53,7 +54,7 @@ export function AdminPupilScreen() {
         )
       }
     >
-      <QueryView query={pupilQuery}>
+      <QueryView query={pupilQuery} skeleton={<RecordSkeleton />}>
         {(pupil) => (
           <ScrollBody onRefresh={pupilQuery.refetch}>
             <PersonCard

@@ -1,5 +1,4 @@
-import { router } from "expo-router";
-import { useState } from "react";
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/ui/IconButton";
@@ -16,7 +15,8 @@ type Section = (typeof SECTIONS)[number];
 
 export function PeopleScreen() {
   const { t } = useTranslation();
-  const [section, setSection] = useState<Section>("pupils");
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? "pupils";
   return (
     <Screen
       isTab
@@ -40,7 +40,7 @@ export function PeopleScreen() {
         <SegmentedControl<Section>
           options={SECTIONS.map((value) => ({ value, label: t(`adminPeople.${value}.title`) }))}
           value={section}
-          onChange={setSection}
+          onChange={(value) => router.setParams({ section: value })}
         />
       </ListControls>
       {section === "pupils" ? <PupilsSection /> : <ParentsSection />}

@@ -13,6 +13,7 @@ import { useAdminPupilQuery, useSavePupilMutation } from "@/hooks/adminPupils";
 import { useSchoolOptions, useYearGroupOptions } from "@/hooks/schools";
 import { optionalTextSchema, requiredChoiceSchema, requiredTextSchema } from "@/utils/forms";
 
+import { FormOptionsLoader } from "../common/FormOptionsLoader";
 import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
 import { RecordLoader } from "../common/RecordLoader";
 
@@ -53,46 +54,49 @@ function PupilForm({ pupil, parentId }: { pupil?: Schema<"AdminPupil">; parentId
   });
   const { control } = form;
   const schoolId = useWatch({ control, name: "schoolId" });
+  const title = t(pupil ? "adminPeople.pupils.edit" : "adminPeople.pupils.new");
   return (
-    <FormScreen
-      title={t(pupil ? "adminPeople.pupils.edit" : "adminPeople.pupils.new")}
-      form={form}
-      submitLabel={t("adminPeople.pupils.save")}
-      successMessage={t("adminPeople.pupils.saved")}
-      onSubmit={savePupil.mutateAsync}
-      onSaved={pupil || parentId ? undefined : ({ id }) => router.replace(`/admin/pupils/${id}`)}
-    >
-      <MissingSchoolsBanner />
-      <FormTextInput
-        control={control}
-        name="fullName"
-        label={t("adminPeople.fullName")}
-        autoCapitalize="words"
-      />
-      <FormSelectInput
-        control={control}
-        name="schoolId"
-        label={t("adminSettings.school")}
-        options={schoolOptions}
-      />
-      {pupil && schoolId !== pupil.schoolId && (
-        <Banner tone="warning" message={t("adminPeople.pupils.schoolChangeWarning")} />
-      )}
-      <FormSelectInput
-        control={control}
-        name="yearGroup"
-        label={t("adminSettings.yearGroup")}
-        options={yearGroupOptions}
-      />
-      <FormTextInput
-        control={control}
-        name="externalId"
-        label={t("adminPeople.pupils.externalIdOptional")}
-        hint={t("adminPeople.pupils.externalIdHint")}
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={100}
-      />
-    </FormScreen>
+    <FormOptionsLoader title={title}>
+      <FormScreen
+        title={title}
+        form={form}
+        submitLabel={t("adminPeople.pupils.save")}
+        successMessage={t("adminPeople.pupils.saved")}
+        onSubmit={savePupil.mutateAsync}
+        onSaved={pupil || parentId ? undefined : ({ id }) => router.replace(`/admin/pupils/${id}`)}
+      >
+        <MissingSchoolsBanner />
+        <FormTextInput
+          control={control}
+          name="fullName"
+          label={t("adminPeople.fullName")}
+          autoCapitalize="words"
+        />
+        <FormSelectInput
+          control={control}
+          name="schoolId"
+          label={t("adminSettings.school")}
+          options={schoolOptions}
+        />
+        {pupil && schoolId !== pupil.schoolId && (
+          <Banner tone="warning" message={t("adminPeople.pupils.schoolChangeWarning")} />
+        )}
+        <FormSelectInput
+          control={control}
+          name="yearGroup"
+          label={t("adminSettings.yearGroup")}
+          options={yearGroupOptions}
+        />
+        <FormTextInput
+          control={control}
+          name="externalId"
+          label={t("adminPeople.pupils.externalIdOptional")}
+          hint={t("adminPeople.pupils.externalIdHint")}
+          autoCapitalize="none"
+          autoCorrect={false}
+          maxLength={100}
+        />
+      </FormScreen>
+    </FormOptionsLoader>
   );
 }

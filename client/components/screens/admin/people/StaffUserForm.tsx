@@ -10,6 +10,7 @@ import { useSaveStaffUserMutation } from "@/hooks/adminAccounts";
 import { useSchoolOptions } from "@/hooks/schools";
 import { emailSchema, requiredTextSchema, translateError } from "@/utils/forms";
 
+import { FormOptionsLoader } from "../common/FormOptionsLoader";
 import { MissingSchoolsBanner } from "../common/MissingSchoolsBanner";
 import { IdentityInputs } from "./IdentityInputs";
 
@@ -47,37 +48,40 @@ export function StaffUserForm({ staffUser }: { staffUser?: Schema<"AdminAccount"
   });
   const { control } = form;
   const role = useWatch({ control, name: "role" });
+  const title = t(staffUser ? "adminPeople.editAccount" : "adminPeople.staff.new");
   return (
-    <FormScreen
-      title={t(staffUser ? "adminPeople.editAccount" : "adminPeople.staff.new")}
-      form={form}
-      submitLabel={t(staffUser ? "common.save" : "adminPeople.saveAndInvite")}
-      successMessage={t(staffUser ? "common.saved" : "adminPeople.savedAndInvited")}
-      onSubmit={saveStaffUser.mutateAsync}
-    >
-      <IdentityInputs control={control} isNew={!staffUser} />
-      <FormSelectInput
-        control={control}
-        name="role"
-        label={t("adminPeople.staff.role")}
-        hint={t(`adminPeople.staff.roleHints.${role}`)}
-        options={STAFF_ROLES.map((value) => ({
-          value,
-          label: t(`adminPeople.roles.${value}`),
-          subtitle: t(`adminPeople.staff.roleHints.${value}`),
-        }))}
-      />
-      {role === "shop" && (
-        <>
-          <FormSelectInput
-            control={control}
-            name="schoolId"
-            label={t("adminSettings.school")}
-            options={schoolOptions}
-          />
-          <MissingSchoolsBanner />
-        </>
-      )}
-    </FormScreen>
+    <FormOptionsLoader title={title}>
+      <FormScreen
+        title={title}
+        form={form}
+        submitLabel={t(staffUser ? "common.save" : "adminPeople.saveAndInvite")}
+        successMessage={t(staffUser ? "common.saved" : "adminPeople.savedAndInvited")}
+        onSubmit={saveStaffUser.mutateAsync}
+      >
+        <IdentityInputs control={control} isNew={!staffUser} />
+        <FormSelectInput
+          control={control}
+          name="role"
+          label={t("adminPeople.staff.role")}
+          hint={t(`adminPeople.staff.roleHints.${role}`)}
+          options={STAFF_ROLES.map((value) => ({
+            value,
+            label: t(`adminPeople.roles.${value}`),
+            subtitle: t(`adminPeople.staff.roleHints.${value}`),
+          }))}
+        />
+        {role === "shop" && (
+          <>
+            <FormSelectInput
+              control={control}
+              name="schoolId"
+              label={t("adminSettings.school")}
+              options={schoolOptions}
+            />
+            <MissingSchoolsBanner />
+          </>
+        )}
+      </FormScreen>
+    </FormOptionsLoader>
   );
 }

@@ -14,6 +14,7 @@ import { showSnackbar } from "@/stores/snackbar";
 
 import { ConfirmedButton } from "../common/ConfirmedButton";
 import { DetailRow } from "../common/DetailRow";
+import { RecordSkeleton } from "../common/RecordSkeleton";
 import { BarcodesSection } from "./BarcodesSection";
 import { LicencePoolCard } from "./LicencePoolCard";
 import { ProductHeaderCard } from "./ProductHeaderCard";
@@ -43,7 +44,7 @@ export function AdminProductScreen() {
         )
       }
     >
-      <QueryView query={productQuery}>
+      <QueryView query={productQuery} skeleton={<RecordSkeleton />}>
         {(product) => (
           <ScrollBody onRefresh={productQuery.refetch}>
             {product.archived && (

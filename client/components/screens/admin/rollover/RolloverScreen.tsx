@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useRolloverQuery, useRolloverStepMutation } from "@/hooks/rollover";
 import { requestConfirmation } from "@/stores/confirmation";
 import { showSnackbar } from "@/stores/snackbar";
@@ -22,7 +23,7 @@ export function RolloverScreen() {
       title={t("rollover.title")}
       footer={rolloverQuery.data && <RolloverButton rollover={rolloverQuery.data} />}
     >
-      <QueryView query={rolloverQuery}>
+      <QueryView query={rolloverQuery} skeleton={<RowsSkeleton count={3} />}>
         {(rollover) => (
           <ScrollBody onRefresh={rolloverQuery.refetch}>
             <RolloverSteps rollover={rollover} />

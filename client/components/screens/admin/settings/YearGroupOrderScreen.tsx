@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { FormScreen } from "@/components/ui/FormScreen";
 import { IconButton } from "@/components/ui/IconButton";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useReorderYearGroupsMutation, useYearGroupsQuery } from "@/hooks/schools";
 import { playTapHaptic } from "@/utils/feedback";
 
@@ -15,7 +16,11 @@ export function YearGroupOrderScreen() {
   const { t } = useTranslation();
   const yearGroupsQuery = useYearGroupsQuery();
   return (
-    <RecordLoader title={t("adminSettings.yearGroups.reorder")} query={yearGroupsQuery}>
+    <RecordLoader
+      title={t("adminSettings.yearGroups.reorder")}
+      query={yearGroupsQuery}
+      skeleton={<RowsSkeleton />}
+    >
       {(yearGroups) => <OrderForm initialNames={yearGroups.map(({ name }) => name)} />}
     </RecordLoader>
   );

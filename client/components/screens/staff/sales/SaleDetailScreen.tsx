@@ -12,6 +12,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { SubjectSheet, useSheetSubject } from "@/components/ui/SubjectSheet";
 import { useCounterSaleQuery } from "@/hooks/counterSales";
 import { formatDateTime, formatPrice, joinDetails } from "@/utils/format";
@@ -30,7 +31,7 @@ export function SaleDetailScreen() {
   const returnSheet = useSheetSubject<SaleLine>();
   return (
     <Screen title={t("counterSale.detail.title", { number: saleQuery.data?.number ?? "" })}>
-      <QueryView query={saleQuery}>
+      <QueryView query={saleQuery} skeleton={<RowsSkeleton count={4} />}>
         {(sale) => (
           <ScrollBody onRefresh={saleQuery.refetch}>
             <RowGroup>
