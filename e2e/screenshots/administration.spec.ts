@@ -49,6 +49,12 @@ test("people", async ({ page, openApp, capture, t }) => {
   await navigateBack(page, t);
   await getButton(page, "parent@cabas.example").click();
   await capture("admin-parent");
+  await getButton(page, t("adminPeople.editAccount")).click();
+  await capture("admin-parent-form");
+  await navigateBack(page, t);
+  await getButton(page, t("adminPeople.link.pupil")).click();
+  await capture("admin-link-pupil");
+  await navigateBack(page, t);
   await getButton(page, t("adminPeople.anonymise.action")).click();
   await capture("admin-anonymise");
   await confirmAction(page, t("common.cancel"));
@@ -56,6 +62,9 @@ test("people", async ({ page, openApp, capture, t }) => {
   await navigateBack(page, t);
   await openTab(page, t("adminPeople.parents.title"));
   await capture("admin-parents");
+  await getButton(page, t("adminPeople.parents.new")).click();
+  await capture("admin-new-parent");
+  await navigateBack(page, t);
   await getButton(page, t("adminPeople.invitations.title")).click();
   await capture("admin-invitations");
 });

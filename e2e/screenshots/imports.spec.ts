@@ -36,6 +36,24 @@ test("imports", async ({ page, openApp, capture, t }) => {
   await capture("import-codes-unknown-heading");
 });
 
+test("product import", async ({ page, openApp, capture, t }) => {
+  await openApp("admin", "/admin/imports/products");
+  await getButton(page, t("imports.choose")).waitFor();
+  await capture("import-products");
+
+  const rows = [
+    "Referencia;Nombre;Sección;Precio;Proveedor;Colegios",
+    "TN-POLO;;;17,25;;",
+    "TN-SCARF;Bufanda de lana;Uniforme;12,90;Textil Norte;Todos",
+    "TN-CAP;Gorra;Uniforme;8,50;Textil Sur;Todos",
+  ];
+  await pickFile(page, t("imports.choose"), "precios.csv", rows.join("\n"));
+  await getText(page, t("imports.previewTitle")).waitFor();
+  await capture("import-products-preview");
+  await getButton(page, t("imports.kinds.products.commit", { count: 2 })).click();
+  await capture("import-products-result");
+});
+
 test("rollover", async ({ page, openApp, capture, t }) => {
   await openApp("admin", "/admin/more");
   await getButton(page, t("adminSettings.more.rows.rollover.subtitle")).click();

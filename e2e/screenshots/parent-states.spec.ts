@@ -1,8 +1,13 @@
 import { ACTIVITY_YEAR } from "../support/activities";
 import { test } from "../support/fixtures";
 import { findPoloOrder } from "../support/orders";
-import { captureLoadingAndError, captureOffline, clearCacheOnLoad } from "../support/screenStates";
-import { findPupil, getButton, getText } from "../support/steps";
+import {
+  captureLoadingAndError,
+  captureOffline,
+  clearCacheOnLoad,
+  retryRequests,
+} from "../support/screenStates";
+import { findPupil, getText } from "../support/steps";
 
 /** Each function resolves to the screen's path in the app and the API path that it reads. */
 const PATH_RESOLVERS = {
@@ -55,13 +60,7 @@ for (const [name, resolvePaths] of Object.entries({ ...PATH_RESOLVERS, ...FORM_P
 
     await captureLoadingAndError(fixtures, { name, login: "parent", appPath, apiPath });
 
-    if (name in PATH_RESOLVERS) {
-      const retryButton = getButton(page, t("common.retry"));
-      await page.unrouteAll({ behavior: "ignoreErrors" });
-      await retryButton.click();
-      await retryButton.waitFor({ state: "hidden" });
-      await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
-    }
+    if (name in PATH_RESOLVERS) await retryRequests(fixtures);
     await captureOffline(fixtures, name);
   });
 }

@@ -107,3 +107,9 @@ test("returns inbox", async ({ page, openApp, capture, t }) => {
   await getText(page, t("staffReturns.empty.noMatch.title")).waitFor();
   await capture("returns-inbox-no-match");
 });
+
+test("staff account", async ({ page, openApp, capture, t }) => {
+  await openApp("shop", "/staff/account");
+  await getButton(page, t("account.signOut")).waitFor();
+  await capture("account-staff");
+});

@@ -21,6 +21,15 @@ export async function captureLoadingAndError(
   await capture(`${name}-error`);
 }
 
+/** From a screen's error state, lets its requests through and waits until Retry has loaded it. */
+export async function retryRequests({ page, t }) {
+  const retryButton = getButton(page, t("common.retry"));
+  await page.unrouteAll({ behavior: "ignoreErrors" });
+  await retryButton.click();
+  await retryButton.waitFor({ state: "hidden" });
+  await page.getByRole("progressbar").first().waitFor({ state: "hidden" });
+}
+
 export async function captureOffline({ page, capture, t }, name) {
   await page.context().setOffline(true);
   await getText(page, t("common.offlineTitle")).first().waitFor();
