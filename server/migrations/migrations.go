@@ -21,16 +21,21 @@ var Files embed.FS
 // riverSchemaVersion is pinned so that a River upgrade changes the schema only through a new migration.
 const riverSchemaVersion = 8
 
-// Apply runs the pending migrations. A session lock lets several replicas call it at once.
-func Apply(ctx context.Context, db *sql.DB) error {
+// NewProvider returns the migrations of db. A session lock lets several replicas run them at once.
+func NewProvider(db *sql.DB) (*goose.Provider, error) {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
 	if err != nil {
-		return err
+		return nil, err
 	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, db, Files,
+	return goose.NewProvider(goose.DialectPostgres, db, Files,
 		goose.WithSessionLocker(locker),
 		goose.WithGoMigrations(goose.NewGoMigration(1, &goose.GoFunc{RunDB: migrateRiver}, nil)),
 	)
+}
+
+// Apply runs the pending migrations.
+func Apply(ctx context.Context, db *sql.DB) error {
+	provider, err := NewProvider(db)
 	if err != nil {
 		return err
 	}

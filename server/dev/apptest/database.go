@@ -33,6 +33,17 @@ func (migrator) Migrate(ctx context.Context, db *sql.DB, _ pgtestdb.Config) erro
 // The database is dropped when the test passes.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
+	return cloneDatabase(t, migrator{})
+}
+
+// CreateEmptyDatabase is CreateDatabase without the schema.
+func CreateEmptyDatabase(t testing.TB) string {
+	t.Helper()
+	return cloneDatabase(t, pgtestdb.NoopMigrator{})
+}
+
+func cloneDatabase(t testing.TB, templateMigrator pgtestdb.Migrator) string {
+	t.Helper()
 	serverURL, err := url.Parse(devdatabase.GetURL())
 	require.NoError(t, err)
 	password, _ := serverURL.User.Password()
@@ -47,7 +58,7 @@ func CreateDatabase(t testing.TB) string {
 
 		ForceTerminateConnections: true,
 	}
-	return pgtestdb.Custom(t, serverConfig, migrator{}).URL()
+	return pgtestdb.Custom(t, serverConfig, templateMigrator).URL()
 }
 
 // OpenDatabase opens a new database with the production defaults, and runs no server or worker on it.

@@ -34,7 +34,8 @@ type productState struct {
 
 type checkedLine struct {
 	api.CartLine
-	product productState
+	product  productState
+	schoolID uuid.UUID
 }
 
 // validateCart checks the request against current data and returns the order's lines.
@@ -54,7 +55,7 @@ func validateCart(tx *gorm.DB, request api.CheckoutRequest, lockedPupils []famil
 	for index, line := range lines {
 		orderLines[index] = order.NewLine{
 			Position: index, ProductID: line.ProductID, PupilID: line.PupilID, Variant: line.Variant, Qty: line.Qty,
-			SupplierID: line.product.SupplierID, Name: line.product.Name,
+			PupilSchoolID: line.schoolID, SupplierID: line.product.SupplierID, Name: line.product.Name,
 			UnitCents: line.product.PriceCents, VATRate: line.product.VATRate,
 		}
 	}
@@ -96,7 +97,7 @@ func loadLines(tx *gorm.DB, cartLines []api.CartLine, lockedPupils []family.Pupi
 	}
 	lines := make([]checkedLine, len(cartLines))
 	for index, line := range cartLines {
-		lines[index] = checkedLine{CartLine: line, product: products[index]}
+		lines[index] = checkedLine{CartLine: line, product: products[index], schoolID: schoolIDs[index]}
 	}
 	return lines, nil
 }

@@ -23,15 +23,16 @@ type NewOrder struct {
 
 // NewLine holds the product's values at checkout, which later catalogue changes do not touch.
 type NewLine struct {
-	Position   int       `json:"position"`
-	ProductID  uuid.UUID `json:"product_id"`
-	PupilID    uuid.UUID `json:"pupil_id"`
-	SupplierID uuid.UUID `json:"supplier_id"`
-	Name       string    `json:"name"`
-	Variant    string    `json:"variant"`
-	Qty        int       `json:"qty"`
-	UnitCents  int       `json:"unit_cents"`
-	VATRate    int       `json:"vat_rate"`
+	Position      int       `json:"position"`
+	ProductID     uuid.UUID `json:"product_id"`
+	PupilID       uuid.UUID `json:"pupil_id"`
+	PupilSchoolID uuid.UUID `json:"pupil_school_id"`
+	SupplierID    uuid.UUID `json:"supplier_id"`
+	Name          string    `json:"name"`
+	Variant       string    `json:"variant"`
+	Qty           int       `json:"qty"`
+	UnitCents     int       `json:"unit_cents"`
+	VATRate       int       `json:"vat_rate"`
 }
 
 // CreatePending writes an order that waits for its payment.
@@ -49,10 +50,10 @@ func CreatePending(tx *gorm.DB, input NewOrder) error {
 				@totalCents, @paymentRef, @address, @now)
 			RETURNING id
 		)
-		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, supplier_id,
-			name, variant, qty, unit_cents, vat_rate, line_status)
-		SELECT created.id, position, (SELECT start_year FROM current_school_year), product_id, pupil_id, supplier_id,
-			name, variant, qty, unit_cents, vat_rate, 'pending_payment'
+		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, pupil_school_id,
+			supplier_id, name, variant, qty, unit_cents, vat_rate, line_status)
+		SELECT created.id, position, (SELECT start_year FROM current_school_year), product_id, pupil_id, pupil_school_id,
+			supplier_id, name, variant, qty, unit_cents, vat_rate, 'pending_payment'
 		FROM created, json_populate_recordset(NULL::order_lines, @lines)`,
 		database.Args{
 			"parentID": input.ParentID, "numberPrefix": now.Format("06-"), "totalCents": input.TotalCents,

@@ -91,10 +91,10 @@ func AddRefundedQty(tx *gorm.DB, locked Locked, line Line, qty int) error {
 // CreateReplacement adds a paid, zero-price line for qty units of line, in variant.
 func CreateReplacement(tx *gorm.DB, locked Locked, line Line, qty int, variant string) (ChangedLine, error) {
 	replacementID, err := database.ScanOne[uuid.UUID](tx.Raw(`
-		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, supplier_id,
-			name, variant, qty, unit_cents, vat_rate, line_status, original_line_id)
+		INSERT INTO order_lines (order_id, position, school_year, product_id, pupil_id, pupil_school_id,
+			supplier_id, name, variant, qty, unit_cents, vat_rate, line_status, original_line_id)
 		SELECT order_id, (SELECT max(position) + 1 FROM order_lines WHERE order_id = @orderID), school_year,
-			product_id, pupil_id, supplier_id, name, @variant, @qty, 0, vat_rate, 'pending_payment', id
+			product_id, pupil_id, pupil_school_id, supplier_id, name, @variant, @qty, 0, vat_rate, 'pending_payment', id
 		FROM order_lines WHERE id = @paidLineID AND order_id = @orderID
 		RETURNING id`,
 		database.Args{"orderID": locked.ID, "paidLineID": line.PaidLineID, "variant": variant, "qty": qty}))

@@ -24,10 +24,8 @@ var accountingColumns = []string{
 // no money, so they are left out.
 const accountingQuery = `
 	WITH online_lines AS NOT MATERIALIZED (
-		SELECT lines.*, orders.number, orders.payment_ref, orders.created_at, orders.status, pupils.school_id
-		FROM orders
-		JOIN order_lines lines ON lines.order_id = orders.id
-		JOIN pupils ON pupils.id = lines.pupil_id
+		SELECT lines.*, orders.number, orders.payment_ref, orders.created_at, orders.status, pupil_school_id AS school_id
+		FROM orders JOIN order_lines lines ON lines.order_id = orders.id
 	), counter_lines AS NOT MATERIALIZED (
 		SELECT lines.*, CAST(sales.number AS text) AS number, sales.payment_method, sales.created_at, sales.school_id
 		FROM counter_sales sales JOIN counter_sale_lines lines ON lines.sale_id = sales.id

@@ -17,15 +17,20 @@ import (
 	"cabas/internal/fulfilment"
 )
 
-// exportDay returns each row of one day's export as its type, channel, item and figures.
-func exportDay(f *apptest.Fixture, dayOffset int) (lines []string) {
+// exportRows returns the rows of one day's export, without the header.
+func exportRows(f *apptest.Fixture, dayOffset int) [][]string {
 	date := calendar.DateOf(f.DB.NowFunc()).AddDays(dayOffset).String()
 	response := f.Admin.Get("/admin/accounting-export?from=" + date + "&to=" + date).RequireSuccess()
 	workbook, err := excelize.OpenReader(bytes.NewReader(response.Body))
 	require.NoError(f.T, err)
 	rows, err := workbook.GetRows(workbook.GetSheetName(0))
 	require.NoError(f.T, err)
-	for _, row := range rows[1:] {
+	return rows[1:]
+}
+
+// exportDay returns each row of one day's export as its type, channel, item and figures.
+func exportDay(f *apptest.Fixture, dayOffset int) (lines []string) {
+	for _, row := range exportRows(f, dayOffset) {
 		lines = append(lines, strings.Join(append([]string{row[1], row[2], row[8]}, row[10:]...), " "))
 	}
 	return lines
@@ -60,6 +65,16 @@ func TestExportRoundsVATOnceForAnOrder(t *testing.T) {
 	f.Parent.PlaceOrder(f.NewLine(createUniformWithVAT(f, "Polo"), 1), f.NewLine(createUniformWithVAT(f, "Skirt"), 1))
 
 	assert.Equal(t, []string{"Sale Online Polo 1 21 13.64 2.86 16.50", "Sale Online Skirt 1 21 13.63 2.87 16.50"}, exportDay(f, 0))
+}
+
+func TestSaleKeepsItsSchoolWhenThePupilTransfers(t *testing.T) {
+	f := apptest.NewFixture(t)
+	f.Parent.PlaceOrder(f.NewLine(f.CreateUniform("Polo"), 1))
+
+	change := api.PupilChange{FullName: f.Pupil.FullName, SchoolID: f.CreateSchool("La Ribera").ID, YearGroup: apptest.YearGroup}
+	f.Admin.Put("/admin/pupils/"+f.Pupil.ID.String(), change).RequireSuccess()
+
+	assert.Contains(t, exportRows(f, 0)[0], f.School.Name)
 }
 
 func TestExportLeavesOutUnpaidOrders(t *testing.T) {
