@@ -84,11 +84,8 @@ func mailNotice(db *gorm.DB, sender mail.Sender, noticeID uuid.UUID) error {
 func composeNoticeMail(notice Notice) mail.Message {
 	items := mail.Section{Title: notice.Translate("mail.notice.items")}
 	for _, line := range notice.Lines {
-		text := fmt.Sprintf("%d × %s", line.Qty, line.Name)
-		if details := notice.DescribeDetails(line); details != "" {
-			text += " · " + details
-		}
-		items.Lines = append(items.Lines, text)
+		name := fmt.Sprintf("%d × %s", line.Qty, line.Name)
+		items.Items = append(items.Items, mail.Item{Name: name, Details: notice.DescribeDetails(line)})
 	}
 	return mail.Message{
 		To:         notice.NoticeEmail,

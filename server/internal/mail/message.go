@@ -31,6 +31,13 @@ type Message struct {
 type Section struct {
 	Title string
 	Lines []string
+	Items []Item
+}
+
+// Item is an entry of a list. Its Details may be empty.
+type Item struct {
+	Name    string
+	Details string
 }
 
 //go:embed templates
