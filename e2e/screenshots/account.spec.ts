@@ -92,3 +92,15 @@ test("notification mail and its page", async ({ page, server, mail, capture, loc
   await page.getByRole("link").click();
   await capture("page-notification");
 });
+
+test("invitation mail", async ({ page, server, mail, capture, locale }) => {
+  const adminApi = await server.signIn("admin");
+  const { id, email } = await adminApi.post("/admin/parents", {
+    fullName: "Marta Vidal",
+    email: "marta@family.example",
+    language: locale.slice(0, 2),
+  });
+  await adminApi.post(`/admin/accounts/${id}/invitation`);
+  await page.setContent((await mail.waitForMail(email)).html);
+  await capture("mail-invitation");
+});

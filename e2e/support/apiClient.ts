@@ -41,3 +41,12 @@ export function createApiClient(serverUrl, session) {
     },
   };
 }
+
+/** Resolves to the API client of a seeded login, such as "parent2". */
+export async function signInToSeed(serverUrl, login) {
+  const credentials = { email: `${login}@cabas.example`, password: SEED_PASSWORD };
+  return createApiClient(
+    serverUrl,
+    await createApiClient(serverUrl).post("/auth/login", credentials),
+  );
+}

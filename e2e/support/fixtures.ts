@@ -3,7 +3,7 @@ import { test as base, expect } from "@playwright/test";
 import { createInstance } from "i18next";
 
 import { resources } from "../../client/locales/resources";
-import { createApiClient, SEED_PASSWORD } from "./apiClient";
+import { createApiClient, signInToSeed } from "./apiClient";
 import { createDatabase, dropDatabase, runSql } from "./database";
 import { startMailCatcher } from "./mailCatcher";
 import { startServerProcess } from "./serverProcess";
@@ -58,11 +58,7 @@ export const test = base.extend({
     const anonymous = createApiClient(url);
     await use({
       url,
-      /** Resolves to the API client of a seeded login, such as "parent2". */
-      async signIn(login) {
-        const credentials = { email: `${login}@cabas.example`, password: SEED_PASSWORD };
-        return createApiClient(url, await anonymous.post("/auth/login", credentials));
-      },
+      signIn: (login) => signInToSeed(url, login),
       setClock: (now) => anonymous.put("/dev/clock", { now }),
       listCharges: () => anonymous.listItems("/dev/payments"),
       runSql: (statement, values) => runSql(databaseName, statement, values),

@@ -9,16 +9,12 @@ export async function startMailCatcher() {
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
-    async onData(stream, session, callback) {
-      const { subject, text, html } = await simpleParser(stream);
-      messages.push({
-        to: session.envelope.rcptTo[0].address,
-        subject,
-        text,
-        html,
-        link: text.match(/https?:\/\/\S+/)?.[0],
-      });
-      callback();
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ subject, text, html }) => {
+        const to = session.envelope.rcptTo[0].address;
+        messages.push({ to, subject, text, html, link: text.match(/https?:\/\/\S+/)?.[0] });
+        callback();
+      }, callback);
     },
   });
   // A server that is killed at the end of a test resets its open connections.

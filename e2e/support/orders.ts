@@ -11,20 +11,25 @@ export async function findPoloOrder(parentApi) {
   );
 }
 
-/** Pays for one of each named garment for Lucía, in size 10, and resolves to the order. */
-export async function placeUniformOrder(parentApi, productNames) {
+/** Checks out one of each named garment for Lucía, in size 10, and resolves to the checkout's result. */
+export async function checkOutUniforms(parentApi, productNames) {
   const pupil = await findPupil(parentApi, "Lucía");
   const products = (await parentApi.listItems(`/products?area=uniform&pupilId=${pupil.id}`)).filter(
     (product) => productNames.includes(product.name),
   );
   const [address] = await parentApi.listItems("/me/addresses");
-  const { orderId } = await parentApi.post("/checkout", {
+  return parentApi.post("/checkout", {
     idempotencyKey: randomUUID(),
     addressId: address.id,
     paymentToken: "test_approved",
     expectedTotalCents: products.reduce((total, product) => total + product.priceCents, 0),
     lines: products.map(({ id }) => ({ productId: id, pupilId: pupil.id, variant: "10", qty: 1 })),
   });
+}
+
+/** Pays as checkOutUniforms does, and resolves to the order. */
+export async function placeUniformOrder(parentApi, productNames) {
+  const { orderId } = await checkOutUniforms(parentApi, productNames);
   return parentApi.get(`/orders/${orderId}`);
 }
 

@@ -16,9 +16,13 @@ export const test = base.extend({
     await stop();
   },
 
-  /** The production binary on an empty database, in place of the development server. */
-  server: async ({ bank, mail, context }, use) => {
-    const databaseName = await createDatabase();
+  isSeeded: [false, { option: true }],
+
+  /** The production binary, in place of the development server. Its database is empty unless isSeeded is set. */
+  server: async ({ bank, mail, context, isSeeded }, use) => {
+    const databaseName = await createDatabase(
+      isSeeded ? process.env.E2E_TEMPLATE_DATABASE : undefined,
+    );
     const { url, runCommand, stop } = await startServerProcess({
       binary: "cabas",
       args: ["serve"],
