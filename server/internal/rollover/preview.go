@@ -51,10 +51,14 @@ func ListPupils(db *gorm.DB, params api.ListRolloverPupilsParams) (database.Page
 		Select(`planned.id, planned.full_name, planned.year_group, planned.outcome, planned.default_next_year_group,
 			coalesce(planned.decision, 'none') AS decision, schools.name AS school_name`).
 		Joins("JOIN schools ON schools.id = planned.school_id").
-		Scopes(database.MatchSearch("planned.search_text", params.Search)).
+		Scopes(database.MatchSearch("planned.search_text", params.Search), database.PlanSearch(params.Search)).
 		Order("planned.full_name, planned.id")
 	if params.Outcome != nil {
 		query = query.Where("planned.outcome = ?", *params.Outcome)
+		// Only a decision gives these outcomes. Saying so lets the query start from the few decisions.
+		if *params.Outcome == api.RolloverOutcomeRepeat || *params.Outcome == api.RolloverOutcomeLeave {
+			query = query.Where("planned.decision = ?", *params.Outcome)
+		}
 	}
 	if params.Cursor != nil {
 		query = query.Where("(planned.full_name, planned.id) > (SELECT full_name, id FROM pupils WHERE id = ?)", *params.Cursor)
