@@ -43,17 +43,15 @@ func ExportRoster(db *gorm.DB, activityID uuid.UUID, language i18n.Language) (*b
 	if err != nil {
 		return nil, err
 	}
-	rows := make([][]any, len(entries))
-	for index, entry := range entries {
+	headers := translateHeaders(language, "slot", "pupil", "year_group", "status", "parents", "phones", "emails")
+	return spreadsheet.WriteXLSX(headers, entries, func(entry rosterRow) []any {
 		status := language.Translate("activity.roster_status."+string(entry.Status),
 			i18n.Params{"Date": entry.ScheduledOn, "Position": entry.Position})
-		rows[index] = []any{
+		return []any{
 			formatSchedule(entry.Slot, language), entry.PupilName, entry.YearGroup, status,
 			entry.ParentNames, entry.ParentPhones, entry.ParentEmails,
 		}
-	}
-	headers := translateHeaders(language, "slot", "pupil", "year_group", "status", "parents", "phones", "emails")
-	return spreadsheet.WriteXLSX(headers, rows)
+	})
 }
 
 func scanRoster[Row any](db *gorm.DB, activityID uuid.UUID) ([]Row, error) {

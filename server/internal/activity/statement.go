@@ -46,14 +46,16 @@ func GetStatementTotals(db *gorm.DB, month string, schoolID *uuid.UUID) ([]api.A
 		ORDER BY school_name, activity_name, activities.id`)
 }
 
+type statementRow struct {
+	SchoolName, PupilName, ExternalID, YearGroup string
+	ActivityName, ParentNames, ParentEmails      string
+	Slot                                         api.SlotSchedule `gorm:"serializer:json"`
+	MonthlyCents                                 int
+}
+
 // ExportStatement returns the month's statement as a workbook, with one row for each pupil and activity.
 func ExportStatement(db *gorm.DB, month string, schoolID *uuid.UUID, language i18n.Language) (*bytes.Buffer, error) {
-	lines, err := scanStatement[struct {
-		SchoolName, PupilName, ExternalID, YearGroup string
-		ActivityName, ParentNames, ParentEmails      string
-		Slot                                         api.SlotSchedule `gorm:"serializer:json"`
-		MonthlyCents                                 int
-	}](db, month, schoolID, `
+	lines, err := scanStatement[statementRow](db, month, schoolID, `
 		SELECT billed.*, parents.*, activity_name, school_name, to_jsonb(schedule) AS slot,
 			pupils.full_name AS pupil_name, pupils.year_group, coalesce(pupils.external_id, '') AS external_id
 		FROM running_activities activities
@@ -64,16 +66,14 @@ func ExportStatement(db *gorm.DB, month string, schoolID *uuid.UUID, language i1
 	if err != nil {
 		return nil, err
 	}
-	rows := make([][]any, len(lines))
-	for index, line := range lines {
-		rows[index] = []any{
+	headers := translateHeaders(language,
+		"month", "school", "pupil", "pupil_id", "year_group", "activity", "slot", "amount", "parents", "emails")
+	return spreadsheet.WriteXLSX(headers, lines, func(line statementRow) []any {
+		return []any{
 			month, line.SchoolName, line.PupilName, line.ExternalID, line.YearGroup, line.ActivityName,
 			formatSchedule(line.Slot, language), spreadsheet.Cents(line.MonthlyCents), line.ParentNames, line.ParentEmails,
 		}
-	}
-	headers := translateHeaders(language,
-		"month", "school", "pupil", "pupil_id", "year_group", "activity", "slot", "amount", "parents", "emails")
-	return spreadsheet.WriteXLSX(headers, rows)
+	})
 }
 
 // scanStatement runs query, which reads the month's activities as "running_activities".

@@ -88,18 +88,16 @@ func ExportAccounting(db *gorm.DB, firstDate, lastDate calendar.Date, language i
 	for _, value := range []string{"sale", "refund", "online", "counter", "card", "cash"} {
 		labels[value] = language.Translate("accounting.value."+value, nil)
 	}
-	rows := make([][]any, len(entries))
-	for index, entry := range entries {
-		rows[index] = []any{
+	headers := make([]string, len(accountingColumns))
+	for index, column := range accountingColumns {
+		headers[index] = language.Translate("accounting.column."+column, nil)
+	}
+	return spreadsheet.WriteXLSX(headers, entries, func(entry accountingEntry) []any {
+		return []any{
 			calendar.DateOf(entry.OccurredAt.In(location)).String(), labels[entry.Kind], labels[entry.Channel],
 			entry.Number, labels[entry.PaymentMethod], entry.PaymentRef, entry.SchoolName,
 			entry.SKU, entry.Name, entry.Variant, entry.Qty, entry.VATRate, spreadsheet.Cents(entry.NetCents),
 			spreadsheet.Cents(entry.GrossCents - entry.NetCents), spreadsheet.Cents(entry.GrossCents),
 		}
-	}
-	headers := make([]string, len(accountingColumns))
-	for index, column := range accountingColumns {
-		headers[index] = language.Translate("accounting.column."+column, nil)
-	}
-	return spreadsheet.WriteXLSX(headers, rows)
+	})
 }

@@ -18,9 +18,9 @@ const (
 // Cents is a cell value that is written as a number of euros.
 type Cents int
 
-// WriteXLSX returns a workbook of one sheet. A string is stored as text, so that no value can become a
-// formula; other cells are int or Cents.
-func WriteXLSX(headers []string, rows [][]any) (*bytes.Buffer, error) {
+// WriteXLSX returns a workbook of one sheet. buildCells may return a string, which is stored as text so that
+// no value can become a formula, an int or Cents.
+func WriteXLSX[Row any](headers []string, rows []Row, buildCells func(Row) []any) (*bytes.Buffer, error) {
 	workbook := excelize.NewFile()
 	defer workbook.Close()
 	headerStyle, headerErr := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
@@ -38,9 +38,8 @@ func WriteXLSX(headers []string, rows [][]any) (*bytes.Buffer, error) {
 		return nil, err
 	}
 	for rowIndex, row := range rows {
-		cells := make([]any, len(row))
-		for index, value := range row {
-			cells[index] = value
+		cells := buildCells(row)
+		for index, value := range cells {
 			if cents, ok := value.(Cents); ok {
 				cells[index] = excelize.Cell{StyleID: moneyStyle, Value: float64(cents) / 100}
 			}
