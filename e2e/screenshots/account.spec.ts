@@ -98,8 +98,8 @@ test("invitation mail", async ({ page, server, mail, capture, locale }) => {
   const { id, email } = await adminApi.post("/admin/parents", {
     fullName: "Marta Vidal",
     email: "marta@family.example",
-    language: locale.slice(0, 2),
   });
+  await server.runSql("UPDATE accounts SET language = $1", [locale.slice(0, 2)]);
   await adminApi.post(`/admin/accounts/${id}/invitation`);
   await page.setContent((await mail.waitForMail(email)).html);
   await capture("mail-invitation");
