@@ -25,21 +25,14 @@ func List(db *gorm.DB, parentID uuid.UUID, params api.ListOrdersParams) (databas
 
 // scanSummaries reads one row for each line of the given orders, and groups them by order.
 func scanSummaries(db, orders *gorm.DB) ([]api.OrderSummary, error) {
-	// The materialised lookups read each pupil and product once, not once for each line.
 	query := db.Raw(`
-		WITH lines AS (
-			SELECT orders.*, lines.id AS line_id, position, product_id, pupil_id,
-				name, variant, qty, unit_cents, line_status, tracking
-			FROM (?) orders JOIN order_lines lines ON lines.order_id = orders.id AND lines.original_line_id IS NULL
-		), line_pupils AS MATERIALIZED (
-			SELECT id AS pupil_id, full_name FROM pupils WHERE id IN (SELECT pupil_id FROM lines)
-		), line_products AS MATERIALIZED (
-			SELECT id AS product_id, area, image_id FROM products WHERE id IN (SELECT product_id FROM lines)
-		)
-		SELECT id, number, status, total_cents, created_at,
-			line_id, product_id, full_name, name, area, image_id, variant, qty, unit_cents, line_status, tracking
-		FROM lines JOIN line_pupils USING (pupil_id) JOIN line_products USING (product_id)
-		ORDER BY created_at DESC, id DESC, position`, orders)
+		SELECT orders.*, lines.id, product_id, full_name, lines.name, area, image_id,
+			variant, qty, unit_cents, line_status, tracking
+		FROM (?) orders
+		JOIN order_lines lines ON lines.order_id = orders.id AND lines.original_line_id IS NULL
+		JOIN pupils ON pupils.id = lines.pupil_id
+		JOIN products ON products.id = lines.product_id
+		ORDER BY orders.created_at DESC, orders.id DESC, position`, orders)
 
 	var summary api.OrderSummary
 	var line api.OrderSummaryLine
