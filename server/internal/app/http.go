@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime"
 	"runtime/debug"
 	"time"
 
@@ -23,12 +24,16 @@ const (
 	transferTimeout = 150 * time.Second
 	idleTimeout     = 90 * time.Second
 	shutdownTimeout = 20 * time.Second
+	// heapBallastBytes is allocated and never written. The live heap is so small that the garbage collector
+	// would otherwise run dozens of times a second; a higher GOGC would also multiply every peak.
+	heapBallastBytes = 16 << 20
 )
 
 func init() { gin.SetMode(gin.ReleaseMode) }
 
 // Serve answers requests and works jobs until ctx ends, then finishes the work in progress.
 func (a *App) Serve(ctx context.Context) error {
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	if err := a.StartWorkers(ctx); err != nil {
 		return fmt.Errorf("start workers: %w", err)
 	}
