@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { Schema } from "@/api/types";
-import { ActivityFact } from "@/components/cards/ActivityFact";
 import { ActivityHeader } from "@/components/cards/ActivityHeader";
 import { AppText } from "@/components/ui/AppText";
 import { Banner } from "@/components/ui/Banner";
@@ -11,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { IconNote } from "@/components/ui/IconNote";
 import { ROW_CLASSES } from "@/components/ui/ListRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -106,26 +106,26 @@ function ActivitySummary({ activity }: { activity: Schema<"AdminActivity"> }) {
       />
       {!!description && <AppText className="text-sm">{description}</AppText>}
       <View className="gap-1.5">
-        <ActivityFact
+        <IconNote
           icon="calendar-outline"
           text={formatDateRange(activity.startsOn, activity.endsOn)}
         />
-        <ActivityFact
+        <IconNote
           icon="people-outline"
           text={formatList(activity.yearGroups) || t("adminSettings.yearGroups.all")}
         />
-        <ActivityFact
+        <IconNote
           icon="swap-horizontal-outline"
           text={t(`activities.terms.permitted.${permitted}`)}
         />
         {permitted !== "none" && (
-          <ActivityFact
+          <IconNote
             icon="flag-outline"
             text={t("adminActivities.deadline", { count: activity.changeDeadlineDays })}
           />
         )}
         {!!enrolmentOpensAt && (
-          <ActivityFact
+          <IconNote
             icon="time-outline"
             text={t("adminActivities.opensAt", { time: formatDateTime(enrolmentOpensAt) })}
           />

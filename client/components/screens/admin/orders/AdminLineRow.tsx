@@ -7,8 +7,8 @@ import { Icon } from "@/components/ui/Icon";
 import { ROW_CLASSES, RowContent } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { formatPrice, joinDetails } from "@/utils/format";
+import { describeOrderLine } from "@/utils/orders";
 
-import { describeOrderLine } from "../../parent/orders/describeOrderLine";
 import { LicenceRow } from "./LicenceRow";
 
 type AdminLineRowProps = {

@@ -13,8 +13,8 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAdminOrderQuery } from "@/hooks/adminOrders";
 import { describeAddress } from "@/utils/address";
 import { joinDetails } from "@/utils/format";
+import { groupShipments } from "@/utils/orders";
 
-import { groupShipments } from "../../parent/orders/ShipmentCard";
 import { RecordSkeleton } from "../common/RecordSkeleton";
 import { NoticeRow } from "./NoticeRow";
 import { OrderHistory } from "./OrderHistory";

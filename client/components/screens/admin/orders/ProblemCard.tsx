@@ -9,8 +9,8 @@ import { RowContent } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { useDecideProblemMutation } from "@/hooks/adminOrders";
 import { formatDate, formatPrice, joinDetails } from "@/utils/format";
+import { describeOrderLine } from "@/utils/orders";
 
-import { describeOrderLine } from "../../parent/orders/describeOrderLine";
 import { ButtonRow } from "./ButtonRow";
 import { Note } from "./Note";
 import { TextActionButton } from "./TextActionButton";

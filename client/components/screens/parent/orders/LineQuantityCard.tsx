@@ -6,8 +6,7 @@ import { RowContent } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { QuantityStepper } from "@/components/ui/QuantityStepper";
 import { joinDetails } from "@/utils/format";
-
-import { describeOrderLine } from "./describeOrderLine";
+import { describeOrderLine } from "@/utils/orders";
 
 type LineQuantityCardProps = {
   line: Schema<"OrderLine">;

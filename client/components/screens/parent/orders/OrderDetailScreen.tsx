@@ -9,6 +9,7 @@ import { TimelineSkeleton } from "@/components/ui/Skeleton";
 import { useLicencesQuery } from "@/hooks/licences";
 import { useOrderQuery } from "@/hooks/orders";
 import { groupItems, sumValues } from "@/utils/collections";
+import { groupShipments } from "@/utils/orders";
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderPayment } from "./OrderPayment";
 import { OrderReturns } from "./OrderReturns";
@@ -16,7 +17,7 @@ import { PaymentConfirmation } from "./PaymentConfirmation";
 import { ReceiptButton } from "./ReceiptButton";
 import { ReportProblemRow } from "./ReportProblemRow";
 import { ReturnFooter } from "./ReturnFooter";
-import { groupShipments, ShipmentCard } from "./ShipmentCard";
+import { ShipmentCard } from "./ShipmentCard";
 
 export function OrderDetailScreen() {
   const { t } = useTranslation();

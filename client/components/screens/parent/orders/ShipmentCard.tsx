@@ -11,7 +11,7 @@ import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { useConfirmDeliveryMutation } from "@/hooks/orders";
 import { showSnackbar } from "@/stores/snackbar";
-import { groupItems, sumValues } from "@/utils/collections";
+import { sumValues } from "@/utils/collections";
 import { copyToClipboard, playSuccessHaptic } from "@/utils/feedback";
 import { formatList, joinDetails } from "@/utils/format";
 
@@ -19,16 +19,6 @@ const TIMELINE_STATUSES = ["paid", "sent_to_supplier", "shipped", "delivered"] a
 
 type OrderLine = Schema<"OrderLine">;
 type ShipmentCardProps = { order: Schema<"Order">; lines: [OrderLine, ...OrderLine[]] };
-
-/** Groups the lines that travel together. Replacements come first, as the latest thing to follow. */
-export function groupShipments(lines: OrderLine[]) {
-  const replacements = lines.filter((line) => line.originalLineId).reverse();
-  const paidLines = lines.filter((line) => !line.originalLineId);
-  return [
-    ...groupItems(replacements, (line) => line.id),
-    ...groupItems(paidLines, (line) => [line.supplierId, line.lineStatus, line.tracking].join()),
-  ];
-}
 
 /** The progress of one group of groupShipments. */
 export function ShipmentCard({ order, lines }: ShipmentCardProps) {

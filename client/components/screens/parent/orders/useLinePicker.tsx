@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
-import { describeOrderLine } from "./describeOrderLine";
+import { describeOrderLine } from "@/utils/orders";
 
 type OrderLine = Schema<"OrderLine">;
 

@@ -18,8 +18,8 @@ import { requestConfirmation } from "@/stores/confirmation";
 import { showSnackbar } from "@/stores/snackbar";
 import { describeAddress } from "@/utils/address";
 import { joinDetails } from "@/utils/format";
+import { describeOrderLine } from "@/utils/orders";
 
-import { describeOrderLine } from "../orders/describeOrderLine";
 import { NextStepCard } from "./NextStepCard";
 import { getMethodLabel, METHOD_ICONS } from "./returnMethods";
 

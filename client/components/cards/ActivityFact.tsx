@@ -1,1 +1,0 @@
-export { IconNote as ActivityFact } from "@/components/ui/IconNote";
