@@ -26,7 +26,7 @@ const (
 	shutdownTimeout = 20 * time.Second
 	// heapBallastBytes is allocated and never written. The live heap is so small that the garbage collector
 	// would otherwise run dozens of times a second; a higher GOGC would also multiply every peak.
-	heapBallastBytes = 16 << 20
+	heapBallastBytes = 8 << 20
 )
 
 func init() { gin.SetMode(gin.ReleaseMode) }
