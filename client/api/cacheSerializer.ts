@@ -1,5 +1,6 @@
 import type { InfiniteData } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+
 import { getOfflinePriority } from "./queryKeys";
 
 /** Android cannot read back an AsyncStorage entry over 2 MB, and a UTF-16 unit takes up to 3 bytes. */

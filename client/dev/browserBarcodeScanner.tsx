@@ -1,7 +1,6 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { useEffect } from "react";
 import { View } from "react-native";
-
 import type {
   BarcodeScanner,
   CameraPermission,

@@ -1,10 +1,9 @@
 import { TextInput } from "react-native";
-
 import { createApiClient } from "@/api/client";
 import type { TokenStorage } from "@/api/tokens";
 import type { Services } from "@/services/ServicesContext";
-
 import { recordIncomingLink } from "@/stores/incomingLink";
+
 import { browserBarcodeScanner } from "./browserBarcodeScanner";
 import { BrowserDateTimeDialog } from "./BrowserDateTimeDialog";
 import { browserFileService } from "./browserFileService";

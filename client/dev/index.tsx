@@ -2,7 +2,6 @@ import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-
 import { monitorConnectivity } from "@/api/connectivity";
 import { AppRoot } from "@/components/AppRoot";
 import { createPhoneServices } from "@/services/phoneServices";

@@ -3,6 +3,7 @@ import { t } from "i18next";
 import { selectItems, useApiMutation, useApiQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
 import { showSnackbar } from "@/stores/snackbar";
+
 import { useCart } from "./cart";
 
 export function useAddressesQuery() {

@@ -1,5 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
+
 import type { RequestError } from "@/api/errors";
 
 export function useIsOnline() {

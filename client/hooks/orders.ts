@@ -1,5 +1,6 @@
 import { useApiMutation, useApiQuery, usePagedQuery } from "@/api/queryHooks";
 import type { Schema } from "@/api/types";
+
 import { useIsQueryOffline } from "./connectivity";
 
 const ORDER_PAGE_SIZE = 20;

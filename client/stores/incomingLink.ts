@@ -1,4 +1,5 @@
 import { create } from "zustand";
+
 import type { Schema } from "@/api/types";
 import { getRouteRole } from "@/utils/roleRoutes";
 

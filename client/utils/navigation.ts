@@ -1,8 +1,8 @@
 import { router, type Href } from "expo-router";
 
 import { useAccountStore } from "@/stores/account";
-
 import { consumeIncomingLink } from "@/stores/incomingLink";
+
 import { ROLE_ROUTES } from "./roleRoutes";
 
 /** The first screen of whoever is signed in. "/" is a parent's route, closed to everyone else. */

@@ -24,7 +24,7 @@ export function PupilSection({ pupilId, pupilName, subtotalCents, children }: Pu
     <>
       <SectionHeading
         title={name}
-        leading={<Avatar isSmall name={name} tone={pupil?.tone ?? "neutral"} />}
+        leading={<Avatar size="small" name={name} tone={pupil?.tone ?? "neutral"} />}
         trailing={<AppText variant="secondary">{formatPrice(subtotalCents)}</AppText>}
       />
       <RowGroup>{children}</RowGroup>

@@ -20,7 +20,7 @@ export function PupilChips({ pupils, selectedId, onSelect }: PupilChipsProps) {
         <Chip
           key={pupil.id}
           label={pupil.firstName}
-          leading={<Avatar isSmall name={pupil.firstName} tone={pupil.tone} />}
+          leading={<Avatar size="small" name={pupil.firstName} tone={pupil.tone} />}
           isSelected={pupil.id === selectedId}
           onSelect={() => onSelect(pupil.id)}
         />

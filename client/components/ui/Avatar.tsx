@@ -1,5 +1,7 @@
 import { View } from "react-native";
+
 import { TONES, type Tone } from "@/theme/tones";
+
 import { AppText } from "./AppText";
 
 const SIZES = {
@@ -8,18 +10,17 @@ const SIZES = {
   large: { circle: "h-20 w-20", text: "text-3xl" },
 };
 
-type AvatarProps = { name: string; tone?: Tone; isSmall?: boolean; isLarge?: boolean };
+type AvatarProps = { name: string; tone?: Tone; size?: keyof typeof SIZES };
 
-export function Avatar({ name, tone = "brand", isSmall = false, isLarge = false }: AvatarProps) {
-  const size = SIZES[isSmall ? "small" : isLarge ? "large" : "medium"];
+export function Avatar({ name, tone = "brand", size = "medium" }: AvatarProps) {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center rounded-full ${size.circle} ${TONES[tone].background}`}
+      className={`items-center justify-center rounded-full ${SIZES[size].circle} ${TONES[tone].background}`}
     >
       <AppText
         maxFontSizeMultiplier={1}
-        className={`font-heading ${size.text} ${TONES[tone].text}`}
+        className={`font-heading ${SIZES[size].text} ${TONES[tone].text}`}
       >
         {[...name][0]?.toUpperCase()}
       </AppText>

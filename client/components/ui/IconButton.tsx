@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 
 import type { ColorToken } from "@/theme/palette";
+
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { useIsQueryOffline } from "@/hooks/connectivity";
+
 import { Banner } from "./Banner";
 import type { QueryState } from "./QueryView";
 import { RowsSkeleton } from "./Skeleton";

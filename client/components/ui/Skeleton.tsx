@@ -1,6 +1,6 @@
 import { View } from "react-native";
-
 import { twMerge } from "tailwind-merge";
+
 import { Card } from "./Card";
 import { RowGroup } from "./RowGroup";
 

@@ -33,7 +33,7 @@ export function ProfileScreen() {
       onSubmit={updateProfile.mutateAsync}
     >
       <View className="items-center py-3">
-        <Avatar isLarge name={fullName} />
+        <Avatar size="large" name={fullName} />
       </View>
       <FormTextInput
         control={form.control}

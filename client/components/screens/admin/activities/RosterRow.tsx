@@ -35,7 +35,7 @@ export function RosterRow({ entry }: RosterRowProps) {
   const isWaiting = entry.status === "waiting" || entry.status === "offered";
   return (
     <ListRow
-      leading={<Avatar isSmall name={entry.pupilName} tone={isWaiting ? "info" : "brand"} />}
+      leading={<Avatar size="small" name={entry.pupilName} tone={isWaiting ? "info" : "brand"} />}
       title={entry.pupilName}
       subtitle={joinDetails(entry.yearGroup, describeEntry(entry))}
       trailing={

@@ -11,8 +11,8 @@ import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { usePupilsQuery, type Pupil } from "@/hooks/pupils";
-
 import { useIsLargeText } from "@/theme/fontScale";
+
 import { BrowseView } from "./BrowseView";
 import { EnrolmentsView } from "./EnrolmentsView";
 

@@ -1,12 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import type { Schema } from "@/api/types";
 import { ActivityHeader } from "@/components/cards/ActivityHeader";
 import { Card } from "@/components/ui/Card";
 import { IconNote } from "@/components/ui/IconNote";
 import { formatSlot } from "@/utils/activities";
 import { formatDate } from "@/utils/format";
+
 import { ChangeActions } from "./ChangeActions";
 import { ScheduledChange } from "./ScheduledChange";
 import { SlotChangeSheet } from "./SlotChangeSheet";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { PupilSection } from "@/components/cards/PupilSection";
 import { QueryView } from "@/components/ui/QueryView";
@@ -10,6 +11,7 @@ import { useLicencesQuery } from "@/hooks/licences";
 import { useOrderQuery } from "@/hooks/orders";
 import { groupItems, sumValues } from "@/utils/collections";
 import { groupShipments } from "@/utils/orders";
+
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderPayment } from "./OrderPayment";
 import { OrderReturns } from "./OrderReturns";

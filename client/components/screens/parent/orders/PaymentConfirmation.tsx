@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+
 import { AppText } from "@/components/ui/AppText";
 import { ILLUSTRATIONS } from "@/theme/illustrations";
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { IconButton } from "@/components/ui/IconButton";
 import { useShareDownloadMutation } from "@/hooks/files";

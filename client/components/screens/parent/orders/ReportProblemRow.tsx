@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+
 import { useLinePicker } from "./useLinePicker";
 
 export function ReportProblemRow({ order }: { order: Schema<"Order"> }) {

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+
 import { useLinePicker } from "./useLinePicker";
 
 /** The pinned "Return/exchange" button. If one reason rules out every line, it shows that reason. */

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+
 import type { Schema } from "@/api/types";
 import { ListRow } from "@/components/ui/ListRow";
 import { ProductImage } from "@/components/ui/ProductImage";

@@ -11,8 +11,8 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SkeletonBlock } from "@/components/ui/Skeleton";
 import { useProductsQuery } from "@/hooks/products";
 import { useBookStatusLookup, type Pupil } from "@/hooks/pupils";
-
 import { useIsLargeText } from "@/theme/fontScale";
+
 import { buildGridRows, COLUMN_COUNT, type GridRow } from "./gridRows";
 import { ProductCard } from "./ProductCard";
 import { QuickAddForm } from "./QuickAddForm";

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+
 import { IconTile } from "@/components/ui/IconTile";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
